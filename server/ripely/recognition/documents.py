@@ -1,0 +1,167 @@
+"""Validation and decoding of uploaded JPEG, PNG and PDF files. Imports no OCR library."""
+
+import threading
+from collections.abc import Iterator
+from contextlib import contextmanager
+from enum import StrEnum
+from io import BytesIO
+
+import pypdfium2
+from PIL import Image, ImageFile, ImageOps
+from PIL.JpegImagePlugin import JpegImageFile
+from PIL.PngImagePlugin import PngImageFile
+
+from ripely.recognition.errors import FileErrorCode, UnreadableFileError
+from ripely.recognition.layout import TextBox
+
+MAX_FILE_BYTES = 50 * 1024 * 1024
+MAX_PAGE_COUNT = 30
+# A baseline JPEG is scaled down while it is decoded, so a 200-megapixel photo is affordable.
+MAX_BASELINE_JPEG_PIXELS = 250_000_000
+MAX_IMAGE_PIXELS = 64_000_000
+DECODED_PIXELS = 8_000_000
+PDF_RENDER_PIXELS = 4_000_000
+# A scanned page may carry a page number or a scanner's watermark as its only text.
+MIN_TEXT_LAYER_LENGTH = 60
+MAX_TEXT_LAYER_BOX_COUNT = 3000
+
+# PDFium is not thread-safe, and the API validates uploads in a thread pool.
+_pdfium_lock = threading.Lock()
+
+
+class ContentType(StrEnum):
+    JPEG = "image/jpeg"
+    PNG = "image/png"
+    PDF = "application/pdf"
+
+
+def validate_document(content: bytes) -> ContentType:
+    """Return the type of `content` without a full decode, or raise UnreadableFileError."""
+    content_type = _detect_content_type(content)
+    if content_type is ContentType.PDF:
+        with _open_pdf(content):
+            return content_type
+    with _open_image(content, content_type) as image:
+        if content_type is ContentType.PNG:
+            image.verify()
+        else:
+            image.draft("L", (1, 1))
+            image.load()
+    return content_type
+
+
+def load_image(content: bytes) -> Image.Image:
+    """Return an upright RGB image of at most DECODED_PIXELS; of a PDF, its first page."""
+    content_type = _detect_content_type(content)
+    if content_type is ContentType.PDF:
+        with _open_pdf(content) as pdf:
+            return _render_page(pdf[0])
+    with _open_image(content, content_type) as source:
+        scale = (DECODED_PIXELS / (source.width * source.height)) ** 0.5
+        source.thumbnail(
+            (max(1, source.width * scale), max(1, source.height * scale)),
+            Image.Resampling.BILINEAR,
+            reducing_gap=1,
+        )
+        image = ImageOps.exif_transpose(source)
+        if image.has_transparency_data:
+            background = Image.new("RGBA", image.size, "white")
+            image = Image.alpha_composite(background, image.convert("RGBA"))
+        return image.convert("RGB")
+
+
+def load_pages(content: bytes) -> Iterator[Image.Image | list[TextBox]]:
+    """Yield each page lazily: the boxes of its PDF text layer if it has one, else its image."""
+    if _detect_content_type(content) is not ContentType.PDF:
+        yield load_image(content)
+        return
+    with _open_pdf(content) as pdf:
+        page_count = len(pdf)
+    for page_index in range(page_count):
+        with _open_pdf(content) as pdf:
+            page = _extract_text_layer(pdf[page_index]) or _render_page(pdf[page_index])
+        yield page
+
+
+def _detect_content_type(content: bytes) -> ContentType:
+    if len(content) > MAX_FILE_BYTES:
+        message = f"byte_count={len(content)} exceeds the limit of {MAX_FILE_BYTES}"
+        raise UnreadableFileError(FileErrorCode.FILE_TOO_LARGE, message)
+    if content.startswith(b"\xff\xd8\xff"):
+        return ContentType.JPEG
+    if content.startswith(b"\x89PNG\r\n\x1a\n"):
+        return ContentType.PNG
+    if b"%PDF-" in content[:1024]:
+        return ContentType.PDF
+    raise UnreadableFileError(FileErrorCode.UNSUPPORTED_FILE, "content is not JPEG, PNG or PDF")
+
+
+@contextmanager
+def _open_image(content: bytes, content_type: ContentType) -> Iterator[ImageFile.ImageFile]:
+    # Image.open is not used: its process-wide pixel limit refuses 200-megapixel photos.
+    is_jpeg = content_type is ContentType.JPEG
+    try:
+        image = JpegImageFile(BytesIO(content)) if is_jpeg else PngImageFile(BytesIO(content))
+        is_baseline_jpeg = is_jpeg and not image.info.get("progressive")
+        max_pixels = MAX_BASELINE_JPEG_PIXELS if is_baseline_jpeg else MAX_IMAGE_PIXELS
+        if image.width * image.height > max_pixels:
+            message = f"size={image.width}x{image.height} exceeds the limit of {max_pixels} pixels"
+            raise UnreadableFileError(FileErrorCode.TOO_MANY_PIXELS, message)
+        yield image
+    except (OSError, SyntaxError, ValueError) as error:
+        message = f"cannot decode content_type={content_type}: {error}"
+        raise UnreadableFileError(FileErrorCode.CORRUPT_FILE, message) from error
+
+
+@contextmanager
+def _open_pdf(content: bytes) -> Iterator[pypdfium2.PdfDocument]:
+    try:
+        with _pdfium_lock, pypdfium2.PdfDocument(content) as pdf:
+            if len(pdf) > MAX_PAGE_COUNT:
+                message = f"page_count={len(pdf)} exceeds the limit of {MAX_PAGE_COUNT}"
+                raise UnreadableFileError(FileErrorCode.TOO_MANY_PAGES, message)
+            yield pdf
+    except pypdfium2.PdfiumError as error:
+        is_encrypted = error.err_code in (
+            pypdfium2.raw.FPDF_ERR_PASSWORD,
+            pypdfium2.raw.FPDF_ERR_SECURITY,
+        )
+        code = FileErrorCode.ENCRYPTED_PDF if is_encrypted else FileErrorCode.CORRUPT_FILE
+        raise UnreadableFileError(code, f"cannot open the PDF: {error}") from error
+
+
+def _render_page(page: pypdfium2.PdfPage) -> Image.Image:
+    width, height = page.get_size()
+    scale = (PDF_RENDER_PIXELS / (width * height)) ** 0.5
+    image: Image.Image = page.render(scale=scale).to_pil().convert("RGB")
+    return image
+
+
+def _extract_text_layer(page: pypdfium2.PdfPage) -> list[TextBox]:
+    """Return one box per run of characters, or no boxes when the page needs OCR."""
+    text_page = page.get_textpage()
+    if page.get_rotation() or text_page.count_chars() < MIN_TEXT_LAYER_LENGTH:
+        return []
+    page_height = page.get_height()
+    boxes: list[TextBox] = []
+    separator = ""
+    for index in range(text_page.count_chars()):
+        character = chr(pypdfium2.raw.FPDFText_GetUnicode(text_page, index))
+        left, bottom, right, top = text_page.get_charbox(index, loose=True)
+        if character.isspace() or not character.isprintable() or top <= bottom:
+            separator = " "
+            continue
+        box = TextBox(character, left, page_height - top, right, page_height - bottom)
+        if boxes and _is_continuation(boxes[-1], box):
+            run = boxes.pop()
+            box = TextBox(run.text + separator + character, run.left, run.top, right, run.bottom)
+        boxes.append(box)
+        separator = ""
+        if len(boxes) > MAX_TEXT_LAYER_BOX_COUNT:
+            return []
+    return boxes
+
+
+def _is_continuation(run: TextBox, character: TextBox) -> bool:
+    is_same_line = abs(run.center_y - character.center_y) < run.height / 2
+    return is_same_line and -run.height < character.left - run.right < 0.7 * run.height
