@@ -1,0 +1,13 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <link rel="icon" href="data:," />
+    <title>Ripely</title>
+  </head>
+  <body>
+    <main id="phone"></main>
+    <aside id="dev-panel" aria-label="Developer panel"></aside>
+  </body>
+</html>

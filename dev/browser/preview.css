@@ -1,0 +1,81 @@
+@font-face {
+  font-family: 'Fraunces-Bold';
+  src: url('../../assets/fonts/Fraunces-Bold.ttf');
+}
+
+@font-face {
+  font-family: 'Fraunces-ExtraBold';
+  src: url('../../assets/fonts/Fraunces-ExtraBold.ttf');
+}
+
+@font-face {
+  font-family: 'PlusJakartaSans-Regular';
+  src: url('../../assets/fonts/PlusJakartaSans-Regular.ttf');
+}
+
+@font-face {
+  font-family: 'PlusJakartaSans-Medium';
+  src: url('../../assets/fonts/PlusJakartaSans-Medium.ttf');
+}
+
+@font-face {
+  font-family: 'PlusJakartaSans-SemiBold';
+  src: url('../../assets/fonts/PlusJakartaSans-SemiBold.ttf');
+}
+
+@font-face {
+  font-family: 'PlusJakartaSans-Bold';
+  src: url('../../assets/fonts/PlusJakartaSans-Bold.ttf');
+}
+
+html,
+body {
+  height: 100%;
+  margin: 0;
+}
+
+/* Each font file is one weight, as on the phone. */
+body {
+  font-synthesis: none;
+  -webkit-font-smoothing: antialiased;
+}
+
+/* The transform makes the frame the containing block of fixed elements. */
+#phone {
+  display: flex;
+  height: 100%;
+  overflow: clip;
+  transform: translateZ(0);
+}
+
+#dev-panel {
+  display: none;
+}
+
+@media (min-width: 700px) {
+  body {
+    display: flex;
+    align-items: safe center;
+    justify-content: center;
+    gap: 32px;
+    background: #e9e1d6;
+  }
+
+  #phone {
+    flex: none;
+    width: 390px;
+    height: 844px;
+    margin: 16px 0;
+    border-radius: 44px;
+    box-shadow:
+      0 0 0 10px #211813,
+      0 24px 60px rgb(33 24 19 / 35%);
+  }
+
+  #dev-panel {
+    display: block;
+    flex: 0 1 320px;
+    max-height: 844px;
+    overflow-y: auto;
+  }
+}
