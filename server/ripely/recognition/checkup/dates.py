@@ -1,0 +1,144 @@
+"""Reads the dates of a report and picks the one of this visit."""
+
+import re
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import date
+
+from ripely.recognition.checkup.lines import CELL_SEPARATOR, Line
+
+MIN_YEAR = 1990
+
+_MONTH_NAMES = [
+    "jan(?:uary|v|vier)?",
+    "feb(?:ruary)?|fevr?(?:ier)?",
+    "mar(?:ch|s)?",
+    "apr(?:il)?|avr(?:il)?",
+    "may|mai",
+    "june?|juin",
+    "july?|juil(?:let)?",
+    "aug(?:ust)?|aout",
+    "sept?(?:ember|embre)?",
+    "oct(?:ober|obre)?",
+    "nov(?:ember|embre)?",
+    "dec(?:ember|embre)?",
+]
+_MONTH = "|".join(_MONTH_NAMES)
+# The Gregorian year before each Japanese era's first year.
+_ERA_OFFSETS = {"令和": 2018, "r": 2018, "平成": 1988, "h": 1988, "昭和": 1925, "s": 1925}
+# The lookahead keeps the hour out of the day when OCR drops the space before a time.
+_MONTH_AND_DAY = (
+    r"(?:\s*[年년]\s*|[-/.] ?)(\d\d?)(?:\s*[月월]\s*|[-/.] ?)(\d\d?)(?!\d?:\d)(?: ?[日일])?"
+)
+
+_YEAR_FIRST = re.compile(rf"(?<!\d)((?:19|20)\d\d){_MONTH_AND_DAY}")
+_ERA = re.compile(rf"(令和|平成|昭和|(?<![a-z])[rhs](?=\d))\s*(\d\d?|元){_MONTH_AND_DAY}")
+_YEAR_LAST = re.compile(r"(?<![\d.,/])(\d\d?)([-/.])(\d\d?)\2((?:19|20)\d\d|\d\d(?![\d.,/]))")
+_DAY_FIRST_NAMED = re.compile(
+    rf"(?<!\d)(\d\d?)(?:st|nd|rd|th|er)?[-/ ]?({_MONTH})\.?[-/, ]*(\d{{4}}|(?<=-)\d\d)"
+)
+_MONTH_FIRST_NAMED = re.compile(rf"(?<![a-z])({_MONTH})\.? ?(\d\d?)(?:st|nd|rd|th)?[, ]+(\d{{4}})")
+DATE_PATTERN = re.compile(
+    "|".join(
+        [
+            _YEAR_FIRST.pattern,
+            _ERA.pattern,
+            r"(?<![\d.,/])\d\d?(?:/\d\d?/|-\d\d?-|\.\d\d?\.)(?:(?:19|20)\d\d|\d\d(?![\d.,/]))",
+            _DAY_FIRST_NAMED.pattern,
+            _MONTH_FIRST_NAMED.pattern,
+        ]
+    )
+)
+
+_OTHER_DATE_CAPTION = re.compile(
+    r"birth|\bd\.?o\.?b|born|naissance|\bne ?\(?e?\)? le|生年月日|出生|생년월일|previous|prior|last"
+    r"|next|anterior|anterieur|preced|前回|前々回|次回|上次|下次|이전|다음"
+)
+# Captions from the most to the least likely to name the day of the examination.
+_VISIT_CAPTIONS = [
+    re.compile(
+        r"collect|drawn|sampl|taken|exam|visit|service|checkup|test date|date of test|prelev"
+        r"|consultation|受診|健診|検診|検査|採[血取]|実施|体检|检查|采[样集血]|검진|검사|채[혈취]|수검"
+    ),
+    re.compile(r"receiv|regist|order|enregistr|dossier|受付|送检|接收|检验|접수"),
+    re.compile(r"date|日|일"),
+]
+
+
+@dataclass(frozen=True)
+class PrintedDate:
+    value: date
+    start: int
+    end: int
+
+
+def is_day_first(text: str, *, default: bool) -> bool:
+    """Tell 03/04/2026's order from a date in `text` that has only one valid reading."""
+    for match in _YEAR_LAST.finditer(text):
+        first, second = int(match.group(1)), int(match.group(3))
+        if (first > 12) != (second > 12):
+            return first > 12
+    return default
+
+
+def find_dates(text: str, *, day_first: bool) -> list[PrintedDate]:
+    dates = []
+    for match in DATE_PATTERN.finditer(text):
+        try:
+            dates.append(PrintedDate(_parse_date(match.group(), day_first), *match.span()))
+        except ValueError:
+            continue
+    return dates
+
+
+def find_visit_date(lines: Sequence[Line], *, day_first: bool, today: date) -> date | None:
+    """Return the date with the best caption, and the latest of several with equal captions."""
+    ranked_dates = []
+    heading_line = Line("", [])
+    for line in lines:
+        caption_start = 0
+        for printed in find_dates(line.text, day_first=day_first):
+            cells = line.text[caption_start : printed.start].strip(" :\t").split(CELL_SEPARATOR)
+            caption_start = printed.end
+            caption = cells[-1]
+            if _rank_caption(caption) == len(_VISIT_CAPTIONS):
+                center = line.get_center(printed.start, printed.end)
+                caption += heading_line.find_nearest_cell(center)
+            is_plausible = printed.value.year >= MIN_YEAR and printed.value <= today
+            if is_plausible and not _OTHER_DATE_CAPTION.search(caption):
+                ranked_dates.append((-_rank_caption(caption), printed.value))
+        if caption_start == 0:
+            heading_line = line
+    return max(ranked_dates)[1] if ranked_dates else None
+
+
+def _rank_caption(caption: str) -> int:
+    ranks = (rank for rank, pattern in enumerate(_VISIT_CAPTIONS) if pattern.search(caption))
+    return next(ranks, len(_VISIT_CAPTIONS))
+
+
+def _parse_date(text: str, day_first: bool) -> date:
+    if match := _YEAR_FIRST.fullmatch(text):
+        return date(*map(int, match.groups()))
+    if match := _ERA.fullmatch(text):
+        era, year, month, day = match.groups()
+        return date(_ERA_OFFSETS[era] + int(year.replace("元", "1")), int(month), int(day))
+    if match := _YEAR_LAST.fullmatch(text):
+        first, _, second, year = match.groups()
+        day, month = (first, second) if day_first else (second, first)
+        return date(_expand_year(year), int(month), int(day))
+    if match := _DAY_FIRST_NAMED.fullmatch(text):
+        day, month, year = match.groups()
+        return date(_expand_year(year), _parse_month(month), int(day))
+    if match := _MONTH_FIRST_NAMED.fullmatch(text):
+        month, day, year = match.groups()
+        return date(int(year), _parse_month(month), int(day))
+    raise ValueError("text matches no date format")
+
+
+def _expand_year(year: str) -> int:
+    return int(year) + (2000 if len(year) == 2 else 0)
+
+
+def _parse_month(name: str) -> int:
+    return next(index for index, names in enumerate(_MONTH_NAMES, 1) if re.fullmatch(names, name))

@@ -1,0 +1,138 @@
+"""Finds the names of tests in a line, in all five languages."""
+
+import re
+from dataclasses import dataclass, replace
+
+from ripely.recognition.checkup.measures import Measure
+
+BLOOD_PRESSURE = (Measure.SYSTOLIC, Measure.DIASTOLIC)
+
+
+@dataclass(frozen=True)
+class Label:
+    """A test name. `measures` is empty for a different test with a similar name."""
+
+    measures: tuple[Measure, ...]
+    start: int
+    end: int
+
+
+def _match_words(alternatives: str) -> str:
+    return rf"(?<![a-z])(?:{alternatives})(?![a-z])"
+
+
+# OCR confuses l, 1 and i in these abbreviations.
+_LDL = r"[l1i]\.?d\.?[l1i]"
+_HDL = r"h\.?d\.?[l1i]"
+_CHOLESTEROL = r"(?:[ -]?(?:cholesterol|chol|cho|c))?"
+
+# Earlier entries win where several match at the same index.
+_PATTERNS: list[tuple[tuple[Measure, ...], str]] = [
+    (
+        (),
+        _match_words(
+            rf"(?:non|n)[ -]*{_HDL}{_CHOLESTEROL}|v[ -]?{_LDL}{_CHOLESTEROL}|ratio|rapport"
+            r"|(?:non[ -]high|very[ -]low)[ -]density|avg\.? glu"
+            rf"|(?:sd|ox|small(?: dense)?|oxidi[sz]ed|large|medium)[ -]*(?:{_LDL}|{_HDL})"
+            rf"|(?:{_LDL}|{_HDL})[ -]*(?:p|particles?|size|pattern|peak|small|medium|large)"
+            rf"|(?:{_LDL}|tg|tc|ct|chol[a-z.]*|total|trig[a-z]*)(?:-?c)? ?[/:] ?(?:{_HDL}|{_LDL})"
+            rf"(?:-?c)?|{_HDL}(?:-?c)? ?/ ?{_LDL}(?:-?c)?"
+            r"|(?:average|mean|avg\.?|random|urine|urinary|non[ -]?fasting|post[ -]?prandial)"
+            r"(?: blood| plasma)? (?:glucose|sugar)|eag|random|urine|urinaire|post[ -]?prandiale?"
+            r"|pp|ogtt|hgpo|tolerance|(?<![\d.,])[12][ -]?(?:h|hrs?|hours?)|moyenne estimee|glycemie moyenne"
+            r"|jds|pulse pressure|thyroglobulin|anti-?tg|tg-?ab"
+        )
+        + r"|非高密度|极低密度|小而密|小密低密度|氧化低密度|比值|(?<=[a-z)])比|尿糖|尿葡萄糖"
+        r"|随時血糖|随時(?!中性)|食後|負荷|随机|餐后|平均血糖|甲状腺球蛋白"
+        r"|요당|무작위|식후|비고밀도|초저밀도",
+    ),
+    (
+        (Measure.HBA1C,),
+        _match_words(
+            r"(?:h[bg]{1,2}|ha?emoglobine?)? ?a ?[1li] ?c|(?:glycated|glycosylated) ha?emoglobin"
+            r"|(?:hemoglobine|hb) (?:glyquee|glycosylee)|glycoha?emoglobin"
+        )
+        + r"|糖化血[红紅]蛋白|糖化血色素|(?:グリコ|糖化)ヘモグロビン|당화혈색소",
+    ),
+    (
+        (Measure.LDL,),
+        _match_words(rf"{_LDL}{_CHOLESTEROL}|low[ -]density lipoproteins?")
+        + r"|低密度脂?蛋?白?|低比重|悪玉|저밀도",
+    ),
+    (
+        (Measure.HDL,),
+        _match_words(rf"{_HDL}{_CHOLESTEROL}|high[ -]density lipoproteins?")
+        + r"|高密度脂?蛋?白?|高比重|善玉|고밀도",
+    ),
+    (
+        (Measure.TRIGLYCERIDES,),
+        _match_words(r"tr[il]g[l1i]ycer[il]des?|triacylglycerols?|trigs?|tg")
+        + r"|中性脂肪|ト[リり]グ[リり]セ[リラ]イ?ド"
+        r"|甘油三[酯脂]|三酰甘油|중성지방|트리글리세라?[이리]드",
+    ),
+    (
+        (Measure.FASTING_GLUCOSE,),
+        _match_words(r"g[l1i]ucose|glycemie|blood sugar|glu|fbs|fpg|fbg")
+        + r"|血糖|葡萄糖|グルコース|혈당|포도당",
+    ),
+    (
+        (Measure.SYSTOLIC,),
+        _match_words(r"systolic|systolique|sbp|sys|(?<=\()pas(?=\))")
+        + r"|[収收][縮缩][期压壓]|最[高大]血[圧压]|(?<![低血])高压|수축기|최고혈압",
+    ),
+    (
+        (Measure.DIASTOLIC,),
+        _match_words(r"diastolic|diastolique|dbp|dia|pad")
+        + r"|[拡扩擴][張张]期|舒[张張][压壓期]|最[低小]血[圧压]|低压|이완기|확장기|최저혈압",
+    ),
+    (
+        BLOOD_PRESSURE,
+        _match_words(r"blood pressure|b\.?p|(?:tension|pression)(?: arterielle)?|ta|pa")
+        + r"|血[圧压壓]|혈압",
+    ),
+]
+_LABEL = re.compile("|".join(f"({pattern})" for _, pattern in _PATTERNS))
+# "Highest" and "lowest" name a pressure only on their own or after "blood pressure".
+_BARE_PRESSURE = re.compile(r"(?<![^\s(/・圧압])(?:(最高|최고)|最低|최저)(?![^\s)/・(])")
+_STANDALONE_DIGIT = re.compile(r"(?<![a-z])\d(?![a-z回次차小時시])")
+
+
+def find_labels(text: str) -> list[Label]:
+    """Return the labels of `text` from left to right, joining names that form one label."""
+    matches = [
+        Label(_PATTERNS[match.lastindex - 1][0], *match.span())
+        for match in _LABEL.finditer(text)
+        if match.lastindex
+    ]
+    matches += [
+        Label((Measure.SYSTOLIC if match.group(1) else Measure.DIASTOLIC,), *match.span())
+        for match in _BARE_PRESSURE.finditer(text)
+    ]
+    labels: list[Label] = []
+    for label in sorted(matches, key=lambda match: match.start):
+        joined = _join_labels(labels[-1], label, text) if labels else None
+        if joined:
+            labels[-1] = joined
+        else:
+            labels.append(label)
+    return labels
+
+
+def _join_labels(first: Label, second: Label, text: str) -> Label | None:
+    """Join "血压 收缩压", "甘油三酯 (TG)" or "Glucose, random" into one label."""
+    gap = text[first.end : second.start]
+    if _STANDALONE_DIGIT.search(gap):
+        return None
+    joined = replace(first, end=second.end)
+    is_same_cell = "\t" not in gap
+    if not first.measures or not second.measures:
+        return replace(joined, measures=()) if is_same_cell else None
+    if first.measures == second.measures:
+        return joined
+    if (*first.measures, *second.measures) == BLOOD_PRESSURE and is_same_cell:
+        return replace(joined, measures=BLOOD_PRESSURE)
+    if first.measures == BLOOD_PRESSURE and second.measures[0] in BLOOD_PRESSURE:
+        return replace(joined, measures=second.measures)
+    if second.measures == BLOOD_PRESSURE and first.measures[0] in BLOOD_PRESSURE and is_same_cell:
+        return joined
+    return None

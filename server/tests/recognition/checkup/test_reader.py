@@ -1,0 +1,37 @@
+from datetime import date
+from pathlib import Path
+
+from ripely.catalog.vocabulary import Language
+from ripely.recognition.checkup.reader import recognize_checkup
+
+SAMPLE_DIRECTORY = Path(__file__).parents[4] / "dev" / "samples"
+
+
+def test_reads_the_text_layer_of_a_pdf():
+    reading = recognize_checkup((SAMPLE_DIRECTORY / "checkup.pdf").read_bytes(), Language.EN)
+
+    assert reading.date == date(2026, 12, 8)
+    assert reading.values == {
+        "systolic": 134,
+        "diastolic": 86,
+        "fastingGlucose": 98,
+        "hba1c": 5.5,
+        "ldl": 124,
+        "hdl": 60,
+        "triglycerides": 118,
+    }
+
+
+def test_reads_a_tilted_photo():
+    reading = recognize_checkup((SAMPLE_DIRECTORY / "checkup.jpg").read_bytes(), Language.EN)
+
+    assert reading.date == date(2026, 6, 16)
+    assert reading.values == {
+        "systolic": 142,
+        "diastolic": 91,
+        "fastingGlucose": 104,
+        "hba1c": 5.8,
+        "ldl": 146,
+        "hdl": 52,
+        "triglycerides": 163,
+    }
