@@ -1,0 +1,1 @@
+"""Recipe suggestions and saved recipes."""

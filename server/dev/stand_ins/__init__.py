@@ -1,0 +1,1 @@
+"""Local replacements for the services that a deployment provides."""

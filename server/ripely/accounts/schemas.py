@@ -1,0 +1,60 @@
+import unicodedata
+from typing import Annotated, Literal
+from uuid import UUID
+
+from pydantic import BeforeValidator, EmailStr, Field, StringConstraints
+
+from ripely.catalog.vocabulary import Language
+from ripely.core.schemas import Name, RequestModel, ResponseModel, Timestamp
+from ripely.subscriptions.models import Tier
+
+MAX_PASSWORD_LENGTH = 256
+
+
+def normalize_email(value: object) -> object:
+    """Fold full-width characters and case, and drop surrounding whitespace."""
+    return unicodedata.normalize("NFKC", value).strip().lower() if isinstance(value, str) else value
+
+
+Email = Annotated[EmailStr, BeforeValidator(normalize_email)]
+NewPassword = Annotated[str, StringConstraints(min_length=8, max_length=MAX_PASSWORD_LENGTH)]
+ReminderDays = Literal[1, 3, 7]
+
+
+class SignUpRequest(RequestModel):
+    email: Email
+    password: NewPassword
+    display_name: Name
+    language: Language
+
+
+class LogInRequest(RequestModel):
+    email: Email
+    password: str = Field(min_length=1, max_length=MAX_PASSWORD_LENGTH)
+
+
+class ProfileUpdate(RequestModel):
+    """An absent or null field keeps its value."""
+
+    display_name: Name | None = None
+    language: Language | None = None
+    reminder_days: ReminderDays | None = None
+    notifications_on: bool | None = None
+
+
+class Profile(ResponseModel):
+    uid: UUID
+    email: str
+    email_verified: bool
+    display_name: str
+    language: Language
+    reminder_days: ReminderDays
+    notifications_on: bool
+    tier: Tier
+    family_id: UUID | None
+    created_at: Timestamp
+
+
+class AuthResponse(ResponseModel):
+    token: str
+    profile: Profile

@@ -1,0 +1,11 @@
+from fastapi import APIRouter
+
+from ripely.accounts.dependencies import CurrentUser
+from ripely.catalog.schemas import Catalog, load_catalog
+
+router = APIRouter(tags=["catalog"])
+
+
+@router.get("/catalog")
+def get_catalog(user: CurrentUser) -> Catalog:
+    return load_catalog()

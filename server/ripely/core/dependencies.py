@@ -1,0 +1,51 @@
+"""FastAPI dependencies. Those without I/O are async, which keeps them off the thread pool."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from typing import Annotated
+
+from anyio import CancelScope, to_thread
+from fastapi import Depends
+from fastapi.requests import HTTPConnection
+from sqlmodel import Session
+
+from ripely.core.resources import Resources, create_session
+
+
+async def get_resources(connection: HTTPConnection) -> Resources:
+    resources: Resources = connection.app.state.resources
+    return resources
+
+
+@asynccontextmanager
+async def open_request_transaction(connection: HTTPConnection) -> AsyncIterator[Session]:
+    """Yield a session that commits at the end of the block, or rolls back on an exception.
+
+    Requests wait for a database connection here, on the event loop. If they waited in the thread
+    pool, they could occupy every thread while the connections' holders need one to finish.
+    """
+    async with connection.app.state.database_semaphore:
+        session = create_session(connection.app.state.resources)
+        try:
+            yield session
+            if session.in_transaction():
+                await to_thread.run_sync(session.commit)
+        finally:
+            if session.in_transaction():
+                with CancelScope(shield=True):
+                    await to_thread.run_sync(session.close)
+
+
+async def get_session(connection: HTTPConnection) -> AsyncIterator[Session]:
+    async with open_request_transaction(connection) as session:
+        yield session
+
+
+async def get_client_address(connection: HTTPConnection) -> str:
+    return connection.client.host if connection.client else "unknown"
+
+
+AppResources = Annotated[Resources, Depends(get_resources)]
+# The function scope commits before the response is sent, so an acknowledged write is durable.
+DatabaseSession = Annotated[Session, Depends(get_session, scope="function")]
+ClientAddress = Annotated[str, Depends(get_client_address)]

@@ -1,0 +1,1 @@
+"""Family groups, which share one pantry and one list."""

@@ -1,0 +1,81 @@
+"""The composition root of the API."""
+
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager, suppress
+from importlib.metadata import version
+
+from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
+from pydantic.alias_generators import to_camel
+
+from ripely.accounts.router import router as accounts_router
+from ripely.catalog.router import router as catalog_router
+from ripely.catalog.schemas import load_catalog
+from ripely.checkups.router import router as checkups_router
+from ripely.core.error_handlers import add_error_handlers
+from ripely.core.errors import ErrorResponse
+from ripely.core.health import router as health_router
+from ripely.core.middleware import RequestLimitMiddleware, RequestLogMiddleware
+from ripely.core.resources import Resources
+from ripely.pantries.router import router as pantries_router
+from ripely.products.router import router as products_router
+from ripely.recipes.router import router as recipes_router
+from ripely.scans.router import router as scans_router
+from ripely.shopping_lists.items_router import router as list_items_router
+from ripely.sync.live import LiveHub
+from ripely.sync.router import router as sync_router
+
+ROUTERS = [
+    sync_router,
+    pantries_router,
+    list_items_router,
+    accounts_router,
+    catalog_router,
+    scans_router,
+    products_router,
+    recipes_router,
+    checkups_router,
+    health_router,
+]
+
+
+@asynccontextmanager
+async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    resources: Resources = app.state.resources
+    app.state.database_semaphore = asyncio.Semaphore(resources.settings.database_pool_size)
+    app.state.live_hub = hub = LiveHub(resources.settings)
+    listener = asyncio.create_task(hub.listen())
+    await hub.has_attempted_connection.wait()
+    yield
+    listener.cancel()
+    with suppress(asyncio.CancelledError):
+        await listener
+    resources.engine.dispose()
+
+
+def create_api() -> FastAPI:
+    """Create the routes without their resources, which is enough for the OpenAPI document."""
+    app = FastAPI(
+        title="Ripely",
+        version=version("ripely"),
+        lifespan=run_lifespan,
+        docs=None,
+        responses={"4XX": {"model": ErrorResponse, "description": "The request was refused."}},
+        generate_unique_id_function=lambda route: to_camel(route.name),
+    )
+    for router in ROUTERS:
+        app.include_router(router)
+    add_error_handlers(app)
+    app.add_middleware(GZipMiddleware, minimum_size=4096, compresslevel=1)
+    app.add_middleware(RequestLimitMiddleware)
+    app.add_middleware(RequestLogMiddleware)
+    return app
+
+
+def create_app(resources: Resources) -> FastAPI:
+    app = create_api()
+    app.state.resources = resources
+    # Parsing the catalog here keeps it out of the first request.
+    load_catalog()
+    return app

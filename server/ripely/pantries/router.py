@@ -1,0 +1,55 @@
+from fastapi import APIRouter
+
+from ripely.accounts.dependencies import CurrentUser
+from ripely.core.dependencies import DatabaseSession
+from ripely.pantries.schemas import PantryItemInput, PantryItemPage, PantryItemRecord
+from ripely.pantries.service import PANTRY_ITEMS
+from ripely.sync import items
+from ripely.sync.schemas import ContainerId, Cursor, DeletionTime, ItemId
+
+router = APIRouter(prefix="/pantries/{containerId}/items", tags=["pantries"])
+
+
+@router.get("", response_model=PantryItemPage)
+def list_pantry_items(
+    container_id: ContainerId, user: CurrentUser, session: DatabaseSession, since: Cursor = 0
+) -> items.Page:
+    return items.list_changes(
+        session, PANTRY_ITEMS, container_id=container_id, user_id=user.id, since=since
+    )
+
+
+@router.put("/{itemId}", response_model=PantryItemRecord)
+def put_pantry_item(
+    container_id: ContainerId,
+    item_id: ItemId,
+    body: PantryItemInput,
+    user: CurrentUser,
+    session: DatabaseSession,
+) -> items.Record:
+    return items.put_item(
+        session,
+        PANTRY_ITEMS,
+        container_id=container_id,
+        item_id=item_id,
+        user_id=user.id,
+        item=body,
+    )
+
+
+@router.delete("/{itemId}", response_model=PantryItemRecord)
+def delete_pantry_item(
+    container_id: ContainerId,
+    item_id: ItemId,
+    user: CurrentUser,
+    session: DatabaseSession,
+    deleted_at: DeletionTime = None,
+) -> items.Record:
+    return items.delete_item(
+        session,
+        PANTRY_ITEMS,
+        container_id=container_id,
+        item_id=item_id,
+        user_id=user.id,
+        deleted_at=deleted_at,
+    )

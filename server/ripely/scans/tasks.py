@@ -1,0 +1,3 @@
+from ripely.core.tasks import TaskDefinition
+
+TASKS: list[TaskDefinition] = []

@@ -1,0 +1,1 @@
+"""Shopping lists, their items and their guests."""

@@ -1,0 +1,50 @@
+from fastapi import APIRouter
+
+from ripely.accounts.dependencies import CurrentUser
+from ripely.core.dependencies import DatabaseSession
+from ripely.shopping_lists.schemas import ListItemInput, ListItemPage, ListItemRecord
+from ripely.shopping_lists.service import LIST_ITEMS
+from ripely.sync import items
+from ripely.sync.schemas import ContainerId, Cursor, DeletionTime, ItemId
+
+router = APIRouter(prefix="/lists/{containerId}/items", tags=["lists"])
+
+
+@router.get("", response_model=ListItemPage)
+def list_list_items(
+    container_id: ContainerId, user: CurrentUser, session: DatabaseSession, since: Cursor = 0
+) -> items.Page:
+    return items.list_changes(
+        session, LIST_ITEMS, container_id=container_id, user_id=user.id, since=since
+    )
+
+
+@router.put("/{itemId}", response_model=ListItemRecord)
+def put_list_item(
+    container_id: ContainerId,
+    item_id: ItemId,
+    body: ListItemInput,
+    user: CurrentUser,
+    session: DatabaseSession,
+) -> items.Record:
+    return items.put_item(
+        session, LIST_ITEMS, container_id=container_id, item_id=item_id, user_id=user.id, item=body
+    )
+
+
+@router.delete("/{itemId}", response_model=ListItemRecord)
+def delete_list_item(
+    container_id: ContainerId,
+    item_id: ItemId,
+    user: CurrentUser,
+    session: DatabaseSession,
+    deleted_at: DeletionTime = None,
+) -> items.Record:
+    return items.delete_item(
+        session,
+        LIST_ITEMS,
+        container_id=container_id,
+        item_id=item_id,
+        user_id=user.id,
+        deleted_at=deleted_at,
+    )

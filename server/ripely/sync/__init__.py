@@ -1,0 +1,1 @@
+"""The one synchronization mechanism of pantries and shopping lists."""

@@ -1,0 +1,104 @@
+"""Creating, locking and finding containers, and deciding who may use them."""
+
+from collections.abc import Collection, Sequence
+from dataclasses import dataclass
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import bindparam
+from sqlmodel import Session, col, func, or_, select
+
+from ripely.core.errors import ApiError, ErrorCode
+from ripely.families.lapse import FAMILY_PLAN_EXPIRY
+from ripely.families.models import Family, FamilyMember
+from ripely.sync.models import Container, ContainerKind, ContainerMember
+
+MEMBER_IDS = (
+    select(func.array_agg(ContainerMember.user_id))
+    .where(ContainerMember.container_id == Container.id)
+    .scalar_subquery()
+)
+SELECT_ACCESS = (
+    select(Container, MEMBER_IDS, FAMILY_PLAN_EXPIRY)
+    .outerjoin(Family)
+    .where(Container.id == bindparam("container_id"), Container.kind == bindparam("kind"))
+    .execution_options(populate_existing=True)
+)
+LOCK_CONTAINER = (
+    select(Container.id).where(Container.id == bindparam("container_id")).with_for_update()
+)
+
+
+@dataclass(frozen=True)
+class ContainerAccess:
+    container: Container
+    member_ids: Sequence[UUID]
+    family_plan_expires_at: datetime | None
+
+
+def get_access(
+    session: Session, *, kind: ContainerKind, container_id: UUID, user_id: UUID
+) -> ContainerAccess:
+    """Return a container of which the user is a member. Any other one answers not_found."""
+    row = session.exec(SELECT_ACCESS, params={"container_id": container_id, "kind": kind}).first()
+    if row is not None:
+        access = ContainerAccess(*row)
+        if user_id in access.member_ids:
+            return access
+    raise ApiError(ErrorCode.NOT_FOUND, f"No {kind} has the ID {container_id}.")
+
+
+def lock_and_get_access(
+    session: Session, *, kind: ContainerKind, container_id: UUID, user_id: UUID
+) -> ContainerAccess:
+    # Two statements: only one that starts after the lock sees a removal that it waited for.
+    session.exec(LOCK_CONTAINER, params={"container_id": container_id})
+    return get_access(session, kind=kind, container_id=container_id, user_id=user_id)
+
+
+def lock_containers(session: Session, container_ids: Collection[UUID]) -> Sequence[Container]:
+    """Lock containers in ID order, which prevents deadlocks, and refresh their rows."""
+    return session.exec(
+        select(Container)
+        .where(col(Container.id).in_(container_ids))
+        .order_by(col(Container.id))
+        .with_for_update()
+        .execution_options(populate_existing=True)
+    ).all()
+
+
+def create_container(session: Session, container: Container, *, member_id: UUID) -> Container:
+    session.add(container)
+    session.flush()
+    session.add(ContainerMember(container_id=container.id, user_id=member_id))
+    return container
+
+
+def create_default_containers(session: Session, *, user_id: UUID) -> None:
+    for kind in ContainerKind:
+        create_container(session, Container(kind=kind, user_id=user_id), member_id=user_id)
+
+
+def get_default_container_id(session: Session, *, user_id: UUID, kind: ContainerKind) -> UUID:
+    """Return the family's container while the user is in one, and otherwise the user's own."""
+    family_id = select(FamilyMember.family_id).where(FamilyMember.user_id == user_id)
+    return session.exec(
+        select(Container.id)
+        .where(
+            or_(Container.user_id == user_id, Container.family_id == family_id.scalar_subquery()),
+            Container.kind == kind,
+            col(Container.name).is_(None),
+        )
+        .order_by(col(Container.family_id).nulls_last())
+        .limit(1)
+    ).one()
+
+
+def list_peer_ids(session: Session, *, user_id: UUID) -> Sequence[UUID]:
+    """Return everyone who shares a container with the user, the user included."""
+    container_ids = select(ContainerMember.container_id).where(ContainerMember.user_id == user_id)
+    return session.exec(
+        select(ContainerMember.user_id)
+        .where(col(ContainerMember.container_id).in_(container_ids))
+        .distinct()
+    ).all()

@@ -1,0 +1,45 @@
+"""Test doubles and concurrency utilities."""
+
+from concurrent.futures import ThreadPoolExecutor
+from threading import Barrier
+
+from dev.stand_ins.smtp import ReceivedMail
+from ripely.core.mail import SEND_MAIL_TASK
+from ripely.worker import TASKS
+
+
+class RecordingTaskQueue:
+    """Keeps tasks as (name, arguments) until a test runs them. Mail is kept, and not sent."""
+
+    def __init__(self):
+        self.tasks = []
+        self.mails = []
+
+    def enqueue(self, name, *arguments):
+        if name == SEND_MAIL_TASK:
+            recipient, subject, body = arguments
+            self.mails.append(ReceivedMail(to=recipient, subject=subject, body=body))
+        else:
+            self.tasks.append((name, arguments))
+
+    def run_tasks(self, resources):
+        functions = {task.name: task.function for task in TASKS}
+        while self.tasks:
+            name, arguments = self.tasks.pop(0)
+            functions[name](resources, *arguments)
+
+
+def run_concurrently(functions):
+    """Start all `functions` at the same moment and return their results in order."""
+    barrier = Barrier(len(functions))
+
+    def run_function(function):
+        barrier.wait()
+        return function()
+
+    with ThreadPoolExecutor(len(functions)) as executor:
+        return list(executor.map(run_function, functions))
+
+
+def get_error(response):
+    return response.status_code, response.json()["code"]
