@@ -137,7 +137,6 @@ export const pictures = {
   sake: require('./sake.webp'),
   salt: require('./salt.webp'),
   sandwich: require('./sandwich.webp'),
-  sauce_droplet: require('./sauce_droplet.webp'),
   seedling: require('./seedling.webp'),
   shallow_pan_of_food: require('./shallow_pan_of_food.webp'),
   shaved_ice: require('./shaved_ice.webp'),

@@ -648,7 +648,7 @@
   shelf_life_source: FoodKeeper 33 (Yogurt)
   grams_per_unit: {piece: 125, pack: 500}
   grams_per_ml: 1.05
-  allergens: [milk, gelatin, apple, peach]
+  allergens: [milk, beef, pork, gelatin, apple, peach]
   is_vegetarian: false
   nutrients:
     kcal: 102
@@ -687,6 +687,36 @@
     carbs_g: 12.2
     salt_g: 0.1
     source: MEXT 13027 (<牛乳及び乳製品> (発酵乳･乳酸菌飲料) ヨーグルト ドリンクタイプ 加糖)
+
+- id: fromage_blanc
+  names:
+    en: Fromage blanc
+    ja: フロマージュブラン
+    zh: 法式白奶酪
+    fr: Fromage blanc
+    ko: 프로마주 블랑
+  aliases:
+    en: [quark, fromage frais]
+    ja: []
+    zh: [夸克奶酪]
+    fr: [faisselle, petits-suisses, petit-suisse]
+    ko: []
+  picture: bowl_with_spoon
+  unit: pack
+  location: fridge
+  shelf_life_days: {fridge: 8}
+  shelf_life_source: FoodKeeper 546 (Quark, fresh cheese)
+  grams_per_unit: {pack: 500, piece: 100}
+  grams_per_ml: 1.05
+  allergens: [milk]
+  is_vegetarian: true
+  nutrients:
+    kcal: 84
+    protein_g: 4.5
+    fat_g: 5.5
+    carbs_g: 3.6
+    salt_g: 0.09
+    source: Ciqual 19641 (Drained soft fresh cheese, around 6% fat)
 
 - id: cheese
   names:
@@ -1398,7 +1428,7 @@
   shelf_life_source: estimate
   grams_per_unit: {piece: 110, pack: 440}
   grams_per_ml: 1
-  allergens: [egg, soy, milk, gelatin]
+  allergens: [egg, soy, milk, beef, pork, gelatin]
   is_vegetarian: false
   nutrients:
     kcal: 116

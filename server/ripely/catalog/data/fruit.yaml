@@ -671,7 +671,7 @@
     zh: [脆柿]
     fr: [kaki]
     ko: [단감, 홍시, 대봉]
-  picture: tangerine
+  picture: pumpkin
   unit: piece
   location: fridge
   shelf_life_days: {fridge: 10, pantry: 4}

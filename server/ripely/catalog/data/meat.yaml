@@ -1548,7 +1548,7 @@
   shelf_life_source: FoodKeeper 563 (Pate, meat)
   grams_per_unit: {pack: 180}
   grams_per_ml: 1
-  allergens: [gluten, egg, milk, sulphite, pork, chicken, gelatin]
+  allergens: [gluten, egg, milk, sulphite, beef, pork, chicken, gelatin]
   is_vegetarian: false
   nutrients:
     kcal: 323

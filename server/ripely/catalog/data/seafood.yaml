@@ -186,7 +186,7 @@
     fr: Thon frais
     ko: 생참치
   aliases:
-    en: [tuna steak, ahi, tuna]
+    en: [tuna steak, ahi]
     ja: [鮪, かつお, 鰹, めばちまぐろ, かつおのたたき]
     zh: [吞拿鱼]
     fr: [steak de thon]
@@ -597,6 +597,36 @@
     carbs_g: 0
     salt_g: 0.2
     source: MEXT 10198 (<魚類> たちうお 生)
+
+- id: yellow_croaker
+  names:
+    en: Yellow croaker
+    ja: いしもち
+    zh: 黄花鱼
+    fr: Courbine jaune
+    ko: 조기
+  aliases:
+    en: []
+    ja: [ぐち]
+    zh: [黄鱼, 小黄鱼]
+    fr: []
+    ko: [굴비, 참조기]
+  picture: fish
+  unit: piece
+  location: fridge
+  shelf_life_days: {fridge: 1, freezer: 120}
+  shelf_life_source: FoodKeeper 145 (Lean fish, pollock, ocean perch, rockfish, sea trout.)
+  grams_per_unit: {piece: 200}
+  grams_per_ml: 1
+  allergens: [fish]
+  is_vegetarian: false
+  nutrients:
+    kcal: 78
+    protein_g: 18
+    fat_g: 0.8
+    carbs_g: 0
+    salt_g: 0.2
+    source: MEXT 10117 (<魚類> ぐち 生)
 
 - id: carp
   names:
