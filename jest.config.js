@@ -1,5 +1,6 @@
 // Packages that are published as ES modules, Flow or JSX.
 const TRANSFORMED_PACKAGES = [
+  '@bugsnag',
   '@gorhom',
   '@react-native[^/]*',
   '@react-navigation',

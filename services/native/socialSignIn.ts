@@ -1,0 +1,76 @@
+import { appleAuth } from '@invertase/react-native-apple-authentication';
+import {
+  GoogleSignin,
+  isErrorWithCode,
+} from '@react-native-google-signin/google-signin';
+import { Platform } from 'react-native';
+
+import type { SocialIdentity, SocialProvider, SocialSignIn } from '../types';
+
+interface GoogleClientIds {
+  webClientId: string | undefined;
+  iosClientId: string | undefined;
+}
+
+function requireToken(
+  provider: SocialProvider,
+  idToken: string | null,
+): string {
+  if (!idToken) {
+    throw new Error(`Sign-in with provider=${provider} returned no ID token.`);
+  }
+  return idToken;
+}
+
+async function signInWithApple(): Promise<SocialIdentity | null> {
+  try {
+    // The library creates the nonce, sends Apple its SHA-256 digest and returns it raw.
+    const { identityToken, nonce, fullName } = await appleAuth.performRequest({
+      requestedOperation: appleAuth.Operation.LOGIN,
+      requestedScopes: [appleAuth.Scope.FULL_NAME, appleAuth.Scope.EMAIL],
+    });
+    return {
+      idToken: requireToken('apple', identityToken),
+      nonce,
+      // Apple sends the name only with the first authorization.
+      displayName: fullName?.givenName || null,
+    };
+  } catch (error) {
+    if (isErrorWithCode(error) && error.code === appleAuth.Error.CANCELED) {
+      return null;
+    }
+    throw error;
+  }
+}
+
+async function signInWithGoogle(
+  clientIds: GoogleClientIds,
+): Promise<SocialIdentity | null> {
+  GoogleSignin.configure(clientIds);
+  await GoogleSignin.hasPlayServices();
+  const { data } = await GoogleSignin.signIn();
+  if (!data) {
+    return null;
+  }
+  // Ripely keeps its own session. Ending Google's makes the next sign-in offer every account.
+  await GoogleSignin.signOut();
+  return {
+    idToken: requireToken('google', data.idToken),
+    nonce: null,
+    displayName: data.user.name,
+  };
+}
+
+/** Offers Apple on iOS, and Google when the platform's client IDs are configured. */
+export function createSocialSignIn(clientIds: GoogleClientIds): SocialSignIn {
+  const isIos = Platform.OS === 'ios';
+  const providers: SocialProvider[] = isIos ? ['apple'] : [];
+  if (clientIds.webClientId && (!isIos || clientIds.iosClientId)) {
+    providers.push('google');
+  }
+  return {
+    providers,
+    signIn: provider =>
+      provider === 'apple' ? signInWithApple() : signInWithGoogle(clientIds),
+  };
+}
