@@ -1,0 +1,3 @@
+<resources>
+    <string name="reminder_channel_name">Rappels de péremption</string>
+</resources>

@@ -1,0 +1,3 @@
+<resources>
+    <string name="reminder_channel_name">到期提醒</string>
+</resources>
