@@ -3,6 +3,9 @@ const net = require('node:net');
 const { concurrently } = require('concurrently');
 const { API_PORT, METRO_PORT, PREVIEW_PORT } = require('./ports');
 
+// An iPhone that is not a simulator needs 0.0.0.0 here, as for the server.
+const METRO_HOST = process.env.API_HOST ?? '127.0.0.1';
+
 function isPortFree(port) {
   return new Promise(resolve => {
     const server = net.createServer();
@@ -27,7 +30,7 @@ async function startProcesses() {
       { name: 'server', command: 'poetry -C server run python -m dev' },
       {
         name: 'metro',
-        command: `react-native start --host 127.0.0.1 --port ${METRO_PORT} --no-interactive`,
+        command: `react-native start --host ${METRO_HOST} --port ${METRO_PORT} --no-interactive`,
       },
       { name: 'preview', command: 'npm run --silent preview' },
     ],
