@@ -790,6 +790,12 @@ foods:
     zh: 面粉
     fr: la farine
     ko: 밀가루
+  fried_tofu:
+    en: thin fried tofu
+    ja: 油揚げ
+    zh: 油豆皮
+    fr: l’aburaage
+    ko: 유부
   frozen_broccoli:
     en: broccoli
     ja: ブロッコリー
@@ -1066,6 +1072,12 @@ foods:
     zh: 牛奶
     fr: le lait
     ko: 우유
+  luncheon_meat:
+    en: luncheon meat
+    ja: ランチョンミート
+    zh: 午餐肉
+    fr: le jambon en boîte
+    ko: 통조림 햄
   macaroni:
     en: pasta
     ja: パスタ

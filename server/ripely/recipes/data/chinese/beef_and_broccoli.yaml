@@ -3,7 +3,7 @@ picture: shallow_pan_of_food
 minutes: 20
 servings: 2
 titles:
-  en: '{beef} and {broccoli} stir-fry'
+  en: Stir-fried {beef} with {broccoli}
   ja: '{beef}と{broccoli}の中華炒め'
   zh: '{broccoli}炒{beef}'
   fr: Sauté de {beef} à {broccoli}

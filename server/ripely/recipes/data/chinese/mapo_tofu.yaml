@@ -56,7 +56,7 @@ steps:
     - 中火热油，{ground_pork}炒4分钟至酥香，加豆瓣酱和{garlic}炒1分钟出红油。
     - 加入剩余的水和豆腐烧5分钟，淋入水淀粉轻推，再煮1分钟。
   fr:
-    - Coupez le tofu en cubes de 2 cm et hachez {garlic}. Délayez la fécule dans un peu de l’eau.
+    - Coupez le tofu en cubes de 2 cm et hachez {garlic}. Délayez la fécule dans un peu d’eau.
     - Chauffez l’huile à feu moyen et dorez {ground_pork} 4 minutes. Ajoutez le doubanjiang et {garlic} et remuez 1 minute, jusqu’à ce que l’huile rougisse.
     - Ajoutez le reste d’eau et le tofu, et laissez mijoter 5 minutes. Incorporez doucement la fécule délayée et faites bouillir 1 minute.
   ko:

@@ -3,7 +3,7 @@ picture: bowl_with_spoon
 minutes: 20
 servings: 2
 titles:
-  en: '{napa_cabbage} and tofu soup'
+  en: Tofu soup with {napa_cabbage}
   ja: '{napa_cabbage}と豆腐のスープ'
   zh: '{napa_cabbage}豆腐汤'
   fr: Soupe de {napa_cabbage} au tofu

@@ -3,7 +3,7 @@ picture: bowl_with_spoon
 minutes: 80
 servings: 3
 titles:
-  en: '{pork_rib} and {daikon} soup'
+  en: Slow-simmered soup with {pork_rib} and {daikon}
   ja: '{pork_rib}と{daikon}のスープ'
   zh: '{daikon}{pork_rib}汤'
   fr: Bouillon de {pork_rib} à {daikon}

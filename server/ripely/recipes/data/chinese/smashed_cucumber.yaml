@@ -3,7 +3,7 @@ picture: green_salad
 minutes: 15
 servings: 2
 titles:
-  en: Smashed {cucumber} salad
+  en: Smashed {cucumber} with garlic
   ja: たたき{cucumber}の中華和え
   zh: 拍{cucumber}
   fr: Salade de {cucumber} à l’ail et au vinaigre

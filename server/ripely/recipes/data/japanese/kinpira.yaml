@@ -3,7 +3,7 @@ picture: chopsticks
 minutes: 15
 servings: 2
 titles:
-  en: '{carrot} kinpira'
+  en: Kinpira-style {carrot}
   ja: '{carrot}のきんぴら'
   zh: 金平{carrot}
   fr: Kinpira de {carrot}

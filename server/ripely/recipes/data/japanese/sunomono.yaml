@@ -3,7 +3,7 @@ picture: green_salad
 minutes: 15
 servings: 2
 titles:
-  en: '{cucumber} sunomono'
+  en: Sunomono (vinegared {cucumber})
   ja: '{cucumber}の酢の物'
   zh: 日式醋拌{cucumber}
   fr: Sunomono de {cucumber}

@@ -3,7 +3,7 @@ picture: bowl_with_spoon
 minutes: 10
 servings: 2
 titles:
-  en: Miso soup with tofu and {japanese_leek}
+  en: Tofu miso soup with {japanese_leek}
   ja: 豆腐と{japanese_leek}のみそ汁
   zh: 豆腐{japanese_leek}味噌汤
   fr: Soupe miso au tofu et à {japanese_leek}
@@ -16,7 +16,7 @@ ingredients:
   - food_id: japanese_leek
     quantity: 60
     unit: g
-    alternatives: [green_onion, leek, spinach, komatsuna, bok_choy, choy_sum, swiss_chard, cabbage, napa_cabbage, enoki_mushroom, nameko_mushroom, shimeji_mushroom]
+    alternatives: [green_onion, leek, spinach, komatsuna, bok_choy, choy_sum, swiss_chard, cabbage, napa_cabbage, enoki_mushroom, nameko_mushroom, shimeji_mushroom, fried_tofu]
   - food_id: miso
     quantity: 4
     unit: tsp

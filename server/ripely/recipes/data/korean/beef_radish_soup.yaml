@@ -3,7 +3,7 @@ picture: bowl_with_spoon
 minutes: 35
 servings: 2
 titles:
-  en: Beef and {daikon} soup
+  en: Clear beef soup with {daikon}
   ja: 牛肉と{daikon}のスープ
   zh: 韩式牛肉{daikon}汤
   fr: Soupe de bœuf à {daikon}

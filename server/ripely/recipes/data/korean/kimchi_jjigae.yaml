@@ -15,7 +15,7 @@ ingredients:
   - food_id: pork_belly
     quantity: 150
     unit: g
-    alternatives: [sliced_pork, pork, pork_loin, pork_shoulder, canned_tuna]
+    alternatives: [sliced_pork, pork, pork_loin, pork_shoulder, canned_tuna, luncheon_meat]
   - food_id: tofu
     quantity: 150
     unit: g

@@ -3,7 +3,7 @@ picture: leafy_green
 minutes: 10
 servings: 2
 titles:
-  en: '{spinach} namul'
+  en: Namul (sesame-dressed {spinach})
   ja: '{spinach}のナムル'
   zh: 韩式凉拌{spinach}
   fr: Namul de {spinach}

@@ -3,7 +3,7 @@ picture: flatbread
 minutes: 20
 servings: 2
 titles:
-  en: Korean {green_onion} pancakes
+  en: Korean pancakes with {green_onion}
   ja: '{green_onion}のチヂミ'
   zh: 韩式{green_onion}煎饼
   fr: Galettes coréennes à {green_onion}

@@ -3,7 +3,7 @@ picture: green_salad
 minutes: 15
 servings: 2
 titles:
-  en: Spicy {cucumber} salad
+  en: Sweet and spicy {cucumber}
   ja: '{cucumber}のピリ辛和え'
   zh: 韩式辣拌{cucumber}
   fr: Salade pimentée de {cucumber}

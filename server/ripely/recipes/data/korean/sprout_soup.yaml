@@ -7,7 +7,7 @@ titles:
   ja: 韓国風 {soybean_sprout}のスープ
   zh: 韩式{soybean_sprout}清汤
   fr: Bouillon coréen à {soybean_sprout}
-  ko: 맑은 {soybean_sprout}국
+  ko: '{soybean_sprout} 맑은국'
 ingredients:
   - food_id: soybean_sprout
     quantity: 220
