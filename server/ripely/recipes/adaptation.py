@@ -1,0 +1,140 @@
+"""Adapts a recipe to a pantry: chooses among alternatives and works out have and missing."""
+
+import math
+from collections.abc import Collection, Sequence
+from dataclasses import dataclass
+from functools import cached_property
+
+from ripely.catalog.vocabulary import Language
+from ripely.recipes.library import LibraryIngredient, LibraryRecipe
+from ripely.recipes.library_text import RecipeText, render_recipe_text
+from ripely.recipes.nutrition import Nutrition, compute_nutrition
+from ripely.recipes.portions import Portion, list_portions
+from ripely.recipes.stock import EMPTY_FOOD_STOCK, FoodStock, Stock
+
+MAX_SERVINGS = 12
+# A cook with 280 g goes ahead with a recipe for 300 g.
+SUFFICIENT_FRACTION = 0.9
+
+
+@dataclass(frozen=True)
+class CookingContext:
+    """What one user has and avoids. Food is expiring when it has `reminder_days` or fewer left."""
+
+    stock: Stock
+    avoided_food_ids: frozenset[str] = frozenset()
+    reminder_days: int = 3
+
+
+@dataclass(frozen=True)
+class AdaptedIngredient:
+    """`stocked_servings` is how many servings the pantry covers, at most MAX_SERVINGS."""
+
+    source: LibraryIngredient
+    portion: Portion
+    stock: FoodStock
+    stocked_servings: int
+    is_avoided: bool
+    is_expiring: bool
+
+    def is_missing(self, servings: int) -> bool:
+        return not self.source.optional and self.stocked_servings < servings
+
+
+@dataclass(frozen=True)
+class AdaptedRecipe:
+    source: LibraryRecipe
+    ingredients: Sequence[AdaptedIngredient]
+
+    @cached_property
+    def nutrition(self) -> Nutrition:
+        portions = [ingredient.portion for ingredient in self.ingredients]
+        return compute_nutrition(portions, self.source.servings)
+
+    @cached_property
+    def missing_ingredients(self) -> list[AdaptedIngredient]:
+        servings = self.source.servings
+        return [ingredient for ingredient in self.ingredients if ingredient.is_missing(servings)]
+
+    @cached_property
+    def main_ingredients(self) -> list[AdaptedIngredient]:
+        """The ingredients other than seasonings, garnishes and assumed foods, heaviest first."""
+        ingredients = [
+            ingredient
+            for ingredient in self.ingredients
+            if not ingredient.source.optional
+            and not ingredient.portion.is_seasoning
+            and not ingredient.portion.is_assumed
+        ]
+        return sorted(ingredients, key=lambda ingredient: -ingredient.portion.grams)
+
+    @property
+    def has_avoided_food(self) -> bool:
+        return any(ingredient.is_avoided for ingredient in self.ingredients)
+
+    def render_text(self, language: Language) -> RecipeText:
+        """Render in `language`, or in the only language that a generated recipe has."""
+        titles = self.source.titles
+        chosen_food_ids = {
+            ingredient.source.food_id: ingredient.portion.text_food_id
+            for ingredient in self.ingredients
+        }
+        text_language = language if language in titles else next(iter(titles))
+        return render_recipe_text(self.source, text_language, chosen_food_ids)
+
+
+def adapt_recipe(
+    recipe: LibraryRecipe, context: CookingContext, preferred_food_ids: Collection[str] = ()
+) -> AdaptedRecipe:
+    """Choose one food for each ingredient, and drop the garnishes that are missing or avoided.
+
+    `preferred_food_ids` holds the earlier choices, which keeps a stored recipe stable.
+    """
+    # An equivalent that the recipe also lists elsewhere would count the same stock twice.
+    reserved_food_ids = {ingredient.food_id for ingredient in recipe.ingredients}
+    ingredients = []
+    for source in recipe.ingredients:
+        options = [
+            _adapt_ingredient(source, portion, recipe.servings, context)
+            for portion in list_portions(source)
+            if portion.food.id == source.food_id
+            or portion.is_assumed
+            or portion.food.id not in reserved_food_ids
+        ]
+        choice = max(
+            options, key=lambda option: _rank_option(option, recipe.servings, preferred_food_ids)
+        )
+        is_usable = not choice.is_avoided and choice.stocked_servings >= recipe.servings
+        if is_usable or not source.optional:
+            ingredients.append(choice)
+            reserved_food_ids.add(choice.portion.food.id)
+    return AdaptedRecipe(recipe, ingredients)
+
+
+def _adapt_ingredient(
+    source: LibraryIngredient, portion: Portion, servings: int, context: CookingContext
+) -> AdaptedIngredient:
+    stock = context.stock.get(portion.food.id, EMPTY_FOOD_STOCK)
+    grams = math.inf if portion.is_assumed else stock.grams
+    stocked_servings = grams * servings / (portion.grams * SUFFICIENT_FRACTION)
+    return AdaptedIngredient(
+        source=source,
+        portion=portion,
+        stock=stock,
+        stocked_servings=int(min(stocked_servings, MAX_SERVINGS)),
+        is_avoided=portion.food.id in context.avoided_food_ids,
+        is_expiring=not portion.is_assumed and stock.days_left <= context.reminder_days,
+    )
+
+
+def _rank_option(
+    option: AdaptedIngredient, servings: int, preferred_food_ids: Collection[str]
+) -> tuple[float, ...]:
+    """Return a sort key in which higher is better. A tie keeps the recipe's own order."""
+    return (
+        not option.is_avoided,
+        option.stocked_servings >= servings,
+        option.portion.food.id in preferred_food_ids,
+        -option.stock.days_left if option.is_expiring else -math.inf,
+        option.stock.grams > 0,
+    )

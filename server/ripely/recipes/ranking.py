@@ -1,0 +1,144 @@
+"""Filters, scores and selects recipes. One point of score equals one main food to buy."""
+
+from collections.abc import Collection, Iterable, Sequence
+from dataclasses import dataclass
+
+from ripely.recipes.adaptation import AdaptedIngredient, AdaptedRecipe
+from ripely.recipes.library import DishType
+from ripely.recipes.steering import SteeringRule, create_nutrient_notes
+
+MAX_SUGGESTION_COUNT = 5
+PREFERRED_MAX_MISSING_COUNT = 2
+MAX_MISSING_COUNT = 4
+MIN_STOCKED_WEIGHT_FRACTION = 0.3
+
+EXPIRY_BONUS = 1.6
+EXPIRY_HALF_LIFE_DAYS = 3
+# A smaller portion earns a proportional part of EXPIRY_BONUS.
+FULL_BONUS_GRAMS_PER_SERVING = 40
+STOCKED_WEIGHT_BONUS = 1.5
+MISSING_FOOD_PENALTY = 1.0
+MISSING_SEASONING_PENALTY = 0.7
+MISSING_KEY_FOOD_PENALTY = 1.0
+NON_MEAL_PENALTY = 0.7
+MIN_MEAL_KCAL = 150
+NUTRIENT_PENALTY_PER_TARGET = 2.0
+RECENT_SUGGESTION_PENALTY = 3.0
+SAME_DISH_TYPE_PENALTY = 1.0
+SAME_MAIN_FOOD_PENALTY = 1.0
+SAME_CUISINE_PENALTY = 0.1
+
+
+@dataclass(frozen=True)
+class ScoredRecipe:
+    recipe: AdaptedRecipe
+    score: float
+
+
+def select_suggestions(
+    recipes: Iterable[AdaptedRecipe],
+    *,
+    steering_rules: Sequence[SteeringRule] = (),
+    current_ids: Collection[str] = (),
+    recent_ids: Collection[str] = (),
+) -> list[AdaptedRecipe]:
+    """Return up to MAX_SUGGESTION_COUNT varied recipes, best first.
+
+    `current_ids`, the suggestions on display, only fill the slots that no other recipe can.
+    `recent_ids` lose RECENT_SUGGESTION_PENALTY.
+    """
+    candidates = [
+        ScoredRecipe(
+            recipe,
+            score_recipe(recipe, steering_rules)
+            - (RECENT_SUGGESTION_PENALTY if recipe.source.id in recent_ids else 0),
+        )
+        for recipe in recipes
+        if is_suggestible(recipe)
+    ]
+    selection: list[AdaptedRecipe] = []
+
+    def rank_candidate(candidate: ScoredRecipe) -> tuple[bool, bool, float]:
+        recipe = candidate.recipe
+        return (
+            recipe.source.id not in current_ids,
+            len(recipe.missing_ingredients) <= PREFERRED_MAX_MISSING_COUNT,
+            candidate.score - sum(_score_similarity(recipe, other) for other in selection),
+        )
+
+    while candidates and len(selection) < MAX_SUGGESTION_COUNT:
+        best = max(candidates, key=rank_candidate)
+        selection.append(best.recipe)
+        candidates = [candidate for candidate in candidates if candidate is not best]
+    return selection
+
+
+def select_best_recipe(
+    recipes: Iterable[AdaptedRecipe], steering_rules: Sequence[SteeringRule] = ()
+) -> AdaptedRecipe | None:
+    """Return the recipe for "Cook tonight", or None if the pantry suits none of `recipes`."""
+    return next(iter(select_suggestions(recipes, steering_rules=steering_rules)), None)
+
+
+def is_suggestible(recipe: AdaptedRecipe) -> bool:
+    return (
+        not recipe.has_avoided_food
+        and len(recipe.missing_ingredients) <= MAX_MISSING_COUNT
+        and _compute_stocked_weight_fraction(recipe) >= MIN_STOCKED_WEIGHT_FRACTION
+    )
+
+
+def score_recipe(recipe: AdaptedRecipe, steering_rules: Sequence[SteeringRule]) -> float:
+    expiry_bonus = sum(
+        _score_expiry(ingredient, recipe.source.servings) for ingredient in recipe.ingredients
+    )
+    nutrient_penalty = sum(
+        NUTRIENT_PENALTY_PER_TARGET * note.grams / note.target_grams
+        for note in create_nutrient_notes(recipe.nutrition, steering_rules)
+    )
+    is_meal = recipe.source.dish_type != DishType.SWEET and recipe.nutrition.kcal >= MIN_MEAL_KCAL
+    return (
+        expiry_bonus
+        + STOCKED_WEIGHT_BONUS * _compute_stocked_weight_fraction(recipe)
+        - _score_purchases(recipe)
+        - nutrient_penalty
+        - (0 if is_meal else NON_MEAL_PENALTY)
+    )
+
+
+def _score_expiry(ingredient: AdaptedIngredient, servings: int) -> float:
+    if ingredient.portion.is_assumed:
+        return 0
+    urgency: float = 0.5 ** (ingredient.stock.days_left / EXPIRY_HALF_LIFE_DAYS)
+    portion_weight = min(1, ingredient.portion.grams / servings / FULL_BONUS_GRAMS_PER_SERVING)
+    return EXPIRY_BONUS * urgency * portion_weight
+
+
+def _score_purchases(recipe: AdaptedRecipe) -> float:
+    """The first and the heaviest ingredient define the dish, so lacking them costs extra."""
+    key_ingredients = [recipe.ingredients[0], *recipe.main_ingredients[:1]]
+    return sum(
+        (MISSING_SEASONING_PENALTY if ingredient.portion.is_seasoning else MISSING_FOOD_PENALTY)
+        + (MISSING_KEY_FOOD_PENALTY if ingredient in key_ingredients else 0)
+        for ingredient in recipe.missing_ingredients
+    )
+
+
+def _compute_stocked_weight_fraction(recipe: AdaptedRecipe) -> float:
+    """Return the share of the main ingredients' weight that the pantry holds."""
+    ingredients = recipe.main_ingredients
+    total_grams = sum(ingredient.portion.grams for ingredient in ingredients)
+    stocked_grams = sum(
+        min(ingredient.portion.grams, ingredient.stock.grams) for ingredient in ingredients
+    )
+    return stocked_grams / total_grams if total_grams else 0
+
+
+def _score_similarity(recipe: AdaptedRecipe, other: AdaptedRecipe) -> float:
+    main_food = recipe.main_ingredients[0].portion.food
+    other_main_food = other.main_ingredients[0].portion.food
+    return (
+        SAME_DISH_TYPE_PENALTY * (recipe.source.dish_type == other.source.dish_type)
+        + SAME_MAIN_FOOD_PENALTY * (main_food.id == other_main_food.id)
+        + SAME_CUISINE_PENALTY * (recipe.source.cuisine == other.source.cuisine)
+    )

@@ -1,0 +1,116 @@
+"""A run is one "Suggest" request. It needs the worker only when a model server is configured."""
+
+from collections.abc import Sequence
+from datetime import date, timedelta
+from uuid import UUID
+
+from sqlmodel import Session, select
+
+from ripely.accounts.locks import lock_user
+from ripely.accounts.models import User
+from ripely.core.clock import get_current_time
+from ripely.core.errors import ApiError, ErrorCode
+from ripely.core.tasks import enqueue_task
+from ripely.recipes.adaptation import AdaptedRecipe, adapt_recipe
+from ripely.recipes.library import LibraryRecipe, load_library
+from ripely.recipes.models import RecipeRow, RecipeRunRow, RecipeRunState
+from ripely.recipes.preferences import load_cooking_context, load_steering_rules
+from ripely.recipes.ranking import select_suggestions
+from ripely.recipes.service import list_recipe_rows
+from ripely.subscriptions.entitlements import Allowance, admit_job, record_usage
+
+GENERATE_TASK = "recipes.generate_candidates"
+# After this, a run completes from the library alone, whatever happened to its task.
+RUN_TIMEOUT = timedelta(seconds=75)
+RECENT_SUGGESTION_PERIOD = timedelta(days=7)
+
+
+def start_run(session: Session, *, user: User, today: date, has_model_server: bool) -> RecipeRunRow:
+    """Start a run. A user has one at a time, so a repeated request returns the pending one."""
+    admit_job(session, user_id=user.id, allowance=Allowance.RECIPES)
+    latest_run = session.get(RecipeRunRow, user.id)
+    if latest_run and latest_run.state is RecipeRunState.PROCESSING and not _is_overdue(latest_run):
+        return latest_run
+
+    run = session.merge(RecipeRunRow(user_id=user.id, state=RecipeRunState.PROCESSING, today=today))
+    if has_model_server and load_cooking_context(session, user=user, today=today).stock:
+        enqueue_task(session, GENERATE_TASK, str(user.id), str(run.id))
+    else:
+        complete_run(session, user=user, run=run)
+    return run
+
+
+def poll_run(session: Session, *, user: User, run_id: UUID) -> RecipeRunRow:
+    """Return the run, after completing it from the library if it is overdue."""
+    run = lock_run(session, user_id=user.id, run_id=run_id)
+    if run is None:
+        raise ApiError(ErrorCode.NOT_FOUND, f"Recipe run {run_id} does not exist.")
+    if run.state is RecipeRunState.PROCESSING and _is_overdue(run):
+        complete_run(session, user=user, run=run)
+    return run
+
+
+def lock_run(session: Session, *, user_id: UUID, run_id: UUID) -> RecipeRunRow | None:
+    """Read the run under its user's row lock, which guards every change to it."""
+    lock_user(session, user_id)
+    query = select(RecipeRunRow).where(RecipeRunRow.user_id == user_id, RecipeRunRow.id == run_id)
+    return session.exec(query).first()
+
+
+def complete_run(
+    session: Session,
+    *,
+    user: User,
+    run: RecipeRunRow,
+    generated_recipes: Sequence[LibraryRecipe] = (),
+) -> None:
+    """Rank the library with `generated_recipes`. The caller holds the user's row lock."""
+    context = load_cooking_context(session, user=user, today=run.today)
+    rows = list_recipe_rows(session, user_id=user.id)
+    current_ids = {row.id for row in rows if row.suggestion_index is not None}
+    sources = [*load_library().values(), *generated_recipes]
+    suggestions = select_suggestions(
+        (adapt_recipe(source, context) for source in sources),
+        steering_rules=load_steering_rules(session, user_id=user.id),
+        current_ids=current_ids,
+        recent_ids={row.id for row in rows if _is_recent(row)},
+    )
+
+    if not context.stock:
+        run.state = RecipeRunState.EMPTY_PANTRY
+    elif not suggestions:
+        run.state = RecipeRunState.NO_MATCH
+    elif all(recipe.source.id in current_ids for recipe in suggestions):
+        run.state = RecipeRunState.NO_NEW_MATCH
+    else:
+        run.state = RecipeRunState.READY
+        _replace_suggestions(session, user_id=user.id, rows=rows, suggestions=suggestions)
+        record_usage(session, user_id=user.id, allowance=Allowance.RECIPES)
+
+
+def _replace_suggestions(
+    session: Session, *, user_id: UUID, rows: Sequence[RecipeRow], suggestions: list[AdaptedRecipe]
+) -> None:
+    other_rows = {row.id: row for row in rows}
+    for index, recipe in enumerate(suggestions):
+        source = recipe.source
+        row = other_rows.pop(source.id, None) or RecipeRow(user_id=user_id, id=source.id)
+        if source.id not in load_library():
+            row.generated_content = source.model_dump(mode="json")
+        row.chosen_food_ids = [ingredient.portion.food.id for ingredient in recipe.ingredients]
+        row.suggestion_index = index
+        row.suggested_at = get_current_time()
+        session.add(row)
+
+    for row in other_rows.values():
+        row.suggestion_index = None
+        if row.saved_at is None and not _is_recent(row):
+            session.delete(row)
+
+
+def _is_overdue(run: RecipeRunRow) -> bool:
+    return get_current_time() - run.created_at > RUN_TIMEOUT
+
+
+def _is_recent(row: RecipeRow) -> bool:
+    return get_current_time() - row.suggested_at < RECENT_SUGGESTION_PERIOD
