@@ -1,25 +1,27 @@
-"""The API with its stand-ins handed in, and the routes that control them."""
+"""The API with its stand-ins handed in."""
 
-from fastapi import APIRouter, FastAPI
+from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
-from dev.settings import MAIL_DIRECTORY, create_dev_settings
-from dev.stand_ins import smtp
+from dev.router import router
+from dev.settings import create_dev_settings
+from dev.stand_ins.identity import FakeIdentityProvider
+from dev.stand_ins.purchases import FakePurchaseVerifier
+from ripely.accounts.identity_tokens import IdentityKeys
 from ripely.core.logs import configure_logging
 from ripely.core.resources import create_resources
 from ripely.main import create_app
 
-router = APIRouter(prefix="/dev", include_in_schema=False)
-
-
-@router.get("/mail")
-def list_mail(to: str | None = None) -> list[smtp.ReceivedMail]:
-    return [mail for mail in smtp.list_mail(MAIL_DIRECTORY) if to in (None, mail.to)]
-
 
 def create_dev_app() -> FastAPI:
     configure_logging(is_development=True)
-    app = create_app(create_resources(create_dev_settings()))
+    identity_provider = FakeIdentityProvider()
+    app = create_app(
+        create_resources(create_dev_settings()),
+        purchase_verifier=FakePurchaseVerifier(),
+        identity_keys=IdentityKeys(apple=identity_provider, google=identity_provider),
+    )
+    app.state.identity_provider = identity_provider
     app.include_router(router)
     app.add_middleware(
         CORSMiddleware,

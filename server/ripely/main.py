@@ -9,6 +9,8 @@ from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 from pydantic.alias_generators import to_camel
 
+from ripely.accounts.auth_router import router as auth_router
+from ripely.accounts.identity_tokens import IdentityKeys, create_published_keys
 from ripely.accounts.router import router as accounts_router
 from ripely.catalog.router import router as catalog_router
 from ripely.catalog.schemas import load_catalog
@@ -16,13 +18,19 @@ from ripely.checkups.router import router as checkups_router
 from ripely.core.error_handlers import add_error_handlers
 from ripely.core.errors import ErrorResponse
 from ripely.core.health import router as health_router
+from ripely.core.logs import configure_logging
 from ripely.core.middleware import RequestLimitMiddleware, RequestLogMiddleware
-from ripely.core.resources import Resources
+from ripely.core.resources import Resources, create_resources
+from ripely.core.settings import Settings
+from ripely.families.router import router as families_router
 from ripely.pantries.router import router as pantries_router
 from ripely.products.router import router as products_router
 from ripely.recipes.router import router as recipes_router
 from ripely.scans.router import router as scans_router
 from ripely.shopping_lists.items_router import router as list_items_router
+from ripely.shopping_lists.router import router as lists_router
+from ripely.subscriptions.purchases import PurchaseVerifier, UnavailablePurchaseVerifier
+from ripely.subscriptions.router import router as subscriptions_router
 from ripely.sync.live import LiveHub
 from ripely.sync.router import router as sync_router
 
@@ -30,7 +38,11 @@ ROUTERS = [
     sync_router,
     pantries_router,
     list_items_router,
+    lists_router,
+    auth_router,
     accounts_router,
+    families_router,
+    subscriptions_router,
     catalog_router,
     scans_router,
     products_router,
@@ -73,9 +85,22 @@ def create_api() -> FastAPI:
     return app
 
 
-def create_app(resources: Resources) -> FastAPI:
+def create_app(
+    resources: Resources, *, purchase_verifier: PurchaseVerifier, identity_keys: IdentityKeys
+) -> FastAPI:
     app = create_api()
     app.state.resources = resources
+    app.state.purchase_verifier = purchase_verifier
+    app.state.identity_keys = identity_keys
     # Parsing the catalog here keeps it out of the first request.
     load_catalog()
     return app
+
+
+def create_production_app() -> FastAPI:
+    configure_logging()
+    return create_app(
+        create_resources(Settings()),
+        purchase_verifier=UnavailablePurchaseVerifier(),
+        identity_keys=create_published_keys(),
+    )

@@ -3,14 +3,22 @@
 from celery import Celery
 
 from ripely import tables
+from ripely.accounts import tasks as account_tasks
 from ripely.core import mail
 from ripely.core.resources import Resources
 from ripely.core.task_queue import create_celery
 from ripely.core.tasks import TaskDefinition
+from ripely.families import tasks as family_tasks
 from ripely.recipes import tasks as recipe_tasks
 from ripely.scans import tasks as scan_tasks
 
-TASKS = [*mail.TASKS, *scan_tasks.TASKS, *recipe_tasks.TASKS]
+TASKS = [
+    *mail.TASKS,
+    *account_tasks.TASKS,
+    *family_tasks.TASKS,
+    *scan_tasks.TASKS,
+    *recipe_tasks.TASKS,
+]
 # After the timeout raises an exception in a task, it has this long before its process is killed.
 KILL_DELAY_SECONDS = 15
 

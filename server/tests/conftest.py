@@ -10,7 +10,10 @@ from sqlalchemy import event
 
 from dev.databases import create_database, drop_database
 from dev.settings import create_dev_settings
+from dev.stand_ins.identity import FakeIdentityProvider
+from dev.stand_ins.purchases import FakePurchaseVerifier
 from dev.stand_ins.s3 import run_s3_server
+from ripely.accounts.identity_tokens import IdentityKeys
 from ripely.accounts.passwords import password_context
 from ripely.core.database import create_database_engine, parse_database_url
 from ripely.core.resources import create_resources, create_session
@@ -102,8 +105,17 @@ def session(resources):
 
 
 @pytest.fixture(scope="session")
-def shared_app(shared_resources):
-    return create_app(shared_resources)
+def identity_provider():
+    return FakeIdentityProvider()
+
+
+@pytest.fixture(scope="session")
+def shared_app(shared_resources, identity_provider):
+    return create_app(
+        shared_resources,
+        purchase_verifier=FakePurchaseVerifier(),
+        identity_keys=IdentityKeys(apple=identity_provider, google=identity_provider),
+    )
 
 
 @pytest.fixture

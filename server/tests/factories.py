@@ -11,16 +11,17 @@ from ripely.accounts.sessions import issue_token
 from ripely.core.clock import get_current_time
 from ripely.core.resources import open_transaction
 from ripely.core.schemas import format_timestamp
-from ripely.families.models import Family, FamilyMember
+from ripely.families import service as families
 from ripely.pantries.schemas import PantryItemInput
 from ripely.pantries.service import PANTRY_ITEMS
+from ripely.shopping_lists import service as lists
 from ripely.shopping_lists.schemas import ListItemInput
 from ripely.shopping_lists.service import LIST_ITEMS
 from ripely.subscriptions.entitlements import get_current_month
 from ripely.subscriptions.models import Subscription, Tier, Usage
 from ripely.sync.containers import get_default_container_id
 from ripely.sync.items import put_item
-from ripely.sync.models import Container, ContainerKind, ContainerMember
+from ripely.sync.models import ContainerKind
 
 PASSWORD = "correct horse battery"
 
@@ -135,18 +136,27 @@ class Factory:
     def create_family(self, *, member_count=1):
         owner = self.create_user(tier=Tier.FAMILY)
         members = [self.create_user() for _ in range(member_count)]
-        family = Family(owner_id=owner.id, invite_code=uuid4().hex[:6])
-        pantry, shopping_list = [Container(kind=k, family_id=family.id) for k in ContainerKind]
-        self.save(family, pantry, shopping_list)
-        for user in [owner, *members]:
-            self.save(
-                FamilyMember(user_id=user.id, family_id=family.id),
-                ContainerMember(user_id=user.id, container_id=pantry.id),
-                ContainerMember(user_id=user.id, container_id=shopping_list.id),
-            )
+        with open_transaction(self.resources) as session:
+            family = families.create_family(session, user_id=owner.id, merge_pantry=False)
+            for member in members:
+                families.join_family(
+                    session, user_id=member.id, code=family.invite_code, merge_pantry=False
+                )
         return CreatedFamily(
-            family.id, owner, members, family.invite_code, pantry.id, shopping_list.id
+            id=family.id,
+            owner=owner,
+            members=members,
+            invite_code=family.invite_code,
+            pantry_id=self.get_container_id(owner, ContainerKind.PANTRY),
+            list_id=self.get_container_id(owner, ContainerKind.LIST),
         )
+
+    def create_guest(self, owner, list_id):
+        guest = self.create_user()
+        with open_transaction(self.resources) as session:
+            code = lists.get_or_create_code(session, list_id=list_id, user_id=owner.id)
+            lists.join_list(session, user_id=guest.id, code=code)
+        return guest
 
     def create_pantry_item(self, user, **overrides):
         """Add an item to the user's current pantry. `overrides` use the JSON names."""

@@ -3,6 +3,7 @@
 from sqlmodel import select
 
 from dev.seed.checkups import seed_checkups
+from dev.seed.households import seed_households
 from dev.seed.products import seed_products
 from dev.seed.recipes import seed_recipes
 from dev.seed.users import seed_users
@@ -16,6 +17,7 @@ def seed_database(resources: Resources) -> None:
         if session.exec(select(User.id).limit(1)).first() is not None:
             return
         users = seed_users(session)
+        seed_households(session, users)
         seed_products(session, resources, users)
         seed_checkups(session, resources, users)
         seed_recipes(session, resources, users)

@@ -10,11 +10,12 @@ from ripely.accounts.passwords import hash_password
 from ripely.accounts.service import register_user
 from ripely.catalog.vocabulary import Language
 from ripely.core.clock import get_current_time
-from ripely.subscriptions.models import Subscription, Tier
+from ripely.subscriptions.models import Tier
+from ripely.subscriptions.service import grant_plan
 
 PASSWORD = "ripely-demo"
 ACCOUNT_AGE = timedelta(days=200)
-PLAN_DURATION = timedelta(days=3650)
+PLAN_DURATION = timedelta(days=365)
 
 
 @dataclass(frozen=True)
@@ -62,13 +63,5 @@ def seed_users(session: Session) -> SeedUsers:
             created_at=now - ACCOUNT_AGE,
         )
         users[login.role] = register_user(session, user)
-        if login.tier is not Tier.FREE:
-            session.add(
-                Subscription(
-                    purchase_id=f"grant:{user.id}",
-                    tier=login.tier,
-                    user_id=user.id,
-                    expires_at=now + PLAN_DURATION,
-                )
-            )
+        grant_plan(session, user_id=user.id, tier=login.tier, duration=PLAN_DURATION)
     return SeedUsers(**users)

@@ -1,46 +1,47 @@
+"""The routes of a signed-in user's own account."""
+
 from fastapi import APIRouter
 
-from ripely.accounts import service, sessions
-from ripely.accounts.dependencies import CurrentClaims, CurrentUser
-from ripely.accounts.schemas import (
-    AuthResponse,
-    LogInRequest,
-    Profile,
-    ProfileUpdate,
-    SignUpRequest,
-)
-from ripely.core.dependencies import AppResources, ClientAddress, DatabaseSession
-from ripely.core.rate_limits import HOUR, MINUTE, RateLimit
+from ripely.accounts import deletion, export, recovery, service
+from ripely.accounts.dependencies import CurrentUser
+from ripely.accounts.schemas import AccountExport, EmailVerification, Profile, ProfileUpdate
+from ripely.core.dependencies import AppResources, DatabaseSession
+from ripely.core.rate_limits import DAY, HOUR, RateLimit
 
-SIGN_UP_LIMIT = RateLimit("sign_ups_per_address", 20, HOUR)
-LOGIN_ADDRESS_LIMIT = RateLimit("logins_per_address", 30, MINUTE)
-LOGIN_EMAIL_LIMIT = RateLimit("logins_per_email", 10, 15 * MINUTE)
+VERIFICATION_MAIL_LIMIT = RateLimit("verification_mails_per_user", 8, DAY)
+EXPORT_LIMIT = RateLimit("exports_per_user", 10, HOUR)
 
-router = APIRouter(tags=["accounts"])
-
-
-@router.post("/auth/signup", status_code=201)
-def sign_up(
-    body: SignUpRequest, session: DatabaseSession, resources: AppResources, address: ClientAddress
-) -> AuthResponse:
-    resources.rate_limiter.enforce(SIGN_UP_LIMIT, address)
-    return service.sign_up(session, resources.settings, body)
-
-
-@router.post("/auth/login")
-def log_in(
-    body: LogInRequest, session: DatabaseSession, resources: AppResources, address: ClientAddress
-) -> AuthResponse:
-    resources.rate_limiter.enforce(LOGIN_ADDRESS_LIMIT, address)
-    resources.rate_limiter.enforce(LOGIN_EMAIL_LIMIT, body.email)
-    return service.log_in(session, resources.settings, body)
-
-
-@router.post("/auth/logout", status_code=204)
-def log_out(user: CurrentUser, claims: CurrentClaims, session: DatabaseSession) -> None:
-    sessions.revoke_sessions(session, user_id=user.id, session_id=claims.session_id)
+router = APIRouter(tags=["account"])
 
 
 @router.patch("/profile")
 def update_profile(body: ProfileUpdate, user: CurrentUser, session: DatabaseSession) -> Profile:
     return service.update_profile(session, user, body)
+
+
+@router.post("/account/email-verification", status_code=204)
+def send_verification_code(
+    user: CurrentUser, session: DatabaseSession, resources: AppResources
+) -> None:
+    resources.rate_limiter.enforce(VERIFICATION_MAIL_LIMIT, user.id)
+    recovery.send_verification_code(session, resources.settings, user)
+
+
+@router.post("/account/email-verification/confirm")
+def verify_email(
+    body: EmailVerification, user: CurrentUser, session: DatabaseSession, resources: AppResources
+) -> Profile:
+    return recovery.verify_email(session, resources.settings, user, body.code)
+
+
+@router.get("/account/export")
+def export_account(
+    user: CurrentUser, session: DatabaseSession, resources: AppResources
+) -> AccountExport:
+    resources.rate_limiter.enforce(EXPORT_LIMIT, user.id)
+    return export.export_account(session, user)
+
+
+@router.delete("/account", status_code=204)
+def delete_account(user: CurrentUser, session: DatabaseSession, resources: AppResources) -> None:
+    deletion.delete_account(session, resources.storage, user_id=user.id)

@@ -1,5 +1,5 @@
 import unicodedata
-from typing import Annotated, Literal
+from typing import Annotated, Any, Literal
 from uuid import UUID
 
 from pydantic import BeforeValidator, EmailStr, Field, StringConstraints
@@ -18,6 +18,7 @@ def normalize_email(value: object) -> object:
 
 Email = Annotated[EmailStr, BeforeValidator(normalize_email)]
 NewPassword = Annotated[str, StringConstraints(min_length=8, max_length=MAX_PASSWORD_LENGTH)]
+TypedCode = Annotated[str, StringConstraints(min_length=1, max_length=40)]
 ReminderDays = Literal[1, 3, 7]
 
 
@@ -31,6 +32,36 @@ class SignUpRequest(RequestModel):
 class LogInRequest(RequestModel):
     email: Email
     password: str = Field(min_length=1, max_length=MAX_PASSWORD_LENGTH)
+
+
+class SocialSignInRequest(RequestModel):
+    """`displayName` and `language` apply only when the sign-in creates the account."""
+
+    identity_token: str = Field(min_length=1, max_length=8192)
+    display_name: Name | None = None
+    language: Language
+
+
+class AppleSignInRequest(SocialSignInRequest):
+    nonce: str = Field(min_length=1, max_length=256, description="The nonce before hashing.")
+
+
+class GoogleSignInRequest(SocialSignInRequest):
+    nonce: str | None = Field(default=None, max_length=256)
+
+
+class EmailVerification(RequestModel):
+    code: TypedCode
+
+
+class PasswordResetRequest(RequestModel):
+    email: Email
+
+
+class PasswordResetConfirmation(RequestModel):
+    email: Email
+    code: TypedCode
+    password: NewPassword
 
 
 class ProfileUpdate(RequestModel):
@@ -58,3 +89,11 @@ class Profile(ResponseModel):
 class AuthResponse(ResponseModel):
     token: str
     profile: Profile
+
+
+class AccountExport(ResponseModel):
+    """`records` holds the rows of each table under the table's name."""
+
+    exported_at: Timestamp
+    profile: Profile
+    records: dict[str, list[dict[str, Any]]]

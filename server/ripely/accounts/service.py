@@ -2,7 +2,8 @@ from psycopg.errors import UniqueViolation
 from sqlalchemy.exc import IntegrityError
 from sqlmodel import Session, select
 
-from ripely.accounts.models import User
+from ripely.accounts.codes import send_code
+from ripely.accounts.models import CodePurpose, User
 from ripely.accounts.passwords import hash_password, verify_password
 from ripely.accounts.schemas import (
     AuthResponse,
@@ -61,6 +62,7 @@ def sign_up(session: Session, settings: Settings, request: SignUpRequest) -> Aut
         language=request.language,
     )
     register_user(session, user)
+    send_code(session, settings, user, CodePurpose.VERIFY_EMAIL)
     return start_session(session, settings, user)
 
 

@@ -5,6 +5,7 @@ from botocore.exceptions import BotoCoreError
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
+from kombu.exceptions import OperationalError as BrokerError
 from sqlalchemy.exc import OperationalError
 from starlette.exceptions import HTTPException
 
@@ -45,6 +46,7 @@ def add_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(OperationalError)
     @app.exception_handler(BotoCoreError)
+    @app.exception_handler(BrokerError)
     async def handle_outage(request: Request, error: Exception) -> JSONResponse:
         logger.error("dependency_unavailable", exc_info=error)
         return create_error_response(

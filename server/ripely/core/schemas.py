@@ -16,6 +16,7 @@ from pydantic import (
 )
 from pydantic.alias_generators import to_camel
 
+MAX_NAME_LENGTH = 80
 MAX_QUANTITY = 1_000_000
 # PostgreSQL stores no NUL character, and UTF-8 encodes no lone surrogate.
 UNSTORABLE_CHARACTER = re.compile("[\x00\ud800-\udfff]")
@@ -32,7 +33,9 @@ Timestamp = Annotated[
     WithJsonSchema({"type": "string", "format": "date-time"}),
 ]
 TimestampInput = Annotated[AwareDatetime, Field(ge=datetime(1970, 1, 1, tzinfo=UTC))]
-Name = Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max_length=80)]
+Name = Annotated[
+    str, StringConstraints(strip_whitespace=True, min_length=1, max_length=MAX_NAME_LENGTH)
+]
 Identifier = Annotated[str, StringConstraints(min_length=1, max_length=80)]
 
 

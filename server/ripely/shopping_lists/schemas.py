@@ -3,7 +3,14 @@ from uuid import UUID
 from pydantic import Field
 
 from ripely.catalog.vocabulary import Unit
-from ripely.core.schemas import MAX_QUANTITY, Identifier, Name, ResponseModel, Timestamp
+from ripely.core.schemas import (
+    MAX_QUANTITY,
+    Identifier,
+    Name,
+    RequestModel,
+    ResponseModel,
+    Timestamp,
+)
 from ripely.sync.schemas import ItemInput
 
 
@@ -42,3 +49,14 @@ class ListItemPage(ResponseModel):
     records: list[ListItemRecord]
     cursor: int
     has_more: bool
+
+
+class ListInput(RequestModel):
+    name: Name
+
+
+class ListMember(ResponseModel):
+    uid: UUID
+    display_name: str
+    is_guest: bool
+    joined_at: Timestamp

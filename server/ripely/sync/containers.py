@@ -6,7 +6,8 @@ from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import bindparam
-from sqlmodel import Session, col, func, or_, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlmodel import Session, col, delete, func, or_, select
 
 from ripely.core.errors import ApiError, ErrorCode
 from ripely.families.lapse import FAMILY_PLAN_EXPIRY
@@ -102,3 +103,22 @@ def list_peer_ids(session: Session, *, user_id: UUID) -> Sequence[UUID]:
         .where(col(ContainerMember.container_id).in_(container_ids))
         .distinct()
     ).all()
+
+
+def list_member_ids(session: Session, container_ids: Collection[UUID]) -> Sequence[UUID]:
+    return session.exec(
+        select(ContainerMember.user_id)
+        .where(col(ContainerMember.container_id).in_(container_ids))
+        .distinct()
+    ).all()
+
+
+def add_member(session: Session, *, container_id: UUID, user_id: UUID) -> None:
+    """Give the user access, unless they have it. The caller holds the container's row lock."""
+    member = ContainerMember(container_id=container_id, user_id=user_id)
+    session.exec(insert(ContainerMember).values(member.model_dump()).on_conflict_do_nothing())
+
+
+def remove_member(session: Session, *, container_id: UUID, user_id: UUID) -> None:
+    """End the user's access. The caller holds the container's row lock."""
+    session.exec(delete(ContainerMember).filter_by(container_id=container_id, user_id=user_id))

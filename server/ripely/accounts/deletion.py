@@ -1,0 +1,61 @@
+from uuid import UUID
+
+from sqlmodel import Session, col, delete, select
+
+from ripely.accounts.locks import lock_user
+from ripely.accounts.models import User
+from ripely.accounts.sessions import revoke_sessions
+from ripely.catalog.vocabulary import Language
+from ripely.core.storage import FileStorage
+from ripely.families import service as families
+from ripely.families.shared_data import dissolve_family
+from ripely.sync import containers
+from ripely.sync.events import announce_state_change
+from ripely.sync.models import Container, ContainerMember
+
+# A default list has no name, and needs one to stand beside its new owner's default list.
+TRANSFERRED_LIST_NAMES = {
+    Language.JA: "共有リスト",
+    Language.EN: "Shared list",
+    Language.ZH: "共享清单",
+    Language.FR: "Liste partagée",
+    Language.KO: "공유 목록",
+}
+
+
+def transfer_list_to_first_guest(session: Session, container: Container) -> None:
+    guest = session.exec(
+        select(User)
+        .join(ContainerMember)
+        .where(ContainerMember.container_id == container.id, User.id != container.user_id)
+        .order_by(col(ContainerMember.joined_at))
+    ).first()
+    if guest is not None:
+        container.name = container.name or TRANSFERRED_LIST_NAMES[guest.language]
+        container.user_id = guest.id
+        container.invite_code = None
+
+
+def delete_account(session: Session, storage: FileStorage, *, user_id: UUID) -> None:
+    """Delete the user's rows and files. What they shared stays with the other people."""
+    lock_user(session, user_id)
+    announce_state_change(session, user_ids=containers.list_peer_ids(session, user_id=user_id))
+
+    family = families.lock_family_of(session, user_id)
+    if family is not None and family.owner_id == user_id:
+        member_ids = {member.uid for member in families.list_members(session, family)}
+        dissolve_family(session, family, recipient_ids=member_ids - {user_id})
+
+    container_ids = session.exec(
+        select(ContainerMember.container_id).where(ContainerMember.user_id == user_id)
+    ).all()
+    for container in containers.lock_containers(session, container_ids):
+        if container.user_id == user_id:
+            transfer_list_to_first_guest(session, container)
+
+    revoke_sessions(session, user_id=user_id)
+    # Every table that holds a user's records cascades from this row.
+    session.exec(delete(User).filter_by(id=user_id))
+    # Before the commit: if storage is down, the account remains and the user can retry.
+    for key in storage.list_user_files(user_id):
+        storage.delete_file(key)

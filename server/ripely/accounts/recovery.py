@@ -1,0 +1,52 @@
+"""Email verification and password reset."""
+
+from sqlmodel import Session, delete
+
+from ripely.accounts import codes, service
+from ripely.accounts.models import CodePurpose, Identity, User
+from ripely.accounts.passwords import hash_password
+from ripely.accounts.schemas import AuthResponse, PasswordResetConfirmation, Profile
+from ripely.accounts.sessions import revoke_sessions
+from ripely.core.settings import Settings
+from ripely.core.task_queue import TaskQueue
+from ripely.sync.events import announce_state_change
+
+SEND_RESET_CODE_TASK = "accounts.send_reset_code"
+
+
+def send_verification_code(session: Session, settings: Settings, user: User) -> None:
+    if not user.email_verified:
+        codes.send_code(session, settings, user, CodePurpose.VERIFY_EMAIL)
+
+
+def verify_email(session: Session, settings: Settings, user: User, code: str) -> Profile:
+    if not user.email_verified:
+        codes.redeem_code(session, settings, user, CodePurpose.VERIFY_EMAIL, code)
+        user.email_verified = True
+        announce_state_change(session, user_ids=[user.id])
+    return service.get_profile(session, user)
+
+
+def request_password_reset(task_queue: TaskQueue, email: str) -> None:
+    """The worker looks the account up, so neither the reply nor its timing reveals one."""
+    task_queue.enqueue(SEND_RESET_CODE_TASK, email)
+
+
+def reset_password(
+    session: Session, settings: Settings, request: PasswordResetConfirmation
+) -> AuthResponse:
+    """Set the password, sign out every device and sign this one in."""
+    # Hashing first makes the duration similar with and without an account.
+    password_hash = hash_password(request.password)
+    user = service.find_user_by_email(session, request.email)
+    if user is None:
+        raise codes.create_invalid_code_error()
+    codes.redeem_code(session, settings, user, CodePurpose.RESET_PASSWORD, request.code)
+
+    if not user.email_verified:
+        # Whoever linked these never proved that the address is theirs.
+        session.exec(delete(Identity).filter_by(user_id=user.id))
+    user.email_verified = True
+    user.password_hash = password_hash
+    revoke_sessions(session, user_id=user.id)
+    return service.start_session(session, settings, user)

@@ -1,0 +1,1 @@
+"""Invite codes and invite mail, for lists and families alike."""
