@@ -1,0 +1,94 @@
+"""Numerals in digits, in English and French words, and in Chinese, Japanese and Korean."""
+
+import re
+from collections.abc import Iterator
+
+import cn2an
+import kanjize
+from text_to_num import alpha2digit
+
+from ripely.catalog.vocabulary import Language
+from ripely.recognition.voice.lexicon import Meaning, Role
+
+MAX_NUMERAL_WORD_COUNT = 7
+
+DIGIT_PATTERN = re.compile(
+    r"(?:(?P<whole>[0-9]+) )?(?P<numerator>[0-9])[/⁄](?P<denominator>[1-9])(?![0-9])"
+    r"|(?P<grouped>[1-9][0-9]{0,2}(?:,[0-9]{3}| 000)+)(?![0-9])"
+    r"|(?P<decimal>[0-9]+(?:[.,][0-9]+)?)"
+)
+LATIN_WORD_PATTERN = re.compile(r"[ -]?[a-zé]+")
+
+SINO_KOREAN_TO_HAN = str.maketrans(
+    "영일이삼사오육칠팔구십백천만점분의", "零一二三四五六七八九十百千万点分の"
+)
+HAN_DIGIT = "[一二两三四五六七八九1-9]"
+# The 千 of 千克 (kilogram) belongs to the unit.
+HAN_INTEGER = rf"(?:(?:{HAN_DIGIT}?(?:[十百万]|千(?!克)) ?零?){{1,4}}{HAN_DIGIT}?|{HAN_DIGIT}|零)"
+HAN_PATTERN = re.compile(
+    rf"(?P<integer>{HAN_INTEGER})"
+    rf"(?: ?分[の之] ?(?P<numerator>{HAN_DIGIT})"
+    rf"| ?点 ?(?P<decimals>(?:{HAN_DIGIT}|零){{1,2}}))?"
+)
+
+
+def find_numerals(text: str, offset: int, language: Language) -> Iterator[tuple[int, Meaning]]:
+    """Yield the end offset and meaning of each numeral that starts at `offset` of `text`."""
+    if match := DIGIT_PATTERN.match(text, offset):
+        yield match.end(), Meaning(Role.NUMBER, parse_digits(match, language))
+    if language in (Language.EN, Language.FR):
+        yield from find_number_words(text, offset, language)
+    else:
+        yield from find_han_numerals(text, offset, language)
+
+
+def parse_digits(match: re.Match[str], language: Language) -> float:
+    if match["numerator"]:
+        return float(match["whole"] or 0) + int(match["numerator"]) / int(match["denominator"])
+    has_decimal_comma = language is Language.FR or not match["grouped"]
+    digits = match[0].replace(" ", "")
+    if has_decimal_comma and digits.count(",") == 1:
+        return float(digits.replace(",", "."))
+    return float(digits.replace(",", ""))
+
+
+def find_number_words(text: str, offset: int, language: Language) -> Iterator[tuple[int, Meaning]]:
+    end = offset
+    for _ in range(MAX_NUMERAL_WORD_COUNT):
+        word = LATIN_WORD_PATTERN.match(text, end)
+        if word is None:
+            return
+        end = word.end()
+        converted = alpha2digit(text[offset:end], language, threshold=0)
+        if not converted[0].isdigit():
+            return
+        if re.fullmatch(r"[0-9]+([.,][0-9]+)?", converted):
+            yield end, Meaning(Role.NUMBER, float(converted.replace(",", ".")))
+
+
+def find_han_numerals(text: str, offset: int, language: Language) -> Iterator[tuple[int, Meaning]]:
+    """Yield a bound number unless it is a fraction: these characters also occur in food names."""
+    match = HAN_PATTERN.match(text[offset : offset + 20].translate(SINO_KOREAN_TO_HAN))
+    if match is None:
+        return
+    end = offset + len(match[0].rstrip())
+    try:
+        integer = parse_han_integer(match["integer"], language)
+        if match["numerator"]:
+            value = parse_han_integer(match["numerator"], language) / integer
+            yield end, Meaning(Role.NUMBER, value)
+            return
+        digits = "".join(
+            str(parse_han_integer(digit, language)) for digit in match["decimals"] or ""
+        )
+    except (ValueError, ZeroDivisionError):
+        return
+    yield end, Meaning(Role.BOUND_NUMBER, float(f"{integer}.{digits}"))
+
+
+def parse_han_integer(numeral: str, language: Language) -> int:
+    """Parse by the language's own rules: 二百五 is 250 in Chinese and 205 in Japanese."""
+    numeral = numeral.replace(" ", "")
+    if language is Language.ZH:
+        return int(cn2an.cn2an(numeral, "smart"))
+    return int(kanjize.kanji2number(numeral))
