@@ -39,7 +39,8 @@ _PATTERNS: list[tuple[tuple[Measure, ...], str]] = [
             rf"(?:-?c)?|{_HDL}(?:-?c)? ?/ ?{_LDL}(?:-?c)?"
             r"|(?:average|mean|avg\.?|random|urine|urinary|non[ -]?fasting|post[ -]?prandial)"
             r"(?: blood| plasma)? (?:glucose|sugar)|eag|random|urine|urinaire|post[ -]?prandiale?"
-            r"|pp|ogtt|hgpo|tolerance|(?<![\d.,])[12][ -]?(?:h|hrs?|hours?)|moyenne estimee|glycemie moyenne"
+            r"|pp|ogtt|hgpo|tolerance|(?<![\d.,])[12][ -]?(?:h|hrs?|hours?)"
+            r"|moyenne estimee|glycemie moyenne"
             r"|jds|pulse pressure|thyroglobulin|anti-?tg|tg-?ab"
         )
         + r"|非高密度|极低密度|小而密|小密低密度|氧化低密度|比值|(?<=[a-z)])比|尿糖|尿葡萄糖"

@@ -1,18 +1,14 @@
 """Reads a health checkup report from a photo or a PDF."""
 
-from datetime import UTC, datetime, timedelta
-
 from ripely.catalog.vocabulary import Language
+from ripely.recognition.checkup.dates import get_latest_local_date
 from ripely.recognition.checkup.lines import build_line
 from ripely.recognition.checkup.measures import CheckupReading
 from ripely.recognition.checkup.report import parse_report
 from ripely.recognition.ocr import read_document
 
-# The first time zone to reach a date is UTC+14.
-MAX_UTC_OFFSET = timedelta(hours=14)
-
 
 def recognize_checkup(content: bytes, language: Language) -> CheckupReading:
     """Return this visit's date and values, or raise UnreadableFileError."""
     lines = [build_line(row.boxes) for rows in read_document(content, language) for row in rows]
-    return parse_report(lines, today=(datetime.now(UTC) + MAX_UTC_OFFSET).date())
+    return parse_report(lines, today=get_latest_local_date())
