@@ -58,7 +58,11 @@ export interface Push {
   getPermission(): Promise<PermissionStatus>;
   requestPermission(): Promise<PermissionStatus>;
   /** Replaces any pending notification of `itemId`. */
-  schedule(itemId: string, date: Date, content: NotificationContent): Promise<void>;
+  schedule(
+    itemId: string,
+    date: Date,
+    content: NotificationContent,
+  ): Promise<void>;
   /** Removes the pending or displayed notification of `itemId`. */
   cancel(itemId: string): Promise<void>;
   /** Calls `listener` when the user taps a notification, including the one that launched the app. */

@@ -21,14 +21,23 @@ export function getToday(): CalendarDate {
   return toCalendarDate(new Date());
 }
 
-export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {
+export function addCalendarDays(
+  date: CalendarDate,
+  dayCount: number,
+): CalendarDate {
   return toCalendarDate(addDays(toLocalDate(date), dayCount));
 }
 
-export function addCalendarMonths(date: CalendarDate, monthCount: number): CalendarDate {
+export function addCalendarMonths(
+  date: CalendarDate,
+  monthCount: number,
+): CalendarDate {
   return toCalendarDate(addMonths(toLocalDate(date), monthCount));
 }
 
-export function countDaysBetween(start: CalendarDate, end: CalendarDate): number {
+export function countDaysBetween(
+  start: CalendarDate,
+  end: CalendarDate,
+): number {
   return differenceInCalendarDays(toLocalDate(end), toLocalDate(start));
 }

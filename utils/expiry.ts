@@ -1,4 +1,8 @@
-import type { CatalogFood, Location, PantryItem } from '../services/api/generated';
+import type {
+  CatalogFood,
+  Location,
+  PantryItem,
+} from '../services/api/generated';
 import { addCalendarDays, type CalendarDate } from './dates';
 
 /** Returns null when the catalog has no shelf life for `food` in `location`. */
@@ -7,16 +11,23 @@ export function estimateExpiryDate(
   location: Location,
   startDate: CalendarDate,
 ): CalendarDate | null {
-  const dayCount = food?.shelfLifeDays[location === 'other' ? 'pantry' : location];
+  const dayCount =
+    food?.shelfLifeDays[location === 'other' ? 'pantry' : location];
   return dayCount === undefined ? null : addCalendarDays(startDate, dayCount);
 }
 
 /** Returns the last expiry date that counts as "Use soon". */
-export function getUseSoonCutoff(today: CalendarDate, reminderDays: number): CalendarDate {
+export function getUseSoonCutoff(
+  today: CalendarDate,
+  reminderDays: number,
+): CalendarDate {
   return addCalendarDays(today, reminderDays);
 }
 
-export function isExpiringBy(item: Pick<PantryItem, 'expiryDate'>, cutoff: CalendarDate): boolean {
+export function isExpiringBy(
+  item: Pick<PantryItem, 'expiryDate'>,
+  cutoff: CalendarDate,
+): boolean {
   return item.expiryDate !== null && item.expiryDate <= cutoff;
 }
 

@@ -1,4 +1,8 @@
-import type { CatalogFood, Location, PantryItemInput } from '../services/api/generated';
+import type {
+  CatalogFood,
+  Location,
+  PantryItemInput,
+} from '../services/api/generated';
 import { getToday, type CalendarDate } from './dates';
 import { estimateExpiryDate } from './expiry';
 import { getDefaultQuantity } from './quantity';
@@ -6,10 +10,16 @@ import { getDefaultQuantity } from './quantity';
 export const LOCATIONS: Location[] = ['fridge', 'freezer', 'pantry', 'other'];
 
 /** A pantry item that is not saved yet. */
-export type PantryDraft = Omit<PantryItemInput, 'status' | 'archiveDate' | 'updatedAt'>;
+export type PantryDraft = Omit<
+  PantryItemInput,
+  'status' | 'archiveDate' | 'updatedAt'
+>;
 
 /** Fills every field that `known` omits from the catalog's defaults for `food`. */
-export function createDraft(known: Partial<PantryDraft>, food?: CatalogFood): PantryDraft {
+export function createDraft(
+  known: Partial<PantryDraft>,
+  food?: CatalogFood,
+): PantryDraft {
   const unit = known.unit ?? food?.unit ?? 'piece';
   const location = known.location ?? food?.location ?? 'fridge';
   const purchaseDate = known.purchaseDate ?? getToday();
@@ -20,7 +30,8 @@ export function createDraft(known: Partial<PantryDraft>, food?: CatalogFood): Pa
     unit,
     location,
     purchaseDate,
-    expiryDate: known.expiryDate ?? estimateExpiryDate(food, location, purchaseDate),
+    expiryDate:
+      known.expiryDate ?? estimateExpiryDate(food, location, purchaseDate),
     isExpiryEstimated: known.isExpiryEstimated ?? !known.expiryDate,
     barcode: known.barcode ?? null,
     source: known.source ?? 'manual',
@@ -34,9 +45,17 @@ export function estimateExpiryAfterMove(
   location: Location,
   today: CalendarDate,
 ): CalendarDate | null {
-  if (location === original.location && (food?.id ?? null) === original.foodId) {
+  if (
+    location === original.location &&
+    (food?.id ?? null) === original.foodId
+  ) {
     return original.expiryDate;
   }
-  const isFreezingOrThawing = (location === 'freezer') !== (original.location === 'freezer');
-  return estimateExpiryDate(food, location, isFreezingOrThawing ? today : original.purchaseDate);
+  const isFreezingOrThawing =
+    (location === 'freezer') !== (original.location === 'freezer');
+  return estimateExpiryDate(
+    food,
+    location,
+    isFreezingOrThawing ? today : original.purchaseDate,
+  );
 }

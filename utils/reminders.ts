@@ -1,7 +1,12 @@
 import { setHours } from 'date-fns/setHours';
 
 import type { PantryItem } from '../services/api/generated';
-import { addCalendarDays, toCalendarDate, toLocalDate, type CalendarDate } from './dates';
+import {
+  addCalendarDays,
+  toCalendarDate,
+  toLocalDate,
+  type CalendarDate,
+} from './dates';
 import { compareByExpiry } from './expiry';
 
 export const REMINDER_HOUR = 9;
@@ -27,16 +32,31 @@ interface ScheduleInput {
   now: Date;
 }
 
-const getReminderTime = (date: CalendarDate) => setHours(toLocalDate(date), REMINDER_HOUR).getTime();
+const getReminderTime = (date: CalendarDate) =>
+  setHours(toLocalDate(date), REMINDER_HOUR).getTime();
 
-function getFireTime(expiryDate: CalendarDate, reminderDays: number, now: Date): number {
+function getFireTime(
+  expiryDate: CalendarDate,
+  reminderDays: number,
+  now: Date,
+): number {
   const today = toCalendarDate(now);
-  const nextReminderDate = getReminderTime(today) > now.getTime() ? today : addCalendarDays(today, 1);
-  return Math.max(getReminderTime(addCalendarDays(expiryDate, -reminderDays)), getReminderTime(nextReminderDate));
+  const nextReminderDate =
+    getReminderTime(today) > now.getTime() ? today : addCalendarDays(today, 1);
+  return Math.max(
+    getReminderTime(addCalendarDays(expiryDate, -reminderDays)),
+    getReminderTime(nextReminderDate),
+  );
 }
 
 /** Returns the delivered reminders that still apply and the earliest pending ones. */
-export function planReminders({ items, reminderDays, isEnabled, previousSchedule, now }: ScheduleInput): ReminderSchedule {
+export function planReminders({
+  items,
+  reminderDays,
+  isEnabled,
+  previousSchedule,
+  now,
+}: ScheduleInput): ReminderSchedule {
   const today = toCalendarDate(now);
   const schedule: ReminderSchedule = {};
   let availableSlotCount = isEnabled ? MAX_PENDING_REMINDERS : 0;
@@ -46,10 +66,16 @@ export function planReminders({ items, reminderDays, isEnabled, previousSchedule
       continue;
     }
     const previous = previousSchedule[id];
-    if (previous?.expiryDate === expiryDate && previous.fireAt <= now.getTime()) {
+    if (
+      previous?.expiryDate === expiryDate &&
+      previous.fireAt <= now.getTime()
+    ) {
       schedule[id] = previous;
     } else if (status === 'active' && availableSlotCount > 0) {
-      schedule[id] = { expiryDate, fireAt: getFireTime(expiryDate, reminderDays, now) };
+      schedule[id] = {
+        expiryDate,
+        fireAt: getFireTime(expiryDate, reminderDays, now),
+      };
       availableSlotCount -= 1;
     }
   }

@@ -7,7 +7,7 @@ const MAX_NAME_LENGTH = 80;
 const MIN_PASSWORD_LENGTH = 8;
 const MAX_BARCODE_LENGTH = 64;
 
-/** Each message is a key of `locales/<language>/validation.json`, which `Field` translates. */
+/** Each message is a key of `locales/<language>/validation.json`, which `TextField` translates. */
 export const nameSchema = z.string().check(
   z.trim(),
   z.minLength(1, 'nameRequired'),
@@ -15,15 +15,21 @@ export const nameSchema = z.string().check(
   z.refine(name => [...name].length <= MAX_NAME_LENGTH, 'nameTooLong'),
 );
 
-export const emailSchema = z.string().check(
-  z.normalize('NFKC'),
-  z.trim(),
-  z.regex(/^[^\s@]+@[^\s@]+\.[^\s@]+$/, 'emailInvalid'),
-);
+export const emailSchema = z
+  .string()
+  .check(
+    z.normalize('NFKC'),
+    z.trim(),
+    z.regex(/^[^\s@]+@[^\s@]+\.[^\s@]+$/, 'emailInvalid'),
+  );
 
-export const currentPasswordSchema = z.string().check(z.minLength(1, 'passwordRequired'));
+export const currentPasswordSchema = z
+  .string()
+  .check(z.minLength(1, 'passwordRequired'));
 
-export const newPasswordSchema = z.string().check(z.minLength(MIN_PASSWORD_LENGTH, 'passwordTooShort'));
+export const newPasswordSchema = z
+  .string()
+  .check(z.minLength(MIN_PASSWORD_LENGTH, 'passwordTooShort'));
 
 export const barcodeSchema = z.string().check(
   z.normalize('NFKC'),
@@ -34,7 +40,10 @@ export const barcodeSchema = z.string().check(
 
 export function createQuantitySchema(language: Language) {
   return z.pipe(
-    z.pipe(z.string(), z.transform(text => parseQuantity(text, language))),
+    z.pipe(
+      z.string(),
+      z.transform(text => parseQuantity(text, language)),
+    ),
     z.number('quantityInvalid'),
   );
 }

@@ -11,7 +11,12 @@ import { isApiError, type ApiError } from './errors';
 
 const DEFAULT_TIMEOUT_MS = 12_000;
 const LONG_TIMEOUT_MS = 90_000;
-const LONG_RUNNING_ENDPOINTS = ['uploadMedia', 'suggestRecipes', 'exportAccount', 'getCatalog'];
+const LONG_RUNNING_ENDPOINTS = [
+  'uploadMedia',
+  'suggestRecipes',
+  'exportAccount',
+  'getCatalog',
+];
 
 interface StateWithSession {
   session: { credentials: Credentials | null };
@@ -27,15 +32,22 @@ function convertToApiError({ status, data }: FetchBaseQueryError): ApiError {
   return { code: 'server_error', fields: [] };
 }
 
-const sendRequest: BaseQueryFn<FetchArgs, unknown, ApiError> = async (request, api, options) => {
+const sendRequest: BaseQueryFn<FetchArgs, unknown, ApiError> = async (
+  request,
+  api,
+  options,
+) => {
   const { network } = api.extra as AppServices;
-  const getToken = () => (api.getState() as StateWithSession).session.credentials?.token;
+  const getToken = () =>
+    (api.getState() as StateWithSession).session.credentials?.token;
   const token = getToken();
   const query = fetchBaseQuery({
     baseUrl: network.apiUrl,
     fetchFn: network.fetch,
     headers: token ? { Authorization: `Bearer ${token}` } : {},
-    timeout: LONG_RUNNING_ENDPOINTS.includes(api.endpoint) ? LONG_TIMEOUT_MS : DEFAULT_TIMEOUT_MS,
+    timeout: LONG_RUNNING_ENDPOINTS.includes(api.endpoint)
+      ? LONG_TIMEOUT_MS
+      : DEFAULT_TIMEOUT_MS,
   });
 
   const result = await query(request, api, options);
@@ -44,7 +56,9 @@ const sendRequest: BaseQueryFn<FetchArgs, unknown, ApiError> = async (request, a
   if (getToken() !== token) {
     return { error: { code: 'session_changed', fields: [] } };
   }
-  return result.error ? { error: convertToApiError(result.error) } : { data: result.data };
+  return result.error
+    ? { error: convertToApiError(result.error) }
+    : { data: result.data };
 };
 
 /** `generated.ts` injects the endpoints. */

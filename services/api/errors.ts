@@ -4,7 +4,8 @@ import type { ErrorCode } from './generated';
  * `offline`: no response arrived. `server_error`: the response was a 5xx or not the API's JSON.
  * `session_changed`: the user signed out while the request was in flight.
  */
-export type ApiErrorCode = ErrorCode | 'offline' | 'server_error' | 'session_changed';
+export type ApiErrorCode =
+  ErrorCode | 'offline' | 'server_error' | 'session_changed';
 
 export interface ApiError {
   code: ApiErrorCode;
@@ -21,7 +22,12 @@ const RETRYABLE_CODES: ApiErrorCode[] = [
 ];
 
 export function isApiError(error: unknown): error is ApiError {
-  return typeof error === 'object' && error !== null && 'code' in error && 'fields' in error;
+  return (
+    typeof error === 'object' &&
+    error !== null &&
+    'code' in error &&
+    'fields' in error
+  );
 }
 
 export function getErrorCode(error: unknown): ApiErrorCode {

@@ -1,0 +1,69 @@
+import { startOfTomorrow } from 'date-fns/startOfTomorrow';
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+
+import { baseApi } from '../services/api/baseApi';
+import { deviceChanged, selectIsOnline, selectToday } from '../store/device';
+import { refreshPushPermission } from '../store/reminders';
+import { startLiveSync } from '../store/sync/liveSync';
+import { getToday } from '../utils/dates';
+import { useRuntime } from './useRuntime';
+import { useAppSelector } from './useStore';
+
+function useIsForeground(): boolean {
+  const [appState, setAppState] = useState(AppState.currentState);
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', setAppState);
+    return () => subscription.remove();
+  }, []);
+  return appState !== 'background';
+}
+
+/** Connects the store to the network, the calendar and the app's foreground state. */
+export function useAppLifecycle(): void {
+  const { store, sync, services, flush } = useRuntime();
+  const isForeground = useIsForeground();
+  const token = useAppSelector(state => state.session.credentials?.token);
+  const isConnected = useAppSelector(state => state.device.isConnected);
+  const isOnline = useAppSelector(selectIsOnline);
+  const today = useAppSelector(selectToday);
+
+  useEffect(
+    () =>
+      services.network.onConnectivityChange(value =>
+        store.dispatch(deviceChanged({ isConnected: value })),
+      ),
+    [services, store],
+  );
+
+  useEffect(() => {
+    if (token && isForeground && isConnected) {
+      return startLiveSync(store, sync, services.network, token);
+    }
+  }, [token, isForeground, isConnected, store, sync, services]);
+
+  useEffect(() => {
+    const { onOnline, onOffline } = baseApi.internalActions;
+    store.dispatch(isOnline ? onOnline() : onOffline());
+  }, [isOnline, store]);
+
+  useEffect(() => {
+    if (isForeground) {
+      store.dispatch(refreshPushPermission());
+    } else {
+      flush();
+    }
+  }, [isForeground, store, flush]);
+
+  useEffect(() => {
+    const updateToday = () =>
+      store.dispatch(deviceChanged({ today: getToday() }));
+    updateToday();
+    // The extra second covers a timer that fires slightly early.
+    const timer = setTimeout(
+      updateToday,
+      startOfTomorrow().getTime() - Date.now() + 1_000,
+    );
+    return () => clearTimeout(timer);
+  }, [today, isForeground, store]);
+}
