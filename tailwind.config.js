@@ -1,13 +1,20 @@
 const palette = require('./theme/palette.json');
 
 const mapColors = (colors, createEntry) =>
-  Object.fromEntries(Object.entries(colors).map(([name, value]) => createEntry(name, value)));
+  Object.fromEntries(
+    Object.entries(colors).map(([name, value]) => createEntry(name, value)),
+  );
 
-const declareVariables = colors => mapColors(colors, (name, value) => [`--color-${name}`, value]);
+const declareVariables = colors =>
+  mapColors(colors, (name, value) => [`--color-${name}`, value]);
 
 /** @type {import('tailwindcss').Config} */
 module.exports = {
-  content: ['./App.tsx', './{components,navigation,screens,theme}/**/*.{ts,tsx}', './dev/**/*.tsx'],
+  content: [
+    './App.tsx',
+    './{components,navigation,screens,theme}/**/*.{ts,tsx}',
+    './dev/**/*.tsx',
+  ],
   presets: [require('nativewind/preset')],
   theme: {
     extend: {
@@ -20,7 +27,9 @@ module.exports = {
     ({ addBase }) =>
       addBase({
         ':root': declareVariables(palette.light),
-        '@media (prefers-color-scheme: dark)': { ':root': declareVariables(palette.dark) },
+        '@media (prefers-color-scheme: dark)': {
+          ':root': declareVariables(palette.dark),
+        },
       }),
   ],
 };

@@ -6,9 +6,13 @@ export type Colors = typeof palette.light;
 export type ColorName = keyof Colors;
 
 /** A foreground colour with the tinted background that it is legible on. */
-export type Tone = 'primary' | 'success' | 'warning' | 'danger' | 'info' | 'neutral';
+export type Tone =
+  'primary' | 'success' | 'warning' | 'danger' | 'info' | 'neutral';
 
-export const TONES: Record<Tone, { color: ColorName; backgroundClass: string }> = {
+export const TONES: Record<
+  Tone,
+  { color: ColorName; backgroundClass: string }
+> = {
   primary: { color: 'primary', backgroundClass: 'bg-primary-subtle' },
   success: { color: 'success', backgroundClass: 'bg-success-subtle' },
   warning: { color: 'warning', backgroundClass: 'bg-warning-subtle' },

@@ -1,0 +1,116 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { Pressable, View, type PressableProps } from 'react-native';
+import Swipeable, {
+  type SwipeableMethods,
+} from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+import { Typography } from './Typography';
+
+const REMOVAL_DURATION_MS = 140;
+
+export interface SwipeAction {
+  label: string;
+  icon: LucideIcon;
+  backgroundClass: 'bg-success' | 'bg-danger' | 'bg-foreground-muted';
+  onPress(): void;
+}
+
+interface SwipeRowProps extends Pick<
+  PressableProps,
+  'role' | 'aria-label' | 'aria-checked'
+> {
+  /** Identifies the row's item, so that a recycled row closes. */
+  itemId: string;
+  /** Revealed by a left swipe and offered to screen readers. Each one removes the row. */
+  actions: SwipeAction[];
+  onPress(): void;
+  children: ReactNode;
+}
+
+export function SwipeRow({
+  itemId,
+  actions,
+  onPress,
+  children,
+  ...accessibilityProps
+}: SwipeRowProps) {
+  const swipeableRef = useRef<SwipeableMethods>(null);
+  const isSwipedRef = useRef(false);
+  const opacity = useSharedValue(1);
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.value }));
+
+  function resetRow(): void {
+    swipeableRef.current?.reset();
+    isSwipedRef.current = false;
+    opacity.value = 1;
+  }
+
+  useEffect(resetRow, [itemId, opacity]);
+
+  function removeRow(action: SwipeAction): void {
+    opacity.value = withTiming(0, { duration: REMOVAL_DURATION_MS });
+    setTimeout(() => {
+      action.onPress();
+      resetRow();
+    }, REMOVAL_DURATION_MS);
+  }
+
+  const renderActions = () => (
+    <View aria-hidden className="flex-row">
+      {actions.map(action => (
+        <Touchable
+          key={action.label}
+          tabIndex={-1}
+          onPress={() => removeRow(action)}
+          className={`min-w-20 items-center justify-center gap-1 px-2 ${action.backgroundClass}`}
+        >
+          <Icon icon={action.icon} size={18} color="on-primary" />
+          <Typography variant="badge" color="on-primary">
+            {action.label}
+          </Typography>
+        </Touchable>
+      ))}
+    </View>
+  );
+
+  return (
+    <Animated.View style={fadeStyle}>
+      <Swipeable
+        ref={swipeableRef}
+        enabled={actions.length > 0}
+        overshootRight={false}
+        renderRightActions={renderActions}
+        onSwipeableOpenStartDrag={() => (isSwipedRef.current = true)}
+        onSwipeableClose={() => (isSwipedRef.current = false)}
+      >
+        <Pressable
+          role="button"
+          {...accessibilityProps}
+          accessibilityActions={actions.map(({ label }) => ({
+            name: label,
+            label,
+          }))}
+          onAccessibilityAction={({ nativeEvent }) =>
+            actions
+              .find(({ label }) => label === nativeEvent.actionName)
+              ?.onPress()
+          }
+          onPress={() => !isSwipedRef.current && onPress()}
+          className="bg-background px-page active:bg-surface-muted"
+        >
+          <View className="min-h-16 flex-row items-center gap-3 border-b border-border py-2.5">
+            {children}
+          </View>
+        </Pressable>
+      </Swipeable>
+    </Animated.View>
+  );
+}

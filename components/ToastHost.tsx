@@ -1,0 +1,72 @@
+import Check from 'lucide-react-native/icons/check';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { View } from 'react-native';
+import FlashMessage, { hideMessage } from 'react-native-flash-message';
+
+import { TAB_BAR_HEIGHT, useSafeBottom } from '../hooks/useBottomInset';
+import { useKeyboardHeight } from '../hooks/useKeyboardHeight';
+import type { ToastMessage } from '../services/toast';
+import { SHADOWS } from '../theme/effects';
+import { Icon } from './Icon';
+import { TextButton } from './TextButton';
+import { Typography } from './Typography';
+
+const TOAST_GAP = 10;
+
+function Toast({
+  message: { message, type, actions },
+}: {
+  message: ToastMessage;
+}) {
+  return (
+    <View
+      role="status"
+      style={SHADOWS.floating}
+      className="mx-page flex-row flex-wrap items-center justify-end gap-x-4 rounded-2xl bg-foreground px-4"
+    >
+      <View className="min-h-12 shrink grow flex-row items-center gap-3 py-2">
+        <Icon
+          icon={type === 'success' ? Check : CircleAlert}
+          size={18}
+          color="background"
+        />
+        <Typography color="background" numberOfLines={4} className="shrink">
+          {message}
+        </Typography>
+      </View>
+      <View className="flex-row gap-5">
+        {actions.map(({ label, onPress }) => (
+          <TextButton
+            key={label}
+            label={label}
+            color="primary-inverse"
+            onPress={() => {
+              hideMessage();
+              onPress();
+            }}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+/** Displays what `showToast` and `showErrorToast` send. */
+export function ToastHost() {
+  const keyboardHeight = useKeyboardHeight();
+  const bottom =
+    Math.max(useSafeBottom(), keyboardHeight) + TAB_BAR_HEIGHT + TOAST_GAP;
+  return (
+    <View
+      pointerEvents="box-none"
+      className="absolute inset-x-0 top-0"
+      style={{ bottom }}
+    >
+      <FlashMessage
+        position="bottom"
+        animated={false}
+        MessageComponent={Toast}
+      />
+    </View>
+  );
+}

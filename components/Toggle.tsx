@@ -1,0 +1,46 @@
+import clsx from 'clsx';
+import { View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  withSpring,
+} from 'react-native-reanimated';
+
+import { SPRING } from '../theme/effects';
+import { Touchable } from './Touchable';
+
+const THUMB_TRAVEL = 20;
+
+interface ToggleProps {
+  label: string;
+  value: boolean;
+  onChange(value: boolean): void;
+}
+
+export function Toggle({ label, value, onChange }: ToggleProps) {
+  const thumbStyle = useAnimatedStyle(
+    () => ({
+      transform: [{ translateX: withSpring(value ? THUMB_TRAVEL : 0, SPRING) }],
+    }),
+    [value],
+  );
+  return (
+    <Touchable
+      role="switch"
+      aria-label={label}
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+      className="h-touch justify-center"
+    >
+      <View
+        className={clsx(
+          'w-button rounded-full p-1',
+          value ? 'bg-success' : 'bg-foreground-muted',
+        )}
+      >
+        <Animated.View style={thumbStyle}>
+          <View className="h-6 w-6 rounded-full bg-surface" />
+        </Animated.View>
+      </View>
+    </Touchable>
+  );
+}

@@ -1,0 +1,31 @@
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+
+import { en } from './en';
+import { fr } from './fr';
+import { ja } from './ja';
+import { ko } from './ko';
+import { zh } from './zh';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+export const i18n = createInstance();
+
+void i18n.use(initReactI18next).init({
+  lng: 'en',
+  fallbackLng: 'en',
+  initAsync: false,
+  resources: {
+    en: { translation: en },
+    fr: { translation: fr },
+    ja: { translation: ja },
+    ko: { translation: ko },
+    zh: { translation: zh },
+  },
+  // React Native renders text as text, so nothing needs HTML escaping.
+  interpolation: { escapeValue: false },
+});
