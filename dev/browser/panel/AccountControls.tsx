@@ -1,0 +1,3 @@
+export function AccountControls() {
+  return null;
+}

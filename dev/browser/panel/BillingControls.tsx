@@ -1,0 +1,3 @@
+export function BillingControls() {
+  return null;
+}

@@ -1,0 +1,4 @@
+import { createFakeBilling } from '../../standIns/fakeBilling';
+import { storage } from './storage';
+
+export const billing = createFakeBilling(storage);

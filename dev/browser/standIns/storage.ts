@@ -1,0 +1,16 @@
+import type { CredentialStore, KeyValueStorage } from '../../../services/types';
+
+const CREDENTIALS_KEY = 'keychain';
+
+export const storage: KeyValueStorage = {
+  getItem: async key => localStorage.getItem(key),
+  setItem: async (key, value) => localStorage.setItem(key, value),
+  removeItem: async key => localStorage.removeItem(key),
+  getAllKeys: async () => Object.keys(localStorage),
+};
+
+export const credentials: CredentialStore = {
+  load: async () => JSON.parse(localStorage.getItem(CREDENTIALS_KEY) ?? 'null'),
+  save: value => storage.setItem(CREDENTIALS_KEY, JSON.stringify(value)),
+  clear: () => storage.removeItem(CREDENTIALS_KEY),
+};

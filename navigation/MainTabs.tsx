@@ -1,0 +1,26 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+
+import { HomeScreen } from '../screens/home/HomeScreen';
+import { PantryScreen } from '../screens/pantry/PantryScreen';
+import { RecipesScreen } from '../screens/recipes/RecipesScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { ShoppingScreen } from '../screens/shopping/ShoppingScreen';
+import { TabBar } from './TabBar';
+import type { TabParamList } from './types';
+
+const Tabs = createBottomTabNavigator<TabParamList>();
+
+export function MainTabs() {
+  return (
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false, freezeOnBlur: true }}
+      tabBar={props => <TabBar {...props} />}
+    >
+      <Tabs.Screen name="Home" component={HomeScreen} />
+      <Tabs.Screen name="Pantry" component={PantryScreen} />
+      <Tabs.Screen name="Recipes" component={RecipesScreen} />
+      <Tabs.Screen name="Shopping" component={ShoppingScreen} />
+      <Tabs.Screen name="Settings" component={SettingsScreen} />
+    </Tabs.Navigator>
+  );
+}

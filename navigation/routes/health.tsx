@@ -1,0 +1,5 @@
+export type HealthParamList = {
+  Health: undefined;
+};
+
+export const healthRoutes = <></>;

@@ -1,0 +1,8 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import type { StackParamList } from './types';
+
+export const Stack = createNativeStackNavigator<StackParamList>();
+
+/** Slides up like a modal. A native modal would cover sheets and toasts on iOS. */
+export const MODAL_OPTIONS = { animation: 'slide_from_bottom' } as const;

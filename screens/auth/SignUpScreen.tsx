@@ -1,0 +1,101 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import UserRound from 'lucide-react-native/icons/user-round';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { z } from 'zod/mini';
+
+import { Button } from '../../components/Button';
+import { EmailField } from '../../components/EmailField';
+import { FieldError } from '../../components/Field';
+import { PasswordField } from '../../components/PasswordField';
+import { PictureScene } from '../../components/PictureScene';
+import { ScrollScreen } from '../../components/Screen';
+import { TextField } from '../../components/TextField';
+import { TopBar } from '../../components/TopBar';
+import { Typography } from '../../components/Typography';
+import { useLanguage } from '../../hooks/useLanguage';
+import { useSignUpMutation } from '../../services/api/generated';
+import {
+  emailSchema,
+  nameSchema,
+  newPasswordSchema,
+} from '../../utils/validation';
+import { useAuthentication } from './useAuthentication';
+
+const schema = z.object({
+  displayName: nameSchema,
+  email: emailSchema,
+  password: newPasswordSchema,
+});
+
+export function SignUpScreen() {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const [signUp] = useSignUpMutation();
+  const { authenticate, errorMessage } = useAuthentication();
+  const { control, handleSubmit, setFocus, formState } = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: { displayName: '', email: '', password: '' },
+  });
+  const submit = handleSubmit(values =>
+    authenticate(signUp({ signUpRequest: { ...values, language } }).unwrap()),
+  );
+
+  return (
+    <ScrollScreen header={<TopBar />}>
+      <PictureScene
+        picture="basket"
+        sidePictures={[
+          'baguette_bread',
+          'red_apple',
+          'carrot',
+          'glass_of_milk',
+        ]}
+        tone="warning"
+        height={140}
+        className="rounded-card"
+      />
+      <View className="gap-1">
+        <Typography role="heading" variant="display">
+          {t('auth.createAccount')}
+        </Typography>
+        <Typography color="foreground-muted">{t('auth.signUpHint')}</Typography>
+      </View>
+      <TextField
+        control={control}
+        name="displayName"
+        label={t('auth.name')}
+        icon={UserRound}
+        autoComplete="given-name"
+        autoCapitalize="words"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('email')}
+      />
+      <EmailField
+        control={control}
+        name="email"
+        label={t('auth.email')}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('password')}
+      />
+      <PasswordField
+        control={control}
+        name="password"
+        label={t('auth.password')}
+        hint={t('auth.passwordHint')}
+        autoComplete="new-password"
+        returnKeyType="go"
+        onSubmitEditing={() => submit()}
+      />
+      {errorMessage && <FieldError message={errorMessage} />}
+      <Button
+        label={t('auth.signUp')}
+        isLoading={formState.isSubmitting}
+        onPress={submit}
+      />
+    </ScrollScreen>
+  );
+}

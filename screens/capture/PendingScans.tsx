@@ -1,0 +1,3 @@
+export function PendingScans() {
+  return null;
+}

@@ -1,0 +1,18 @@
+import { View } from 'react-native';
+
+import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
+
+export function HomeSkeleton() {
+  return (
+    <Skeleton>
+      <SkeletonBlock className="h-6 w-32" />
+      <View className="flex-row gap-3">
+        <SkeletonBlock className="h-40 flex-1" />
+        <SkeletonBlock className="h-40 flex-1" />
+        <SkeletonBlock className="h-40 flex-1" />
+      </View>
+      <SkeletonBlock className="h-6 w-28" />
+      <SkeletonBlock className="h-24" />
+    </Skeleton>
+  );
+}

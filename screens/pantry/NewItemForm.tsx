@@ -1,0 +1,94 @@
+import { useNavigation } from '@react-navigation/native';
+import Check from 'lucide-react-native/icons/check';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { DiscardGuard } from '../../components/DiscardGuard';
+import { DraftFormFields } from '../../components/DraftFormFields';
+import { Notice } from '../../components/Notice';
+import { ScrollScreen } from '../../components/Screen';
+import { SharedBadge } from '../../components/SharedBadge';
+import { TopBar } from '../../components/TopBar';
+import { useDraftForm, type DraftFields } from '../../hooks/useDraftForm';
+import { usePantryActions } from '../../hooks/usePantryActions';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { selectPantryId } from '../../store/account';
+import { addPantryItems } from '../../store/pantry';
+import type { PantryDraft } from '../../utils/pantryDraft';
+
+interface NewItemFormProps {
+  initialDraft: PantryDraft;
+  /** The name that "Save and add another" saved last. */
+  previousName?: string;
+  onAddAnother(savedName: string): void;
+}
+
+export function NewItemForm({
+  initialDraft,
+  previousName,
+  onAddAnother,
+}: NewItemFormProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const pantryId = useAppSelector(selectPantryId);
+  const { addItem } = usePantryActions();
+  const draftForm = useDraftForm(initialDraft);
+  const isSavedRef = useRef(false);
+
+  /** Ignores a second tap that lands before the form has closed. */
+  const handleSave = (save: (draft: PantryDraft) => void) =>
+    draftForm.form.handleSubmit((fields: DraftFields) => {
+      if (!isSavedRef.current) {
+        isSavedRef.current = true;
+        save({ ...initialDraft, ...fields });
+      }
+    });
+
+  const saveAndClose = handleSave(draft => {
+    addItem(draft);
+    navigation.goBack();
+  });
+
+  const saveAndAddAnother = handleSave(draft => {
+    dispatch(addPantryItems([draft]));
+    onAddAnother(draft.name);
+  });
+
+  return (
+    <ScrollScreen
+      header={<TopBar title={t('pantry.form.addTitle')} />}
+      footer={
+        <View className="flex-row gap-2.5">
+          <Button
+            variant="secondary"
+            label={t('pantry.form.saveAndAddAnother')}
+            onPress={saveAndAddAnother}
+            className="shrink grow"
+          />
+          <Button
+            label={t('common.save')}
+            onPress={saveAndClose}
+            className="min-w-28 grow"
+          />
+        </View>
+      }
+    >
+      {previousName && (
+        <Notice
+          icon={Check}
+          tone="success"
+          message={t('pantry.toast.added', { name: previousName })}
+        />
+      )}
+      <DraftFormFields draftForm={draftForm} />
+      <SharedBadge containerId={pantryId} />
+      <DiscardGuard
+        hasUnsavedChanges={draftForm.form.formState.isDirty}
+        isSavedRef={isSavedRef}
+      />
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,144 @@
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import Plus from 'lucide-react-native/icons/plus';
+import { useDeferredValue, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { Chip, ChipRow } from '../../components/Chip';
+import { EmptyView } from '../../components/EmptyView';
+import { IconButton } from '../../components/IconButton';
+import { OptionSheet } from '../../components/OptionSheet';
+import { PageHeader } from '../../components/PageHeader';
+import { Screen } from '../../components/Screen';
+import { SearchInput } from '../../components/SearchInput';
+import { SharedBadge } from '../../components/SharedBadge';
+import { SkeletonRows } from '../../components/Skeleton';
+import { SyncNotices } from '../../components/SyncNotices';
+import { useBottomInset } from '../../hooks/useBottomInset';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import type { TabScreenProps } from '../../navigation/types';
+import { selectIsReadOnly, selectPantryId } from '../../store/account';
+import { selectActiveItems, selectLocationCounts } from '../../store/pantry';
+import {
+  preferencesChanged,
+  type PantrySortOrder,
+} from '../../store/preferences';
+import { selectIsContainerLoading } from '../../store/sync/selectors';
+import { LOCATIONS } from '../../utils/pantryDraft';
+import { AddGroceriesSheet } from '../capture/AddGroceriesSheet';
+import { PantryList } from './PantryList';
+
+const SORT_ORDERS: PantrySortOrder[] = ['expiry', 'name'];
+
+export function PantryScreen({ navigation, route }: TabScreenProps<'Pantry'>) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const bottomInset = useBottomInset();
+  const [searchText, setSearchText] = useState('');
+  const deferredSearchText = useDeferredValue(searchText);
+  const [openSheet, setOpenSheet] = useState<'add' | 'sort' | null>(null);
+  const pantryId = useAppSelector(selectPantryId);
+  const isLoading = useAppSelector(state =>
+    selectIsContainerLoading(state, pantryId),
+  );
+  const isReadOnly = useAppSelector(state => selectIsReadOnly(state, pantryId));
+  const count = useAppSelector(state => selectActiveItems(state).length);
+  const locationCounts = useAppSelector(selectLocationCounts);
+  const sortOrder = useAppSelector(state => state.preferences.pantrySortOrder);
+  const location = route.params?.location;
+  const closeSheet = () => setOpenSheet(null);
+
+  return (
+    <Screen>
+      <PageHeader title={t('pantry.title')}>
+        {count > 0 && (
+          <IconButton
+            icon={ArrowUpDown}
+            label={t('pantry.sort.title')}
+            onPress={() => setOpenSheet('sort')}
+          />
+        )}
+        {!isReadOnly && (
+          <IconButton
+            variant="primary"
+            icon={Plus}
+            label={t('pantry.addGroceries')}
+            onPress={() => setOpenSheet('add')}
+          />
+        )}
+      </PageHeader>
+      <View className="gap-2.5 px-page pb-1">
+        <SharedBadge containerId={pantryId} />
+        <SyncNotices containerId={pantryId} />
+        {isLoading && <SkeletonRows />}
+        {count > 0 && (
+          <>
+            <SearchInput
+              label={t('pantry.search', { count })}
+              value={searchText}
+              onChangeText={setSearchText}
+            />
+            <ChipRow>
+              <Chip
+                label={t('pantry.allLocations')}
+                isSelected={!location}
+                onPress={() => navigation.setParams({ location: undefined })}
+              />
+              {LOCATIONS.map(value => (
+                <Chip
+                  key={value}
+                  label={`${t(`pantry.location.${value}`)} ${locationCounts[value]}`}
+                  isSelected={value === location}
+                  onPress={() => navigation.setParams({ location: value })}
+                />
+              ))}
+            </ChipRow>
+          </>
+        )}
+      </View>
+      {count > 0 && (
+        <PantryList
+          searchText={deferredSearchText}
+          location={location}
+          isReadOnly={isReadOnly}
+        />
+      )}
+      {count === 0 && !isLoading && (
+        <ScrollView
+          contentContainerStyle={{ flexGrow: 1, paddingBottom: bottomInset }}
+          className="px-page"
+        >
+          <EmptyView
+            picture="basket"
+            tone="warning"
+            title={t('pantry.empty.title')}
+            message={t('pantry.empty.message')}
+          >
+            {!isReadOnly && (
+              <Button
+                icon={Plus}
+                label={t('pantry.empty.action')}
+                onPress={() => setOpenSheet('add')}
+              />
+            )}
+          </EmptyView>
+        </ScrollView>
+      )}
+      <AddGroceriesSheet isOpen={openSheet === 'add'} onClose={closeSheet} />
+      <OptionSheet
+        isOpen={openSheet === 'sort'}
+        onClose={closeSheet}
+        title={t('pantry.sort.title')}
+        options={SORT_ORDERS.map(value => ({
+          value,
+          label: t(`pantry.sort.${value}`),
+        }))}
+        value={sortOrder}
+        onChange={pantrySortOrder =>
+          dispatch(preferencesChanged({ pantrySortOrder }))
+        }
+      />
+    </Screen>
+  );
+}

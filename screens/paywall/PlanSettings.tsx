@@ -1,0 +1,3 @@
+export function PlanSettings() {
+  return null;
+}

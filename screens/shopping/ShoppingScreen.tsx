@@ -1,0 +1,3 @@
+export function ShoppingScreen() {
+  return null;
+}
