@@ -103,12 +103,13 @@ def select_current_numbers(numbers: Sequence[Number], columns: Sequence[Column])
             for number in numbers
             if limit is None or number.center < limit - (limit - numbers[0].center) / 2
         ]
+    numbers = [number for number in numbers if _find_nearest_column(number, columns) in visits]
     if len(visits) > 1 and len(numbers) == len(visits):
         return [numbers[visits.index(current)]]
 
     nearest = [number for number in numbers if _find_nearest_column(number, columns) is current]
     if not has_previous_visits(visits):
-        return nearest
+        return sorted(nearest, key=lambda number: abs(number.center - current.center))
     spacing = min(right.center - left.center for left, right in pairwise(visits))
     return [n for n in nearest if abs(n.center - current.center) <= MAX_COLUMN_OFFSET * spacing]
 

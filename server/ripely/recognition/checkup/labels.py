@@ -45,7 +45,7 @@ _PATTERNS: list[tuple[tuple[Measure, ...], str]] = [
         )
         + r"|非高密度|极低密度|小而密|小密低密度|氧化低密度|比值|(?<=[a-z)])比|尿糖|尿葡萄糖"
         r"|随時血糖|随時(?!中性)|食後|負荷|随机|餐后|平均血糖|甲状腺球蛋白"
-        r"|요당|무작위|식후|비고밀도|초저밀도",
+        r"|요당|무작위|糖化血红蛋白 ?a1(?!c)|식후|비고밀도|초저밀도",
     ),
     (
         (Measure.HBA1C,),
@@ -68,7 +68,7 @@ _PATTERNS: list[tuple[tuple[Measure, ...], str]] = [
     (
         (Measure.TRIGLYCERIDES,),
         _match_words(r"tr[il]g[l1i]ycer[il]des?|triacylglycerols?|trigs?|tg")
-        + r"|中性脂肪|ト[リり]グ[リり]セ[リラ]イ?ド"
+        + r"|中性脂[肪防]|ト[リり]グ[リり]セ[リラ]イ?ド"
         r"|甘油三[酯脂]|三酰甘油|중성지방|트리글리세라?[이리]드",
     ),
     (
@@ -78,7 +78,7 @@ _PATTERNS: list[tuple[tuple[Measure, ...], str]] = [
     ),
     (
         (Measure.SYSTOLIC,),
-        _match_words(r"systolic|systolique|sbp|sys|(?<=\()pas(?=\))")
+        _match_words(r"systolic|systolique|sbp|sys|pas(?![ ,]*[a-z])")
         + r"|[収收][縮缩][期压壓]|最[高大]血[圧压]|(?<![低血])高压|수축기|최고혈압",
     ),
     (
@@ -94,7 +94,7 @@ _PATTERNS: list[tuple[tuple[Measure, ...], str]] = [
 ]
 _LABEL = re.compile("|".join(f"({pattern})" for _, pattern in _PATTERNS))
 # "Highest" and "lowest" name a pressure only on their own or after "blood pressure".
-_BARE_PRESSURE = re.compile(r"(?<![^\s(/・圧압])(?:(最高|최고)|最低|최저)(?![^\s)/・(])")
+_BARE_PRESSURE = re.compile(r"(?<![^\s(/・圧압])(?:(最高|최고|上)|最低|최저|下)(?![^\s)/・(])")
 _STANDALONE_DIGIT = re.compile(r"(?<![a-z])\d(?![a-z回次차小時시])")
 
 

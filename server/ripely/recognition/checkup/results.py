@@ -23,6 +23,7 @@ _QUALIFIER = re.compile(
     r"|fasting|serum|plasma|blood|pressure|bp|levels?|total|result|value|sitting|seated|nih|ngsp|ifcc"
     r"|dcct|standardi[sz]ed|friedewald|a jeun|arterielle|veineuse|soit|average|mean|moyenne|is|was"
     r"|technique|methode?|enzymati(?:c|que)|hexokinase|hplc|god|pod|gpo|pap|chod|selon|formule"
+    r"|sanguine?|seriques?|plasmatiques?"
     r"|of|est|de|high|low|normal|[a-z])(?![a-z])|[コ그]?[レし]ステ[ロ口][ー一-]?ル|胆固醇|콜레스테롤|지단백"
     r"|空腹時?|血[圧压]|혈압|공복|平均|평균|测定|定量|[値值はが为是]"
 )
@@ -34,6 +35,8 @@ _NOT_A_RESULT = re.compile(
 )
 # Reports often end with a table of goals by risk level.
 _RISK_LEVEL = re.compile(r"risk|risque|危|リスク|위험")
+# Only the glucose of a urine test has "negative" as its reference.
+_URINE_REFERENCE = re.compile(r"negati|阴性|陰性|음성")
 _PREFERRED = re.compile(r"average|mean|moyenne|平均|평균|fasting|jeun|空腹|공복|fbs|fpg")
 _MAX_ROWS_BELOW = 6
 
@@ -62,6 +65,8 @@ def find_results(lines: Sequence[Line], *, day_first: bool) -> Iterator[Result]:
             start = line.text.rfind(CELL_SEPARATOR, 0, label.start) + 1
             end = labels[position + 1].start if position + 1 < len(labels) else len(line.text)
             if not label.measures or _NOT_A_RESULT.search(line.text, start, label.start):
+                continue
+            if _URINE_REFERENCE.search(line.text, label.end, end):
                 continue
             numbers = find_numbers(line, label.end, end)
             row_units = find_units(line.text[label.start : end])

@@ -72,6 +72,7 @@ def test_reads_a_row_in_canonical_units(row, expected):
         "餐后2小时血糖|8.2|mmol/L",
         "极低密度脂蛋白|0.83|mmol/L",
         "HbA1c(JDS)|4.9|%",
+        "Glucose|100 mg/dL|Negative",
     ],
 )
 def test_ignores_a_different_test_with_a_similar_name(row):
