@@ -120,6 +120,9 @@ def combine_amounts(amounts: Sequence[Amount]) -> Amount:
         # "two boxes of six" is twelve pieces, and "two packs of six bottles" twelve bottles.
         inner_unit = count.unit if counts[-2].unit else None
         return Amount(math.prod(amount.quantity or 1 for amount in counts[-2:]), inner_unit)
+    if len(counts) > 1 and count.quantity == 0.5:
+        # "un poulet et demi"
+        return replace(count, quantity=(counts[-2].quantity or 0) + 0.5)
     if measures and count.quantity == 1:
         return add_measures(measures)
     return replace(count, unit=count.unit or container)

@@ -81,7 +81,8 @@ def find_han_numerals(text: str, offset: int, language: Language) -> Iterator[tu
         digits = "".join(
             str(parse_han_integer(digit, language)) for digit in match["decimals"] or ""
         )
-    except (ValueError, ZeroDivisionError):
+    # cn2an raises KeyError for some mixtures of digits and characters.
+    except (KeyError, ValueError, ZeroDivisionError):
         return
     yield end, Meaning(Role.BOUND_NUMBER, float(f"{integer}.{digits}"))
 

@@ -67,6 +67,7 @@ def test_reads_numerals(language, text, expected):
         ("fr", "deux douzaines d’huîtres", "24 piece oyster"),
         ("fr", "un litre et demi de lait", "1.5 l milk"),
         ("fr", "un demi-kilo de fraises", "0.5 kg strawberry"),
+        ("fr", "deux melons et demi", "2.5 piece melon"),
         ("fr", "la moitié d'un chou", "0.5 piece cabbage"),
         ("ja", "キャベツ半分", "0.5 piece cabbage"),
         ("ja", "白菜4分の1", "0.25 piece napa_cabbage"),
@@ -239,6 +240,7 @@ def test_drafts_a_food_that_is_not_in_the_catalog(language, text, expected):
         ("fr", "quatre yaourts à la papaye", "Yaourts à la papaye", "yogurt"),
         ("ja", "北海道産じゃがいも", "北海道産じゃがいも", "potato"),
         ("zh", "三个烟台苹果", "烟台苹果", "apple"),
+        ("ko", "돼지고기 목살 한 근", "돼지고기 목살", "pork_shoulder"),
         ("ko", "유기농 우유 한 병", "유기농 우유", "milk"),
     ],
 )
@@ -246,6 +248,11 @@ def test_keeps_a_compound_name_as_one_item(language, text, expected_name, expect
     [draft] = parse_transcript(text, Language(language)).draft_items
 
     assert (draft.name, draft.food_id) == (expected_name, expected_food_id)
+
+
+@pytest.mark.parametrize("numeral", ["百十1", "万万", "零分之一"])
+def test_a_malformed_numeral_does_not_lose_the_other_items(numeral):
+    assert summarize_drafts(f"三个洋葱和{numeral}", "zh").startswith("3 piece onion")
 
 
 def test_source_text_is_the_part_that_names_the_item():
