@@ -2,10 +2,9 @@ from datetime import date
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Path, Query, status
+from fastapi import APIRouter, Path, Query, status
 
 from ripely.accounts.dependencies import CurrentUser
-from ripely.checkups.privacy import forbid_caching
 from ripely.core.dependencies import AppResources, DatabaseSession
 from ripely.core.rate_limits import HOUR, RateLimit
 from ripely.recipes import preferences, runs, service
@@ -30,8 +29,7 @@ Servings = Annotated[int, Query(ge=1, le=MAX_SERVINGS)]
 router = APIRouter(tags=["recipes"])
 
 
-# Health notes reveal which checkup values are raised.
-@router.get("/recipes", dependencies=[Depends(forbid_caching)])
+@router.get("/recipes")
 def list_recipes(today: Today, user: CurrentUser, session: DatabaseSession) -> RecipeCollection:
     return service.get_collection(session, user=user, today=today)
 
