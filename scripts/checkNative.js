@@ -1,6 +1,6 @@
 /** Checks everything about the phone builds that needs neither Xcode nor the Android SDK. */
 const assert = require('node:assert/strict');
-const { execFileSync } = require('node:child_process');
+const { spawnSync } = require('node:child_process');
 const fs = require('node:fs');
 const path = require('node:path');
 
@@ -20,12 +20,19 @@ const HERMES_COMPILERS = {
   win32: 'win64-bin/hermesc.exe',
 };
 
+/** Returns the program's standard output. On failure, prints it and exits. */
 function runProgram(program, args) {
-  return execFileSync(program, args, {
+  const { error, status, stdout } = spawnSync(program, args, {
     cwd: PROJECT_DIRECTORY,
     encoding: 'utf8',
     stdio: ['ignore', 'pipe', 'inherit'],
   });
+  if (status !== 0) {
+    console.error(error ?? stdout);
+    console.error(`Command failed: ${program} ${args.join(' ')}`);
+    process.exit(1);
+  }
+  return stdout;
 }
 
 function runReactNativeScript(script, args) {
