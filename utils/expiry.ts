@@ -11,9 +11,14 @@ export function estimateExpiryDate(
   location: Location,
   startDate: CalendarDate,
 ): CalendarDate | null {
+  const shelfLifeDays = food?.shelfLifeDays;
+  // "Other" is assumed to be at room temperature.
   const dayCount =
-    food?.shelfLifeDays[location === 'other' ? 'pantry' : location];
-  return dayCount === undefined ? null : addCalendarDays(startDate, dayCount);
+    shelfLifeDays?.[location] ??
+    (location === 'other' ? shelfLifeDays?.pantry : null);
+  return typeof dayCount === 'number'
+    ? addCalendarDays(startDate, dayCount)
+    : null;
 }
 
 /** Returns the last expiry date that counts as "Use soon". */

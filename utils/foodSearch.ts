@@ -37,7 +37,7 @@ export function buildFoodIndex(
         name: normalizeText(getFoodName(food, language)),
         localTerms: joinTerms([
           getFoodName(food, language),
-          ...(food.aliases[language] ?? []),
+          ...food.aliases[language],
         ]),
         allTerms: joinTerms([
           ...Object.values(food.names),
@@ -49,7 +49,7 @@ export function buildFoodIndex(
 }
 
 export function getFoodName(food: CatalogFood, language: Language): string {
-  return food.names[language] ?? food.id;
+  return food.names[language];
 }
 
 /** Returns 0 for the best kind of match and -1 for none. */
