@@ -11,12 +11,7 @@ import { isApiError, type ApiError } from './errors';
 
 const DEFAULT_TIMEOUT_MS = 12_000;
 const LONG_TIMEOUT_MS = 90_000;
-const LONG_RUNNING_ENDPOINTS = [
-  'uploadMedia',
-  'suggestRecipes',
-  'exportAccount',
-  'getCatalog',
-];
+const LONG_RUNNING_ENDPOINTS = ['uploadMedia', 'exportAccount', 'getCatalog'];
 
 interface StateWithSession {
   session: { credentials: Credentials | null };
