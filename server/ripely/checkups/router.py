@@ -1,17 +1,16 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Path
+from fastapi import APIRouter, Path
 
 from ripely.accounts.dependencies import CurrentUser
 from ripely.checkups import service
-from ripely.checkups.privacy import forbid_caching
 from ripely.checkups.schemas import Checkup, CheckupInput
 from ripely.core.dependencies import DatabaseSession
 
 CheckupId = Annotated[UUID, Path(alias="checkupId")]
 
-router = APIRouter(tags=["checkups"], dependencies=[Depends(forbid_caching)])
+router = APIRouter(tags=["checkups"])
 
 
 @router.get("/checkups")

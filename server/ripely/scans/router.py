@@ -1,10 +1,9 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Path, UploadFile
+from fastapi import APIRouter, Path, UploadFile
 
 from ripely.accounts.dependencies import CurrentUser
-from ripely.checkups.privacy import forbid_caching
 from ripely.core.dependencies import AppResources, DatabaseSession
 from ripely.core.rate_limits import HOUR, RateLimit
 from ripely.scans import media, service
@@ -15,7 +14,7 @@ JOB_LIMIT = RateLimit("scan_jobs_per_user", 120, HOUR)
 
 JobId = Annotated[UUID, Path(alias="jobId")]
 
-router = APIRouter(tags=["scans"], dependencies=[Depends(forbid_caching)])
+router = APIRouter(tags=["scans"])
 
 
 @router.post("/media", status_code=201)
