@@ -20,7 +20,7 @@ interface Fixtures {
 export const test = baseTest.extend<Fixtures>({
   api: ({ request }, use) => use(createApiClient(request)),
 
-  async openPhone({ browser, baseURL = '' }, use) {
+  async openPhone({ browser, baseURL }, use) {
     const contexts: BrowserContext[] = [];
     const pageErrors: Error[] = [];
 
