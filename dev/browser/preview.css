@@ -72,6 +72,41 @@ body {
       0 24px 60px rgb(33 24 19 / 35%);
   }
 
+  /* The camera cutout and the home indicator. */
+  #phone::before,
+  #phone::after {
+    content: '';
+    position: absolute;
+    left: 50%;
+    z-index: 1;
+    translate: -50%;
+    border-radius: 16px;
+    pointer-events: none;
+  }
+
+  #phone::before {
+    top: 10px;
+    width: 112px;
+    height: 30px;
+    background: #000;
+  }
+
+  #phone::after {
+    bottom: 8px;
+    width: 134px;
+    height: 5px;
+    background: #8a8078;
+  }
+
+  /*
+   * react-native-safe-area-context reads the window's insets from this element's padding,
+   * then subtracts the space around the frame.
+   */
+  body > div[style*='safe-area-inset'] {
+    padding-top: calc(47px + max(16px, 50vh - 422px)) !important;
+    padding-bottom: calc(34px + max(0px, 50vh - 422px)) !important;
+  }
+
   #dev-panel {
     display: block;
     flex: 0 1 320px;
