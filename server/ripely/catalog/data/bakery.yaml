@@ -456,10 +456,10 @@
     fr: Pains au chocolat
     ko: 뺑오쇼콜라
   aliases:
-    en: [chocolate croissant, Danish pastry]
-    ja: [デニッシュ]
+    en: [chocolate croissant]
+    ja: []
     zh: []
-    fr: [pain au chocolat, chocolatines, chocolatine, viennoiseries, viennoiserie]
+    fr: [pain au chocolat, chocolatines, chocolatine]
     ko: []
   picture: croissant
   unit: piece
@@ -516,7 +516,7 @@
     fr: Pain aux raisins
     ko: 단팥빵
   aliases:
-    en: [cinnamon rolls, hot cross buns, scones, sweet bun]
+    en: [cinnamon rolls, hot cross buns, sweet bun]
     ja: [かしパン, あんパン, メロンパン, クリームパン]
     zh: [豆沙面包, 菠萝包]
     fr: [brioche fourrée]
@@ -606,10 +606,10 @@
     fr: Gâteau
     ko: 케이크
   aliases:
-    en: [cheesecake, brownies, sponge cake]
-    ja: [ショートケーキ, ロールケーキ, チーズケーキ, シュークリーム, カステラ]
+    en: [sponge cake]
+    ja: [ショートケーキ, ロールケーキ, カステラ]
     zh: [蛋挞, 瑞士卷]
-    fr: [cake, quatre-quarts, éclairs, éclair, pâtisserie]
+    fr: [cake, quatre-quarts, pâtisserie]
     ko: [롤케이크, 카스텔라, 케익]
   picture: shortcake
   unit: piece
@@ -747,3 +747,183 @@
     carbs_g: 32.9
     salt_g: 1.28
     source: USDA SR28 18367 (Waffles, plain, prepared from recipe)
+
+- id: pastry
+  names:
+    en: Pastries
+    ja: ペストリー
+    zh: 丹麦酥
+    fr: Viennoiseries
+    ko: 페이스트리
+  aliases:
+    en: [danish pastry, turnover, pastry]
+    ja: [デニッシュ]
+    zh: [酥点]
+    fr: [viennoiserie, chausson aux pommes]
+    ko: []
+  picture: croissant
+  unit: piece
+  location: pantry
+  shelf_life_days: {pantry: 2, freezer: 60}
+  shelf_life_source: estimate
+  grams_per_unit: {piece: 80, pack: 320}
+  grams_per_ml: 1
+  allergens: [gluten, egg, milk, tree_nut, apple]
+  is_vegetarian: true
+  nutrients:
+    kcal: 371
+    protein_g: 5.4
+    fat_g: 18.5
+    carbs_g: 47.8
+    salt_g: 1.11
+    source: USDA SR28 18246 (Danish pastry, fruit, enriched (includes apple, cinnamon, raisin, lemon, raspberry, strawberry))
+
+- id: brownie
+  names:
+    en: Brownies
+    ja: ブラウニー
+    zh: 布朗尼
+    fr: Brownies
+    ko: 브라우니
+  aliases:
+    en: [brownie]
+    ja: []
+    zh: []
+    fr: [brownie]
+    ko: []
+  picture: chocolate_bar
+  unit: pack
+  location: pantry
+  shelf_life_days: {pantry: 7, freezer: 90}
+  shelf_life_source: estimate
+  grams_per_unit: {pack: 285, piece: 55}
+  grams_per_ml: 1
+  allergens: [gluten, egg, soy, milk, tree_nut]
+  is_vegetarian: true
+  nutrients:
+    kcal: 405
+    protein_g: 4.8
+    fat_g: 16.3
+    carbs_g: 63.9
+    salt_g: 0.71
+    source: USDA SR28 18151 (Cookies, brownies, commercially prepared)
+
+- id: cheesecake
+  names:
+    en: Cheesecake
+    ja: チーズケーキ
+    zh: 芝士蛋糕
+    fr: Cheesecake
+    ko: 치즈케이크
+  aliases:
+    en: []
+    ja: []
+    zh: []
+    fr: []
+    ko: []
+  picture: shortcake
+  unit: piece
+  location: fridge
+  shelf_life_days: {fridge: 5, freezer: 90}
+  shelf_life_source: estimate
+  grams_per_unit: {piece: 500, slice: 100}
+  grams_per_ml: 1
+  allergens: [gluten, egg, milk, beef, pork, gelatin]
+  is_vegetarian: false
+  nutrients:
+    kcal: 321
+    protein_g: 5.5
+    fat_g: 22.5
+    carbs_g: 25.5
+    salt_g: 1.09
+    source: USDA SR28 18147 (Cheesecake commercially prepared)
+
+- id: cream_puff
+  names:
+    en: Cream puffs
+    ja: シュークリーム
+    zh: 泡芙
+    fr: Choux à la crème
+    ko: 슈크림
+  aliases:
+    en: [cream puff, profiteroles]
+    ja: []
+    zh: []
+    fr: [profiteroles]
+    ko: []
+  picture: cupcake
+  unit: piece
+  location: fridge
+  shelf_life_days: {fridge: 2}
+  shelf_life_source: estimate
+  grams_per_unit: {piece: 80, pack: 240}
+  grams_per_ml: 1
+  allergens: [gluten, egg, soy, milk]
+  is_vegetarian: true
+  nutrients:
+    kcal: 223
+    protein_g: 6
+    fat_g: 11.4
+    carbs_g: 25.5
+    salt_g: 0.2
+    source: MEXT 15073 (<ケーキ･ペストリー類> シュークリーム)
+
+- id: eclair
+  names:
+    en: Éclairs
+    ja: エクレア
+    zh: 闪电泡芙
+    fr: Éclairs
+    ko: 에클레어
+  aliases:
+    en: [éclair]
+    ja: []
+    zh: []
+    fr: [éclair, éclair au chocolat, éclair au café]
+    ko: []
+  picture: cupcake
+  unit: piece
+  location: fridge
+  shelf_life_days: {fridge: 2}
+  shelf_life_source: estimate
+  grams_per_unit: {piece: 80, pack: 160}
+  grams_per_ml: 1
+  allergens: [gluten, egg, soy, milk]
+  is_vegetarian: true
+  nutrients:
+    kcal: 334
+    protein_g: 4.4
+    fat_g: 18.5
+    carbs_g: 37.4
+    salt_g: 0.66
+    source: USDA SR28 18969 (Cream puff, eclair, custard or cream filled, iced)
+
+- id: scone
+  names:
+    en: Scones
+    ja: スコーン
+    zh: 司康
+    fr: Scones
+    ko: 스콘
+  aliases:
+    en: [scone]
+    ja: []
+    zh: []
+    fr: [scone]
+    ko: []
+  picture: bread
+  unit: pack
+  location: pantry
+  shelf_life_days: {pantry: 3, freezer: 90}
+  shelf_life_source: estimate
+  grams_per_unit: {pack: 280, piece: 70}
+  grams_per_ml: 1
+  allergens: [gluten, egg, milk]
+  is_vegetarian: true
+  nutrients:
+    kcal: 353
+    protein_g: 7
+    fat_g: 16.3
+    carbs_g: 44.6
+    salt_g: 1.45
+    source: USDA SR28 18016 (Biscuits, plain or buttermilk, prepared from recipe)

@@ -816,7 +816,7 @@
     fr: Pâte brisée
     ko: 타르트지
   aliases:
-    en: [pie crust, pastry]
+    en: [pie crust]
     ja: []
     zh: [派皮, 蛋挞皮]
     fr: [pâte sablée, pâte à tarte]
@@ -999,7 +999,7 @@
     en: [pasta salad, Caesar salad]
     ja: [惣菜サラダ]
     zh: [凉菜, 凉拌菜]
-    fr: [taboulé, carottes râpées]
+    fr: [carottes râpées]
     ko: []
   picture: green_salad
   unit: pack
@@ -1297,7 +1297,7 @@
     ko: 통닭
   aliases:
     en: [rotisserie chicken]
-    ja: [焼き鳥, やきとり]
+    ja: []
     zh: [烧鸡]
     fr: []
     ko: [로스트 치킨]
@@ -1359,7 +1359,7 @@
     en: [tonkatsu, schnitzel]
     ja: [豚カツ, ロースカツ, ヒレカツ]
     zh: []
-    fr: [cordon bleu]
+    fr: []
     ko: [돈까스]
   picture: cut_of_meat
   unit: piece
@@ -1437,3 +1437,303 @@
     carbs_g: 19.8
     salt_g: 0
     source: MEXT 15087 (<デザート菓子類> ゼリー オレンジ)
+
+- id: curry
+  names:
+    en: Curry
+    ja: カレーライス
+    zh: 咖喱饭
+    fr: Poulet au curry
+    ko: 카레라이스
+  aliases:
+    en: [chicken curry, tikka masala, korma, butter chicken, green curry]
+    ja: [カレー弁当]
+    zh: [咖喱鸡]
+    fr: []
+    ko: [카레 덮밥]
+  picture: curry_rice
+  unit: pack
+  location: fridge
+  shelf_life_days: {fridge: 3, freezer: 60}
+  shelf_life_source: estimate
+  grams_per_unit: {pack: 400}
+  grams_per_ml: 1
+  allergens: [gluten, peanut, soy, milk, tree_nut, chicken]
+  is_vegetarian: false
+  nutrients:
+    kcal: 124
+    protein_g: 10.6
+    fat_g: 6.9
+    carbs_g: 3.1
+    salt_g: 1.07
+    source: Ciqual 25174 (Chicken with curry and coconut milk sauce)
+
+- id: risotto
+  names:
+    en: Risotto
+    ja: リゾット
+    zh: 意式烩饭
+    fr: Risotto
+    ko: 리소토
+  aliases:
+    en: []
+    ja: []
+    zh: []
+    fr: []
+    ko: [리조또]
+  picture: shallow_pan_of_food
+  unit: pack
+  location: fridge
+  shelf_life_days: {fridge: 3, freezer: 60}
+  shelf_life_source: estimate
+  grams_per_unit: {pack: 300}
+  grams_per_ml: 1
+  allergens: [milk, celery, sulphite, chicken]
+  is_vegetarian: false
+  nutrients:
+    kcal: 195
+    protein_g: 5.7
+    fat_g: 5.2
+    carbs_g: 30.9
+    salt_g: 0.82
+    source: Ciqual 25189 (Risotto, w cheeses, prepacked)
+
+- id: paella
+  names:
+    en: Paella
+    ja: パエリア
+    zh: 西班牙海鲜饭
+    fr: Paella
+    ko: 빠에야
+  aliases:
+    en: []
+    ja: []
+    zh: []
+    fr: []
+    ko: []
+  picture: shallow_pan_of_food
+  unit: pack
+  location: fridge
+  shelf_life_days: {fridge: 3, freezer: 60}
+  shelf_life_source: estimate
+  grams_per_unit: {pack: 450}
+  grams_per_ml: 1
+  allergens: [crustacean, fish, celery, mollusc, pork, chicken]
+  is_vegetarian: false
+  nutrients:
+    kcal: 148
+    protein_g: 7.9
+    fat_g: 4.9
+    carbs_g: 17.1
+    salt_g: 0.87
+    source: Ciqual 25031 (Paëlla)
+
+- id: tabbouleh
+  names:
+    en: Tabbouleh
+    ja: タブレ
+    zh: 塔布勒沙拉
+    fr: Taboulé
+    ko: 타불레
+  aliases:
+    en: [tabouli]
+    ja: []
+    zh: []
+    fr: []
+    ko: []
+  picture: green_salad
+  unit: pack
+  location: fridge
+  shelf_life_days: {fridge: 4}
+  shelf_life_source: estimate
+  grams_per_unit: {pack: 300}
+  grams_per_ml: 1
+  allergens: [gluten]
+  is_vegetarian: true
+  nutrients:
+    kcal: 179
+    protein_g: 4.9
+    fat_g: 6.7
+    carbs_g: 23.7
+    salt_g: 1
+    source: Ciqual 25608 (Tabbouleh, prepacked)
+
+- id: meat_pie
+  names:
+    en: Meat pie
+    ja: ミートパイ
+    zh: 肉派
+    fr: Tourte
+    ko: 미트파이
+  aliases:
+    en: [steak pie, pork pie, chicken pie, pot pie, sausage roll, pasty]
+    ja: []
+    zh: []
+    fr: [friand, pâté en croûte]
+    ko: []
+  picture: pie
+  unit: piece
+  location: fridge
+  shelf_life_days: {fridge: 4, freezer: 60}
+  shelf_life_source: estimate
+  grams_per_unit: {piece: 200, pack: 400}
+  grams_per_ml: 1
+  allergens: [gluten, egg, milk, beef, pork, chicken]
+  is_vegetarian: false
+  nutrients:
+    kcal: 220
+    protein_g: 7.2
+    fat_g: 11.4
+    carbs_g: 22.1
+    salt_g: 0.91
+    source: USDA SR28 22529 (Beef Pot Pie, frozen entree, prepared)
+
+- id: burrito
+  names:
+    en: Burritos
+    ja: ブリトー
+    zh: 墨西哥卷
+    fr: Burritos
+    ko: 부리토
+  aliases:
+    en: [burrito]
+    ja: []
+    zh: []
+    fr: [burrito]
+    ko: []
+  picture: burrito
+  unit: piece
+  location: fridge
+  shelf_life_days: {fridge: 3, freezer: 90}
+  shelf_life_source: estimate
+  grams_per_unit: {piece: 200, pack: 400}
+  grams_per_ml: 1
+  allergens: [gluten, soy, milk, beef]
+  is_vegetarian: false
+  nutrients:
+    kcal: 239
+    protein_g: 7.3
+    fat_g: 9.6
+    carbs_g: 30.8
+    salt_g: 1.47
+    source: USDA SR28 22917 (Burrito, beef and bean, frozen)
+
+- id: cordon_bleu
+  names:
+    en: Cordon bleu
+    ja: コルドンブルー
+    zh: 蓝带鸡排
+    fr: Cordon bleu
+    ko: 코르동 블루
+  aliases:
+    en: []
+    ja: []
+    zh: []
+    fr: []
+    ko: []
+  picture: poultry_leg
+  unit: pack
+  location: fridge
+  shelf_life_days: {fridge: 5, freezer: 90}
+  shelf_life_source: estimate
+  grams_per_unit: {pack: 200, piece: 100}
+  grams_per_ml: 1
+  allergens: [gluten, egg, milk, pork, chicken]
+  is_vegetarian: false
+  nutrients:
+    kcal: 226
+    protein_g: 14
+    fat_g: 12.2
+    carbs_g: 14.6
+    salt_g: 1.73
+    source: Ciqual 25089 (Veal escalope cordon bleu (topped with a ham slice and Gruyere sauce), prepacked)
+
+- id: yakitori
+  names:
+    en: Yakitori
+    ja: 焼き鳥
+    zh: 烤鸡肉串
+    fr: Yakitori
+    ko: 닭꼬치
+  aliases:
+    en: [chicken skewers]
+    ja: [焼鳥, やきとり]
+    zh: []
+    fr: [brochettes yakitori]
+    ko: []
+  picture: oden
+  unit: pack
+  location: fridge
+  shelf_life_days: {fridge: 2, freezer: 30}
+  shelf_life_source: estimate
+  grams_per_unit: {pack: 150, piece: 30}
+  grams_per_ml: 1
+  allergens: [gluten, soy, chicken]
+  is_vegetarian: false
+  nutrients:
+    kcal: 173
+    protein_g: 18.4
+    fat_g: 7.8
+    carbs_g: 8.2
+    salt_g: 2.2
+    source: MEXT 11237 (<鳥肉類> にわとり [その他] 焼き鳥缶詰)
+
+- id: tempura
+  names:
+    en: Tempura
+    ja: 天ぷら
+    zh: 天妇罗
+    fr: Tempura
+    ko: 모둠 튀김
+  aliases:
+    en: []
+    ja: [天麩羅, かき揚げ, えび天]
+    zh: []
+    fr: []
+    ko: [새우튀김]
+  picture: fried_shrimp
+  unit: pack
+  location: fridge
+  shelf_life_days: {fridge: 2, freezer: 30}
+  shelf_life_source: estimate
+  grams_per_unit: {pack: 150, piece: 40}
+  grams_per_ml: 1
+  allergens: [gluten, crustacean, egg, mollusc]
+  is_vegetarian: false
+  nutrients:
+    kcal: 194
+    protein_g: 20
+    fat_g: 10.3
+    carbs_g: 6.5
+    salt_g: 0.3
+    source: MEXT 10416 (<えび･かに類> (えび類) バナメイえび 養殖 天ぷら)
+
+- id: dip
+  names:
+    en: Dip
+    ja: ディップ
+    zh: 蘸酱
+    fr: Sauce apéritive
+    ko: 딥소스
+  aliases:
+    en: [cheese dip, onion dip, ranch dip]
+    ja: []
+    zh: []
+    fr: [dip]
+    ko: []
+  picture: bowl_with_spoon
+  unit: pack
+  location: fridge
+  shelf_life_days: {fridge: 10}
+  shelf_life_source: estimate
+  grams_per_unit: {pack: 200}
+  grams_per_ml: 1
+  allergens: [egg, milk]
+  is_vegetarian: true
+  nutrients:
+    kcal: 133
+    protein_g: 2.9
+    fat_g: 8.3
+    carbs_g: 11.7
+    salt_g: 1.93
+    source: USDA SR28 27054 (Dip, TOSTITOS, salsa con queso, medium)

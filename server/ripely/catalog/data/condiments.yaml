@@ -1947,3 +1947,93 @@
     carbs_g: 39.7
     salt_g: 9.2
     source: MEXT 17127 (<調味料類> (その他) ふりかけ たまご)
+
+- id: gravy
+  names:
+    en: Gravy
+    ja: グレービーソース
+    zh: 肉汁酱
+    fr: Jus de viande
+    ko: 그레이비
+  aliases:
+    en: []
+    ja: []
+    zh: []
+    fr: []
+    ko: []
+  picture: brown_jar
+  unit: jar
+  location: pantry
+  shelf_life_days: {pantry: 365, fridge: 180}
+  shelf_life_source: estimate
+  grams_per_unit: {jar: 340}
+  grams_per_ml: 1.03
+  allergens: [gluten, soy, celery, beef, chicken]
+  is_vegetarian: false
+  nutrients:
+    kcal: 53
+    protein_g: 3.8
+    fat_g: 2.4
+    carbs_g: 4.8
+    salt_g: 1.4
+    source: USDA SR28 06116 (Gravy, beef, canned, ready-to-serve)
+
+- id: relish
+  names:
+    en: Relish
+    ja: チャツネ
+    zh: 酸辣酱
+    fr: Chutney
+    ko: 처트니
+  aliases:
+    en: [chutney]
+    ja: []
+    zh: [腌黄瓜酱]
+    fr: []
+    ko: [렐리시]
+  picture: green_jar
+  unit: jar
+  location: pantry
+  shelf_life_days: {pantry: 365, fridge: 180}
+  shelf_life_source: estimate
+  grams_per_unit: {jar: 300}
+  grams_per_ml: 1.05
+  allergens: [mustard, sulphite]
+  is_vegetarian: true
+  nutrients:
+    kcal: 130
+    protein_g: 0.4
+    fat_g: 0.5
+    carbs_g: 35.1
+    salt_g: 2.03
+    source: USDA SR28 11945 (Pickle relish, sweet)
+
+- id: tartar_sauce
+  names:
+    en: Tartar sauce
+    ja: タルタルソース
+    zh: 塔塔酱
+    fr: Sauce tartare
+    ko: 타르타르 소스
+  aliases:
+    en: [tartare sauce]
+    ja: []
+    zh: []
+    fr: []
+    ko: []
+  picture: yellow_jar
+  unit: jar
+  location: pantry
+  shelf_life_days: {pantry: 270, fridge: 180}
+  shelf_life_source: estimate
+  grams_per_unit: {jar: 250}
+  grams_per_ml: 1
+  allergens: [egg, soy, mustard]
+  is_vegetarian: true
+  nutrients:
+    kcal: 211
+    protein_g: 1
+    fat_g: 16.7
+    carbs_g: 13.3
+    salt_g: 1.67
+    source: USDA SR28 27049 (Sauce, tartar, ready-to-serve)

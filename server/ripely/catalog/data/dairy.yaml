@@ -97,10 +97,10 @@
     ko: 가공우유
   aliases:
     en: [flavoured milk, chocolate milk, strawberry milk, banana milk, milkshake]
-    ja: [コーヒー牛乳, いちごミルク, いちごオレ, フルーツ牛乳]
+    ja: [いちごミルク, いちごオレ, フルーツ牛乳]
     zh: [巧克力奶, 早餐奶, 旺仔牛奶, 草莓牛奶]
     fr: [lait chocolaté, Candy'Up, Cacolac]
-    ko: [바나나우유, 바나나맛우유, 초코우유, 딸기우유, 커피우유]
+    ko: [바나나우유, 바나나맛우유, 초코우유, 딸기우유]
   picture: glass_of_milk
   unit: bottle
   location: fridge
@@ -126,11 +126,11 @@
     fr: Lait fermenté
     ko: 버터밀크
   aliases:
-    en: [kefir]
-    ja: [ケフィア]
-    zh: [开菲尔]
-    fr: [lait ribot, babeurre, kéfir]
-    ko: [케피어]
+    en: []
+    ja: []
+    zh: []
+    fr: [lait ribot, babeurre]
+    ko: []
   picture: glass_of_milk
   unit: bottle
   location: fridge
@@ -456,9 +456,9 @@
     fr: Crème légère
     ko: 요리용 크림
   aliases:
-    en: [single cream, half and half, half & half, coffee creamer, cooking cream]
+    en: [single cream, half and half, half & half, cooking cream]
     ja: [コーヒークリーム]
-    zh: [奶球]
+    zh: []
     fr: [crème semi-épaisse, crème allégée]
     ko: [쿠킹크림]
   picture: glass_of_milk
@@ -1416,10 +1416,10 @@
     fr: Crème dessert
     ko: 푸딩
   aliases:
-    en: [custard, crème caramel, rice pudding, chocolate mousse]
+    en: [crème caramel, rice pudding]
     ja: [プッチンプリン, 焼プリン]
     zh: [双皮奶]
-    fr: [Danette, flan, crème caramel, mousse au chocolat, riz au lait, liégeois]
+    fr: [Danette, flan, crème caramel, riz au lait, liégeois]
     ko: []
   picture: custard
   unit: piece
@@ -1437,3 +1437,153 @@
     carbs_g: 14
     salt_g: 0.2
     source: MEXT 15086 (<デザート菓子類> カスタードプリン)
+
+- id: kefir
+  names:
+    en: Kefir
+    ja: ケフィア
+    zh: 开菲尔
+    fr: Kéfir
+    ko: 케피어
+  aliases:
+    en: []
+    ja: []
+    zh: []
+    fr: []
+    ko: []
+  picture: glass_of_milk
+  unit: bottle
+  location: fridge
+  shelf_life_days: {fridge: 14}
+  shelf_life_source: estimate
+  grams_per_unit: {bottle: 1000}
+  grams_per_ml: 1.03
+  allergens: [milk]
+  is_vegetarian: true
+  nutrients:
+    kcal: 41
+    protein_g: 3.8
+    fat_g: 0.9
+    carbs_g: 4.5
+    salt_g: 0.1
+    source: USDA SR28 01289 (Kefir, lowfat, plain, LIFEWAY)
+
+- id: coffee_milk
+  names:
+    en: Coffee milk
+    ja: コーヒー牛乳
+    zh: 咖啡牛奶
+    fr: Lait au café
+    ko: 커피 우유
+  aliases:
+    en: []
+    ja: [雪印コーヒー]
+    zh: []
+    fr: []
+    ko: []
+  picture: glass_of_milk
+  unit: bottle
+  location: fridge
+  shelf_life_days: {fridge: 10}
+  shelf_life_source: estimate
+  grams_per_unit: {bottle: 1000, pack: 200}
+  grams_per_ml: 1.04
+  allergens: [milk]
+  is_vegetarian: true
+  nutrients:
+    kcal: 56
+    protein_g: 2.2
+    fat_g: 2
+    carbs_g: 7.2
+    salt_g: 0.1
+    source: MEXT 13007 (<牛乳及び乳製品> (液状乳類) 乳飲料 コーヒー)
+
+- id: coffee_creamer
+  names:
+    en: Coffee creamer
+    ja: コーヒークリーマー
+    zh: 咖啡伴侣
+    fr: Crème à café
+    ko: 커피 크림
+  aliases:
+    en: [creamer]
+    ja: [コーヒーミルク]
+    zh: [奶球]
+    fr: []
+    ko: [프림]
+  picture: glass_of_milk
+  unit: bottle
+  location: fridge
+  shelf_life_days: {fridge: 21}
+  shelf_life_source: estimate
+  grams_per_unit: {bottle: 950}
+  grams_per_ml: 1.02
+  allergens: [soy, milk]
+  is_vegetarian: true
+  nutrients:
+    kcal: 136
+    protein_g: 1
+    fat_g: 10
+    carbs_g: 11.4
+    salt_g: 0.17
+    source: USDA SR28 01067 (Cream substitute, liquid, with hydrogenated vegetable oil and soy protein)
+
+- id: custard
+  names:
+    en: Custard
+    ja: カスタード
+    zh: 卡仕达
+    fr: Crème anglaise
+    ko: 커스터드
+  aliases:
+    en: []
+    ja: []
+    zh: []
+    fr: []
+    ko: []
+  picture: custard
+  unit: pack
+  location: fridge
+  shelf_life_days: {fridge: 10}
+  shelf_life_source: estimate
+  grams_per_unit: {pack: 500}
+  grams_per_ml: 1.05
+  allergens: [egg, milk]
+  is_vegetarian: true
+  nutrients:
+    kcal: 132
+    protein_g: 3.7
+    fat_g: 3.6
+    carbs_g: 21.1
+    salt_g: 0.17
+    source: Ciqual 39214 (Custard dessert, vanilla, canned)
+
+- id: chocolate_mousse
+  names:
+    en: Chocolate mousse
+    ja: チョコムース
+    zh: 巧克力慕斯
+    fr: Mousse au chocolat
+    ko: 초콜릿 무스
+  aliases:
+    en: [mousse]
+    ja: [ムース]
+    zh: [慕斯]
+    fr: [mousse]
+    ko: []
+  picture: custard
+  unit: pack
+  location: fridge
+  shelf_life_days: {fridge: 14}
+  shelf_life_source: estimate
+  grams_per_unit: {pack: 240, piece: 60}
+  grams_per_ml: 1
+  allergens: [egg, soy, milk, beef, pork, gelatin]
+  is_vegetarian: false
+  nutrients:
+    kcal: 150
+    protein_g: 5.4
+    fat_g: 4.4
+    carbs_g: 21.3
+    salt_g: 0.16
+    source: Ciqual 39206 (Chocolate mousse (milk-based), refrigerated)

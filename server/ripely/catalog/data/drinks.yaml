@@ -98,7 +98,7 @@
   aliases:
     en: [fruit juice, cranberry juice, pineapple juice]
     ja: [果汁飲料]
-    zh: [椰子水]
+    zh: []
     fr: [jus, jus multifruits, nectar]
     ko: [쥬스, 과일주스]
   picture: beverage_box
@@ -336,10 +336,10 @@
     fr: Soda
     ko: 사이다
   aliases:
-    en: [lemonade, soft drink, Sprite, Fanta, ginger ale, tonic water]
-    ja: [炭酸飲料, 三ツ矢サイダー, ファンタ, ジンジャーエール]
+    en: [soft drink, Sprite, Fanta]
+    ja: [炭酸飲料, 三ツ矢サイダー, ファンタ]
     zh: [雪碧, 芬达, 碳酸饮料]
-    fr: [limonade, Orangina, Schweppes, Sprite]
+    fr: [Orangina, Schweppes, Sprite]
     ko: [칠성사이다, 탄산음료, 환타, 스프라이트]
   picture: cup_with_straw
   unit: bottle
@@ -1197,3 +1197,273 @@
     carbs_g: 0.1
     salt_g: 0
     source: MEXT 16020 (<アルコール飲料類> (蒸留酒類) ラム)
+
+- id: lemonade
+  names:
+    en: Lemonade
+    ja: レモネード
+    zh: 柠檬水
+    fr: Limonade
+    ko: 레모네이드
+  aliases:
+    en: [cloudy lemonade, pink lemonade]
+    ja: []
+    zh: [柠檬汽水]
+    fr: [citronnade]
+    ko: []
+  picture: cup_with_straw
+  unit: bottle
+  location: pantry
+  shelf_life_days: {pantry: 180, fridge: 180}
+  shelf_life_source: estimate
+  grams_per_unit: {bottle: 1500, can: 355}
+  grams_per_ml: 1.04
+  allergens: []
+  is_vegetarian: true
+  nutrients:
+    kcal: 40
+    protein_g: 0.1
+    fat_g: 0
+    carbs_g: 10.4
+    salt_g: 0.01
+    source: USDA SR28 14293 (Lemonade, frozen concentrate, white, prepared with water)
+
+- id: ginger_ale
+  names:
+    en: Ginger ale
+    ja: ジンジャーエール
+    zh: 姜汁汽水
+    fr: Ginger ale
+    ko: 진저에일
+  aliases:
+    en: [ginger beer]
+    ja: []
+    zh: []
+    fr: [ginger beer]
+    ko: []
+  picture: cup_with_straw
+  unit: bottle
+  location: pantry
+  shelf_life_days: {pantry: 270, fridge: 180}
+  shelf_life_source: estimate
+  grams_per_unit: {bottle: 1000, can: 355}
+  grams_per_ml: 1.04
+  allergens: []
+  is_vegetarian: true
+  nutrients:
+    kcal: 34
+    protein_g: 0
+    fat_g: 0
+    carbs_g: 8.8
+    salt_g: 0.02
+    source: USDA SR28 14136 (Beverages, carbonated, ginger ale)
+
+- id: tonic_water
+  names:
+    en: Tonic water
+    ja: トニックウォーター
+    zh: 汤力水
+    fr: Tonic
+    ko: 토닉워터
+  aliases:
+    en: [tonic]
+    ja: []
+    zh: []
+    fr: [eau tonique]
+    ko: []
+  picture: cup_with_straw
+  unit: bottle
+  location: pantry
+  shelf_life_days: {pantry: 270, fridge: 180}
+  shelf_life_source: estimate
+  grams_per_unit: {bottle: 1000, can: 355}
+  grams_per_ml: 1.03
+  allergens: []
+  is_vegetarian: true
+  nutrients:
+    kcal: 34
+    protein_g: 0
+    fat_g: 0
+    carbs_g: 8.8
+    salt_g: 0.03
+    source: USDA SR28 14155 (Beverages, carbonated, tonic water)
+
+- id: fruit_drink
+  names:
+    en: Fruit drink
+    ja: 果実飲料
+    zh: 果味饮料
+    fr: Boisson aux fruits
+    ko: 과일 음료
+  aliases:
+    en: [juice drink, fruit punch]
+    ja: [フルーツドリンク]
+    zh: [果汁饮料]
+    fr: []
+    ko: [과채음료]
+  picture: beverage_box
+  unit: bottle
+  location: pantry
+  shelf_life_days: {pantry: 180, fridge: 180}
+  shelf_life_source: estimate
+  grams_per_unit: {bottle: 1040, pack: 200}
+  grams_per_ml: 1.04
+  allergens: [apple, orange, peach]
+  is_vegetarian: true
+  nutrients:
+    kcal: 47
+    protein_g: 0
+    fat_g: 0
+    carbs_g: 11.9
+    salt_g: 0.1
+    source: USDA SR28 14267 (Beverages, Fruit punch drink, with added nutrients, canned)
+
+- id: flavored_water
+  names:
+    en: Flavored water
+    ja: フレーバーウォーター
+    zh: 果味水
+    fr: Eau aromatisée
+    ko: 과일향 생수
+  aliases:
+    en: [flavoured water]
+    ja: []
+    zh: []
+    fr: []
+    ko: []
+  picture: droplet
+  unit: bottle
+  location: pantry
+  shelf_life_days: {pantry: 270, fridge: 180}
+  shelf_life_source: estimate
+  grams_per_unit: {bottle: 500}
+  grams_per_ml: 1
+  allergens: []
+  is_vegetarian: true
+  nutrients:
+    kcal: 1
+    protein_g: 0
+    fat_g: 0
+    carbs_g: 0.1
+    salt_g: 0.04
+    source: USDA SR28 14604 (Water, non-carbonated, bottles, natural fruit flavors, sweetened with low calorie sweetener)
+
+- id: coconut_water
+  names:
+    en: Coconut water
+    ja: ココナッツウォーター
+    zh: 椰子水
+    fr: Eau de coco
+    ko: 코코넛 워터
+  aliases:
+    en: []
+    ja: []
+    zh: []
+    fr: []
+    ko: []
+  picture: coconut
+  unit: bottle
+  location: pantry
+  shelf_life_days: {pantry: 180, fridge: 180}
+  shelf_life_source: estimate
+  grams_per_unit: {bottle: 1000, pack: 330}
+  grams_per_ml: 1.02
+  allergens: []
+  is_vegetarian: true
+  nutrients:
+    kcal: 19
+    protein_g: 0.7
+    fat_g: 0.2
+    carbs_g: 3.7
+    salt_g: 0.26
+    source: USDA SR28 12119 (Nuts, coconut water (liquid from coconuts))
+
+- id: gin
+  names:
+    en: Gin
+    ja: ジン
+    zh: 金酒
+    fr: Gin
+    ko: 드라이 진
+  aliases:
+    en: []
+    ja: []
+    zh: [杜松子酒]
+    fr: []
+    ko: []
+  picture: cocktail_glass
+  unit: bottle
+  location: pantry
+  shelf_life_days: {pantry: 1825, fridge: 180}
+  shelf_life_source: estimate
+  grams_per_unit: {bottle: 660}
+  grams_per_ml: 0.94
+  allergens: []
+  is_vegetarian: true
+  nutrients:
+    kcal: 263
+    protein_g: 0
+    fat_g: 0
+    carbs_g: 0
+    salt_g: 0.01
+    source: USDA SR28 14049 (Alcoholic beverage, distilled, gin, 90 proof)
+
+- id: vodka
+  names:
+    en: Vodka
+    ja: ウォッカ
+    zh: 伏特加
+    fr: Vodka
+    ko: 보드카
+  aliases:
+    en: []
+    ja: []
+    zh: []
+    fr: []
+    ko: []
+  picture: cocktail_glass
+  unit: bottle
+  location: pantry
+  shelf_life_days: {pantry: 1825, fridge: 180}
+  shelf_life_source: estimate
+  grams_per_unit: {bottle: 660}
+  grams_per_ml: 0.95
+  allergens: []
+  is_vegetarian: true
+  nutrients:
+    kcal: 231
+    protein_g: 0
+    fat_g: 0
+    carbs_g: 0
+    salt_g: 0
+    source: USDA SR28 14051 (Alcoholic beverage, distilled, vodka, 80 proof)
+
+- id: liqueur
+  names:
+    en: Liqueur
+    ja: リキュール
+    zh: 利口酒
+    fr: Liqueur
+    ko: 리큐어
+  aliases:
+    en: [amaretto, triple sec]
+    ja: []
+    zh: []
+    fr: [crème de cassis]
+    ko: []
+  picture: cocktail_glass
+  unit: bottle
+  location: pantry
+  shelf_life_days: {pantry: 730, fridge: 180}
+  shelf_life_source: estimate
+  grams_per_unit: {bottle: 740}
+  grams_per_ml: 1.06
+  allergens: [tree_nut]
+  is_vegetarian: true
+  nutrients:
+    kcal: 328
+    protein_g: 0.1
+    fat_g: 0.3
+    carbs_g: 39.6
+    salt_g: 0.02
+    source: Ciqual 1003 (Liqueur)

@@ -396,9 +396,9 @@
     fr: Raviolis chinois
     ko: 만두
   aliases:
-    en: [gyoza, potstickers, wontons, dumpling]
+    en: [gyoza, potstickers, dumpling]
     ja: [ぎょうざ, ギョーザ, 冷凍餃子, 水餃子]
-    zh: [水饺, 速冻水饺, 馄饨, 云吞, 锅贴]
+    zh: [水饺, 速冻水饺, 锅贴]
     fr: [gyozas, gyoza]
     ko: [물만두, 군만두, 왕교자, 냉동만두, 김치만두]
   picture: dumpling
@@ -657,3 +657,33 @@
     carbs_g: 14.4
     salt_g: 0.87
     source: USDA SR28 22916 (Lasagna with meat & sauce, frozen entree)
+
+- id: wonton
+  names:
+    en: Wontons
+    ja: ワンタン
+    zh: 馄饨
+    fr: Wontons
+    ko: 완탕
+  aliases:
+    en: [wonton]
+    ja: []
+    zh: [云吞, 抄手]
+    fr: [wonton, raviolis wonton]
+    ko: []
+  picture: dumpling
+  unit: bag
+  location: freezer
+  shelf_life_days: {freezer: 120}
+  shelf_life_source: estimate
+  grams_per_unit: {bag: 500, piece: 15}
+  grams_per_ml: 1
+  allergens: [gluten, crustacean, egg, soy, sesame, pork]
+  is_vegetarian: false
+  nutrients:
+    kcal: 136
+    protein_g: 8.3
+    fat_g: 5.5
+    carbs_g: 13.3
+    salt_g: 1.1
+    source: USDA SR28 32013 (Potsticker or wonton, pork and vegetable, frozen, unprepared)

@@ -1326,11 +1326,11 @@
     fr: Saucisson
     ko: 살라미
   aliases:
-    en: [pepperoni]
+    en: []
     ja: [カルパス]
     zh: []
     fr: [saucisson sec, rosette, salami, saucisse sèche]
-    ko: [페퍼로니]
+    ko: []
   picture: hot_dog
   unit: pack
   location: fridge
@@ -1539,7 +1539,7 @@
     en: [liver pâté]
     ja: [レバーペースト]
     zh: []
-    fr: [pâté de campagne, terrine, mousse de canard, foie gras]
+    fr: [pâté de campagne, mousse de canard, foie gras]
     ko: []
   picture: canned_food
   unit: pack
@@ -1617,3 +1617,63 @@
     carbs_g: 8.1
     salt_g: 1.67
     source: USDA SR28 07972 (Meatballs, frozen, Italian style)
+
+- id: pepperoni
+  names:
+    en: Pepperoni
+    ja: ペパロニ
+    zh: 意式辣肠
+    fr: Pepperoni
+    ko: 페퍼로니
+  aliases:
+    en: []
+    ja: []
+    zh: []
+    fr: []
+    ko: []
+  picture: bacon
+  unit: pack
+  location: fridge
+  shelf_life_days: {fridge: 21, freezer: 60}
+  shelf_life_source: estimate
+  grams_per_unit: {pack: 150, slice: 2}
+  grams_per_ml: 1
+  allergens: [beef, pork]
+  is_vegetarian: false
+  nutrients:
+    kcal: 504
+    protein_g: 19.2
+    fat_g: 46.3
+    carbs_g: 1.2
+    salt_g: 3.96
+    source: USDA SR28 07057 (Pepperoni, beef and pork, sliced)
+
+- id: terrine
+  names:
+    en: Terrine
+    ja: テリーヌ
+    zh: 法式肉冻
+    fr: Terrine
+    ko: 테린
+  aliases:
+    en: []
+    ja: []
+    zh: []
+    fr: [terrine de campagne]
+    ko: []
+  picture: cut_of_meat
+  unit: pack
+  location: fridge
+  shelf_life_days: {fridge: 7}
+  shelf_life_source: estimate
+  grams_per_unit: {pack: 180, jar: 180}
+  grams_per_ml: 1
+  allergens: [gluten, egg, milk, pork]
+  is_vegetarian: false
+  nutrients:
+    kcal: 323
+    protein_g: 15.5
+    fat_g: 28.2
+    carbs_g: 1.5
+    salt_g: 1.54
+    source: Ciqual 8211 (Country-style pâté or terrine)

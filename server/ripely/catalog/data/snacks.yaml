@@ -157,7 +157,7 @@
     ko: 감자칩
   aliases:
     en: [crisps, chips, Pringles, Lay's, Walkers, potato chip]
-    ja: [ポテチ, じゃがりこ, スナック菓子]
+    ja: [ポテチ, じゃがりこ]
     zh: [乐事]
     fr: [Pringles]
     ko: [포카칩, 프링글스]
@@ -306,11 +306,11 @@
     fr: Bonbons gélifiés
     ko: 젤리
   aliases:
-    en: [gummy bears, Haribo, marshmallows, gummy candy]
-    ja: [マシュマロ]
-    zh: [棉花糖]
-    fr: [Haribo, guimauves]
-    ko: [하리보, 마시멜로]
+    en: [gummy bears, Haribo, gummy candy]
+    ja: []
+    zh: []
+    fr: [Haribo]
+    ko: [하리보]
   picture: candy
   unit: bag
   location: pantry
@@ -636,7 +636,7 @@
     fr: Noix
     ko: 호두
   aliases:
-    en: [pecans, walnut]
+    en: [walnut]
     ja: [胡桃]
     zh: [核桃仁]
     fr: [cerneaux de noix]
@@ -1047,3 +1047,213 @@
     carbs_g: 77.1
     salt_g: 0.74
     source: USDA SR28 09110 (Goji berries, dried)
+
+- id: wafer
+  names:
+    en: Wafers
+    ja: ウエハース
+    zh: 威化饼
+    fr: Gaufrettes
+    ko: 웨하스
+  aliases:
+    en: [wafer]
+    ja: []
+    zh: [威化]
+    fr: [gaufrette]
+    ko: []
+  picture: cookie
+  unit: pack
+  location: pantry
+  shelf_life_days: {pantry: 180}
+  shelf_life_source: estimate
+  grams_per_unit: {pack: 150, piece: 10}
+  grams_per_ml: 1
+  allergens: [gluten, soy, milk, tree_nut]
+  is_vegetarian: true
+  nutrients:
+    kcal: 438
+    protein_g: 7.6
+    fat_g: 13.6
+    carbs_g: 75.3
+    salt_g: 1.2
+    source: MEXT 15092 (<ビスケット類> ウエハース)
+
+- id: marshmallow
+  names:
+    en: Marshmallows
+    ja: マシュマロ
+    zh: 棉花糖
+    fr: Guimauves
+    ko: 마시멜로
+  aliases:
+    en: [marshmallow]
+    ja: []
+    zh: []
+    fr: [guimauve, chamallows]
+    ko: []
+  picture: candy
+  unit: bag
+  location: pantry
+  shelf_life_days: {pantry: 180}
+  shelf_life_source: estimate
+  grams_per_unit: {bag: 200, piece: 7}
+  grams_per_ml: 1
+  allergens: [beef, pork, gelatin]
+  is_vegetarian: false
+  nutrients:
+    kcal: 318
+    protein_g: 1.8
+    fat_g: 0.2
+    carbs_g: 81.3
+    salt_g: 0.2
+    source: USDA SR28 19116 (Candies, marshmallows)
+
+- id: corn_snack
+  names:
+    en: Corn snacks
+    ja: コーンスナック
+    zh: 玉米膨化食品
+    fr: Soufflés de maïs
+    ko: 옥수수 과자
+  aliases:
+    en: [corn snack, cheese puffs, corn puffs]
+    ja: [スナック菓子]
+    zh: [膨化食品]
+    fr: []
+    ko: [콘스낵]
+  picture: popcorn
+  unit: bag
+  location: pantry
+  shelf_life_days: {pantry: 120}
+  shelf_life_source: estimate
+  grams_per_unit: {bag: 80}
+  grams_per_ml: 1
+  allergens: [gluten, soy, milk]
+  is_vegetarian: true
+  nutrients:
+    kcal: 516
+    protein_g: 5.2
+    fat_g: 27.1
+    carbs_g: 65.3
+    salt_g: 1.2
+    source: MEXT 15102 (<スナック類> コーンスナック)
+
+- id: shrimp_cracker
+  names:
+    en: Shrimp crackers
+    ja: えびせん
+    zh: 虾片
+    fr: Chips de crevette
+    ko: 새우 과자
+  aliases:
+    en: [shrimp cracker, prawn crackers, shrimp chips]
+    ja: [えびせんべい]
+    zh: [虾条]
+    fr: []
+    ko: [새우깡]
+  picture: rice_cracker
+  unit: bag
+  location: pantry
+  shelf_life_days: {pantry: 120}
+  shelf_life_source: estimate
+  grams_per_unit: {bag: 90}
+  grams_per_ml: 1
+  allergens: [gluten, crustacean, soy]
+  is_vegetarian: false
+  nutrients:
+    kcal: 508
+    protein_g: 3.1
+    fat_g: 26.6
+    carbs_g: 63.7
+    salt_g: 1.53
+    source: Ciqual 38104 (Prawn crackers)
+
+- id: pecan
+  names:
+    en: Pecans
+    ja: ピーカンナッツ
+    zh: 碧根果
+    fr: Noix de pécan
+    ko: 피칸
+  aliases:
+    en: [pecan, pecan nuts]
+    ja: []
+    zh: []
+    fr: []
+    ko: []
+  picture: chestnut
+  unit: bag
+  location: pantry
+  shelf_life_days: {pantry: 120, fridge: 270, freezer: 365}
+  shelf_life_source: estimate
+  grams_per_unit: {bag: 200}
+  grams_per_ml: 0.45
+  allergens: [tree_nut]
+  is_vegetarian: true
+  nutrients:
+    kcal: 691
+    protein_g: 9.2
+    fat_g: 72
+    carbs_g: 13.9
+    salt_g: 0
+    source: USDA SR28 12142 (Nuts, pecans)
+
+- id: macadamia
+  names:
+    en: Macadamia nuts
+    ja: マカダミアナッツ
+    zh: 夏威夷果
+    fr: Noix de macadamia
+    ko: 마카다미아
+  aliases:
+    en: [macadamias, macadamia]
+    ja: []
+    zh: []
+    fr: []
+    ko: []
+  picture: chestnut
+  unit: bag
+  location: pantry
+  shelf_life_days: {pantry: 120, fridge: 270, freezer: 365}
+  shelf_life_source: estimate
+  grams_per_unit: {bag: 150}
+  grams_per_ml: 0.55
+  allergens: [tree_nut]
+  is_vegetarian: true
+  nutrients:
+    kcal: 718
+    protein_g: 7.9
+    fat_g: 75.8
+    carbs_g: 13.8
+    salt_g: 0.01
+    source: USDA SR28 12131 (Nuts, macadamia nuts, raw)
+
+- id: dried_cranberry
+  names:
+    en: Dried cranberries
+    ja: ドライクランベリー
+    zh: 蔓越莓干
+    fr: Cranberries séchées
+    ko: 건크랜베리
+  aliases:
+    en: [craisins, dried cranberry]
+    ja: []
+    zh: []
+    fr: []
+    ko: []
+  picture: cherries
+  unit: bag
+  location: pantry
+  shelf_life_days: {pantry: 270}
+  shelf_life_source: estimate
+  grams_per_unit: {bag: 170}
+  grams_per_ml: 0.6
+  allergens: []
+  is_vegetarian: true
+  nutrients:
+    kcal: 308
+    protein_g: 0.2
+    fat_g: 1.1
+    carbs_g: 82.8
+    salt_g: 0.01
+    source: USDA SR28 09079 (Cranberries, dried, sweetened)
