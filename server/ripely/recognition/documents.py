@@ -24,6 +24,9 @@ PDF_RENDER_PIXELS = 4_000_000
 # A scanned page may carry a page number or a scanner's watermark as its only text.
 MIN_TEXT_LAYER_LENGTH = 60
 MAX_TEXT_LAYER_BOX_COUNT = 3000
+# Gaps between characters, as fractions of the text height. A wider gap separates two columns.
+MIN_SPACE_WIDTH = 0.12
+MAX_SPACE_WIDTH = 0.7
 
 # PDFium is not thread-safe, and the API validates uploads in a thread pool.
 _pdfium_lock = threading.Lock()
@@ -144,19 +147,18 @@ def _extract_text_layer(page: pypdfium2.PdfPage) -> list[TextBox]:
         return []
     page_height = page.get_height()
     boxes: list[TextBox] = []
-    separator = ""
     for index in range(text_page.count_chars()):
         character = chr(pypdfium2.raw.FPDFText_GetUnicode(text_page, index))
         left, bottom, right, top = text_page.get_charbox(index, loose=True)
         if character.isspace() or not character.isprintable() or top <= bottom:
-            separator = " "
             continue
         box = TextBox(character, left, page_height - top, right, page_height - bottom)
         if boxes and _is_continuation(boxes[-1], box):
             run = boxes.pop()
+            # PDFium's own spaces are guesses, and in some files it puts one after every glyph.
+            separator = " " if left - run.right > MIN_SPACE_WIDTH * run.height else ""
             box = TextBox(run.text + separator + character, run.left, run.top, right, run.bottom)
         boxes.append(box)
-        separator = ""
         if len(boxes) > MAX_TEXT_LAYER_BOX_COUNT:
             return []
     return boxes
@@ -164,4 +166,4 @@ def _extract_text_layer(page: pypdfium2.PdfPage) -> list[TextBox]:
 
 def _is_continuation(run: TextBox, character: TextBox) -> bool:
     is_same_line = abs(run.center_y - character.center_y) < run.height / 2
-    return is_same_line and -run.height < character.left - run.right < 0.7 * run.height
+    return is_same_line and -run.height < character.left - run.right < MAX_SPACE_WIDTH * run.height

@@ -1,35 +1,125 @@
-"""Korean text recognition with Tesseract, because the bundled models have no Hangul."""
+"""Korean text recognition with Tesseract, because the bundled recogniser has no Hangul."""
 
 import os
+import re
+import unicodedata
 from collections.abc import Sequence
 from pathlib import Path
 from tempfile import TemporaryDirectory
+from typing import NamedTuple
 
 import cv2
 import pytesseract
+from cv2.typing import MatLike
 
-LINE_HEIGHT = 48
+from ripely.catalog.vocabulary import Language
+
+TESSERACT_TIMEOUT_SECONDS = 60
+# A fully read line has at least this many half-width characters per unit of aspect ratio.
+MIN_CHARACTER_DENSITY = 1.3
+MIN_UNREAD_SHARE = 0.25
+MIN_HANGUL_CONFIDENCE = 0.6
+HIGH_CONFIDENCE = 0.85
+
+_SYLLABLE = re.compile("[가-힣]")
+_SPACE_BETWEEN_SYLLABLES = re.compile("(?<=[가-힣]) (?=[가-힣])")
 
 
-def read_hangul_lines(crops: Sequence[cv2.typing.MatLike]) -> list[tuple[str, float]]:
-    """Return the text and confidence of each single-line image, from one Tesseract process."""
+class Word(NamedTuple):
+    """`left` and `right` are pixel columns of the line's crop."""
+
+    text: str
+    confidence: float
+    left: float
+    right: float
+
+
+class Reading(NamedTuple):
+    text: str
+    confidence: float
+    words: list[Word]
+
+
+def add_hangul_readings(
+    crops: Sequence[MatLike], readings: list[Reading], language: Language
+) -> list[Reading]:
+    """Replace the `readings` of Korean lines. A page with many unread lines may be Korean too."""
+    scores = [_score_reading(crop, reading) for crop, reading in zip(crops, readings, strict=True)]
+    unread_share = sum(score < 0.5 for score in scores) / len(scores)
+    if language is not Language.KO and unread_share < MIN_UNREAD_SHARE:
+        return readings
+    min_confidence = 0 if language is Language.KO else MIN_HANGUL_CONFIDENCE
+    return [
+        _merge_readings(reading, score, korean) if korean.confidence > min_confidence else reading
+        for reading, score, korean in zip(readings, scores, _run_tesseract(crops), strict=True)
+    ]
+
+
+def _score_reading(crop: MatLike, reading: Reading) -> float:
+    """Discount the confidence of a short reading: the recogniser silently skips Hangul."""
+    text_width = sum(
+        2 if unicodedata.east_asian_width(character) in "WF" else 1
+        for character in reading.text.replace(" ", "")
+    )
+    density = float(text_width * crop.shape[0] / crop.shape[1])
+    return reading.confidence * min(1, density / MIN_CHARACTER_DENSITY)
+
+
+def _merge_readings(reading: Reading, score: float, korean: Reading) -> Reading:
+    syllable_count = len(_SYLLABLE.findall(korean.text))
+    is_well_read = score > 0.9 and sum(map(str.isalpha, reading.text)) > syllable_count
+    if syllable_count >= 3 and korean.confidence > HIGH_CONFIDENCE:
+        is_korean = True
+    elif syllable_count >= 2:
+        is_korean = not is_well_read and korean.confidence > min(score - 0.2, MIN_HANGUL_CONFIDENCE)
+    else:
+        is_korean = syllable_count == 1 and korean.confidence > score
+    return _restore_ascii_words(korean, reading) if is_korean else reading
+
+
+def _restore_ascii_words(korean: Reading, reading: Reading) -> Reading:
+    """Take Latin words and numbers from `reading`, because the Korean model garbles them."""
+    words = korean.words
+    for word in reading.words:
+        if word.text.isascii() and len(word.text) > 1 and word.confidence > HIGH_CONFIDENCE:
+            words = [other for other in words if not _is_garbled_copy(other, word)]
+            index = sum(other.left + other.right < word.left + word.right for other in words)
+            words.insert(index, word)
+    return _join_words(words)
+
+
+def _is_garbled_copy(korean_word: Word, ascii_word: Word) -> bool:
+    is_hangul = (
+        _SYLLABLE.search(korean_word.text) and korean_word.confidence > MIN_HANGUL_CONFIDENCE
+    )
+    center = (korean_word.left + korean_word.right) / 2
+    return not is_hangul and ascii_word.left <= center <= ascii_word.right
+
+
+def _run_tesseract(crops: Sequence[MatLike]) -> list[Reading]:
+    """Read every crop as one line, in a single process."""
+    # Tesseract's OpenMP threads slow it down on images this small.
     os.environ["OMP_THREAD_LIMIT"] = "1"
-    pages = []
-    for crop in crops:
-        scale = LINE_HEIGHT / crop.shape[0]
-        gray = cv2.cvtColor(crop, cv2.COLOR_BGR2GRAY)
-        pages.append(cv2.resize(gray, None, fx=scale, fy=scale, interpolation=cv2.INTER_CUBIC))
     with TemporaryDirectory() as directory:
         path = str(Path(directory) / "lines.tiff")
-        cv2.imwritemulti(path, pages)
-        table = pytesseract.image_to_data(path, "kor", "--psm 13", output_type="dict")
-    words: list[list[tuple[str, float]]] = [[] for _ in crops]
-    for page_number, text, score in zip(
-        table["page_num"], table["text"], table["conf"], strict=True
-    ):
+        cv2.imwritemulti(path, [cv2.cvtColor(crop, cv2.COLOR_BGR2GRAY) for crop in crops])
+        table = pytesseract.image_to_data(
+            path,
+            lang="kor",
+            config="--psm 13 -c tessedit_do_invert=0",
+            output_type=pytesseract.Output.DICT,
+            timeout=TESSERACT_TIMEOUT_SECONDS,
+        )
+    lines: list[list[Word]] = [[] for _ in crops]
+    columns = (table[name] for name in ("page_num", "text", "conf", "left", "width"))
+    for page_number, text, score, left, width in zip(*columns, strict=True):
         if text.strip():
-            words[page_number - 1].append((text, score / 100))
-    return [
-        (" ".join(text for text, _ in line), sum(score for _, score in line) / max(len(line), 1))
-        for line in words
-    ]
+            lines[page_number - 1].append(Word(text, score / 100, left, left + width))
+    return [_join_words(words) for words in lines]
+
+
+def _join_words(words: list[Word]) -> Reading:
+    # Tesseract reports most syllables as separate words, so its spaces carry no information.
+    text = _SPACE_BETWEEN_SYLLABLES.sub("", " ".join(word.text for word in words))
+    scores = [word.confidence for word in words if _SYLLABLE.search(word.text)]
+    return Reading(text, sum(scores) / max(len(scores), 1), words)

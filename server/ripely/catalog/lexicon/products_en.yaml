@@ -1,0 +1,155 @@
+# A food identifier, then brands and shop wordings that stand for it on receipts and labels.
+apple: [
+  royal gala, gala, fuji, mcintosh, golden delicious, red delicious, ambrosia, cosmic crisp,
+  bramley, jazz,
+]
+pear: [bartlett, anjou, bosc, conference, packham]
+mandarin: [cuties, halos, tangelo]
+orange: [navel, valencia, cara cara]
+avocado: [hass]
+kiwi: [zespri]
+melon: [rockmelon]
+potato: [russet, yukon, king edward, agria, idaho]
+tomato: [roma, beefsteak tomato, on the vine, truss]
+onion: [vidalia]
+salad_green: [mesclun, salad mix, coleslaw mix]
+chili_pepper: [habanero, poblano]
+mushroom: [baby bella, portabella]
+milk: [
+  homogenized, vitamin d milk, fairlife, natrel, lactantia milk, blue top, full cream,
+  filtered milk, fine filtered, "2% filtered",
+]
+low_fat_milk: [trim milk, green top]
+flavored_milk: [nesquik, yazoo, big m, up go]
+soy_milk: [soy beverage, soy drink, vitasoy, so good]
+oat_milk: [oat beverage]
+almond_milk: [almond beverage]
+whipped_cream: [reddi wip]
+butter: [land o lakes, western star]
+margarine: [becel, country crock, meadowlea, clover spread, olivio]
+egg: [egglands]
+yogurt: [
+  activia, danone, dannon, muller, stonyfield, iogo, astro, noosa, siggis, yeo valley, gogurt,
+]
+greek_yogurt: [oikos]
+yogurt_drink: [danactive, yop, drinkable yogurt]
+cheese: [laughing cow, velveeta, pepper jack, muenster, dairylea, queso, sargento]
+cheddar_cheese: [tasty cheese, cracker barrel]
+cream_cheese: [philly]
+pudding: [snack pack pudding]
+chicken_wing: [chicken nibbles, wingettes, drumettes]
+beef_steak: [striploin, ny strip, t bone, porterhouse, scotch fillet, rump, flank]
+beef: [chuck, angus, silverside]
+ground_beef: [hamburger meat]
+burger_patty: [angus burger, patty, quarter pounder, sliders]
+sausage: [brats, johnsonville, bangers, cumberland]
+frankfurter: [franks, ball park]
+ham: [bologna, black forest ham]
+bacon: [streaky]
+roast_chicken: [rotisserie]
+white_fish: [hoki, swai, barramundi]
+bread: [
+  loaf, warburtons, hovis, kingsmill, wonder, natures own, daves killer, dempsters, tip top, helgas,
+  vogels, toastie, focaccia, multigrain,
+]
+bread_roll: [kings hawaiian]
+cake: [mr kipling, little debbie, twinkies]
+sweet_bun: [pop tarts]
+waffle: [eggo]
+fruit_pie: [pie]
+pasta: [barilla, de cecco, san remo, rotini]
+macaroni: [mac cheese, kraft dinner]
+instant_noodle: [
+  indomie, indo mie, mi goreng, maruchan, top ramen, nongshim, shin ramyun, super noodles,
+  mr noodles,
+]
+rice: [uncle bens, bens original, tilda, sunrice, rice a roni]
+breakfast_cereal: [
+  frosted flakes, froot loops, weet bix, rice krispies, raisin bran, lucky charms, shreddies,
+  coco pops, nutri grain, chex, mini wheats, cinnamon toast crunch, honey bunches,
+]
+oat: [quaker]
+cereal_bar: [clif, kind bar, nature valley, larabar, muesli bar, rxbar, flapjack]
+soup: [campbells, progresso, chowder, bisque, cup a soup, minestrone, cream mushroom, cream chicken]
+pasta_sauce: [ragu, prego, raos, classico, marinara, alfredo, leggos]
+canned_tuna: [starkist, bumble bee, john west, chunk light, albacore, clover leaf]
+chicken_stock: [swanson]
+stock_cube: [knorr, bisto]
+canned_tomato: [rotel]
+gherkin: [vlasic, claussen]
+baby_food: [gerber, ellas kitchen]
+mayonnaise: [best foods, miracle whip, kewpie, aioli]
+hot_sauce: [franks red hot, cholula]
+salad_dressing: [ranch, hidden valley, salad cream]
+barbecue_sauce: [sweet baby rays]
+peanut_butter: [jif, skippy, almond butter, nut butter]
+jam: [smuckers, bonne maman]
+vegetable_oil: [crisco, mazola, wesson, canola, cooking spray]
+hummus: [sabra]
+sugar: [splenda, stevia, sweetener]
+potato_chip: [ruffles, kettle chips, smiths, bluebird, miss vickies, mccoys, cape cod]
+tortilla_chip: [tostitos, fritos, takis, sunchips, corn chips]
+cracker: [triscuit, wheat thins, cheez it, goldfish, jatz, ryvita, jacobs]
+popcorn: [smartfood, skinny pop, orville]
+cookie: [chips ahoy, hobnobs, tim tam, mcvities, arnotts, biscoff, jaffa cakes, belvita, milano]
+chocolate: [
+  hersheys, cadbury, lindt, lindor, twix, reeses, mars bar, maltesers, toblerone, ferrero, kinder,
+  whittakers, ghirardelli, galaxy, milky way, m ms,
+]
+candy: [skittles, starburst, twizzlers, mentos, tic tac, lollies, licorice, jolly rancher]
+gummy_candy: [sour patch, gummi]
+chewing_gum: [trident, wrigleys, orbit]
+mixed_nut: [planters]
+cola: [dr pepper]
+soda: [
+  mountain dew, mtn dew, seven up, schweppes, root beer, orangeade, irn bru, sunkist, fresca,
+  kombucha, bundaberg, tango,
+]
+sparkling_water: [la croix, pellegrino, bubly, topo chico, sparkling]
+bottled_water: [
+  dasani, aquafina, fiji water, smartwater, poland spring, volvic, pure life, mount franklin,
+  purified water, drinking water,
+]
+orange_juice: [simply orange]
+juice: [minute maid, ocean spray, nectar juice]
+fruit_syrup: [robinsons]
+smoothie: [innocent, naked juice]
+sports_drink: [powerade, body armor, vitaminwater]
+energy_drink: [rockstar, celsius]
+coffee: [folgers, maxwell house, starbucks, lavazza, nespresso, k cup, tim hortons, peets]
+instant_coffee: [kenco, moccona]
+iced_coffee: [frappuccino]
+black_tea: [twinings, tetley, yorkshire tea, dilmah, lipton]
+iced_tea: [snapple, arizona, pure leaf, nestea]
+hot_chocolate: [milo, swiss miss, ovaltine]
+beer: [
+  bud light, coors, miller lite, corona, stella artois, modelo, michelob, carlsberg, peroni, molson,
+  pale ale,
+]
+cider: [strongbow, magners]
+red_wine: [cabernet, shiraz, rioja]
+white_wine: [sauv blanc, pinot gris, riesling, moscato]
+canned_cocktail: [white claw]
+whisky: [jack daniels, jameson]
+ice_cream: [breyers, cornetto, klondike, blue bell, talenti]
+frozen_pizza: [digiorno, totinos, red baron, tombstone, dr oetker]
+frozen_meal: [lean cuisine, stouffers, hot pockets, healthy choice, marie callenders]
+french_fry: [ore ida, wedges]
+dumpling: [pierogi]
+chicken_thigh: [thighs]
+cottage_cheese: [cottage, small curd]
+spaghetti: [angel hair]
+prepared_salad: [egg salad, chicken salad]
+ready_meal: [pad thai, chow mein, cottage pie, shepherds pie]
+frozen_vegetable: [stir fry]
+croissant: [crescent]
+sweet_potato: [sw potato]
+corn_snack: [cheetos, wotsits, twisties, cheezels]
+fruit_drink: [capri sun, ribena, fruit shoot, sunny d, kool aid, hawaiian punch]
+coffee_creamer: [coffee mate, international delight]
+ginger_ale: [canada dry]
+vodka: [smirnoff, absolut, titos]
+gin: [gordons, tanqueray, bombay sapphire]
+liqueur: [baileys, kahlua]
+rum: [bacardi, captain morgan]
+coconut_water: [vita coco]
