@@ -2,8 +2,17 @@ import { DevSettings } from 'react-native';
 import Config from 'react-native-config';
 
 import { createNativeServices } from '../../services/native';
-import type { AppServices, Push } from '../../services/types';
-import { createFakeBilling } from '../standIns/fakeBilling';
+import type {
+  AppServices,
+  Billing,
+  KeyValueStorage,
+  Push,
+} from '../../services/types';
+import {
+  BILLING_PERIOD_DAYS,
+  createFakeBilling,
+  STORE_MODES,
+} from '../standIns/fakeBilling';
 import { createFakePush } from '../standIns/fakePush';
 
 // The iOS simulator shares the computer's loopback; `npm run android` forwards the port.
@@ -20,11 +29,27 @@ function createPushWithMenu(): Push {
   return push;
 }
 
+function createBillingWithMenu(storage: KeyValueStorage): Billing {
+  const billing = createFakeBilling(storage);
+  for (const mode of STORE_MODES) {
+    DevSettings.addMenuItem(`Store: ${mode}`, () => billing.mode.set(mode));
+  }
+  const addExpiryItem = (title: string, dayCount: number) =>
+    DevSettings.addMenuItem(title, async () => {
+      await billing.setDaysUntilExpiry(dayCount);
+      // The app sends the changed receipt at launch.
+      DevSettings.reload();
+    });
+  addExpiryItem('Lapse the purchased plan', -1);
+  addExpiryItem('Renew the purchased plan', BILLING_PERIOD_DAYS);
+  return billing;
+}
+
 export function createDevServices(): AppServices {
   const services = createNativeServices(Config.DEV_API_URL || DEFAULT_API_URL);
   return {
     ...services,
-    billing: createFakeBilling(services.storage),
+    billing: createBillingWithMenu(services.storage),
     push:
       Config.DEV_FAKE_PUSH === 'true' ? createPushWithMenu() : services.push,
   };

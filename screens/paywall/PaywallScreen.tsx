@@ -1,0 +1,167 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Info from 'lucide-react-native/icons/info';
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
+import { Notice } from '../../components/Notice';
+import { ScrollScreen } from '../../components/Screen';
+import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
+import { Touchable } from '../../components/Touchable';
+import { Typography } from '../../components/Typography';
+import { useAppSelector } from '../../hooks/useStore';
+import type { ScreenProps } from '../../navigation/types';
+import { selectProfile } from '../../store/account';
+import { OfferCard } from './OfferCard';
+import { PaywallHeader } from './PaywallHeader';
+import { PlanBenefits } from './PlanBenefits';
+import { PurchaseSuccess } from './PurchaseSuccess';
+import { useOffers } from './useOffers';
+import { usePurchases, type PurchaseOutcome } from './usePurchases';
+
+interface FooterLinkProps {
+  label: string;
+  isDisabled?: boolean;
+  onPress(): void;
+}
+
+function FooterLink({ label, isDisabled, onPress }: FooterLinkProps) {
+  return (
+    <Touchable
+      disabled={isDisabled}
+      onPress={onPress}
+      className="min-h-touch min-w-touch shrink justify-center"
+    >
+      <Typography
+        variant="caption"
+        color="foreground-muted"
+        className="text-center"
+      >
+        {label}
+      </Typography>
+    </Touchable>
+  );
+}
+
+export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
+  const { t } = useTranslation();
+  const { reason } = route.params;
+  const { tier } = useAppSelector(selectProfile);
+  const { status, offers, loadOffers } = useOffers();
+  const { pendingAction, purchase, restore } = usePurchases();
+  const [outcome, setOutcome] = useState<PurchaseOutcome | null>(null);
+  const [selectedTier, setSelectedTier] = useState(
+    reason === 'family' || tier !== 'free' ? 'family' : 'premium',
+  );
+  const selectedOffer =
+    offers.find(offer => offer.tier === selectedTier) ?? offers[0];
+
+  async function showOutcome(action: Promise<PurchaseOutcome>): Promise<void> {
+    setOutcome(null);
+    setOutcome(await action);
+  }
+
+  if (outcome?.tone === 'success') {
+    return <PurchaseSuccess title={outcome.message} />;
+  }
+
+  const footer = (
+    <>
+      {outcome && (
+        <Notice
+          icon={outcome.tone === 'info' ? Info : CircleAlert}
+          tone={outcome.tone}
+          message={outcome.message}
+        />
+      )}
+      {selectedOffer && (
+        <Button
+          label={t(`paywall.continue.${selectedOffer.tier}`)}
+          isLoading={pendingAction === 'purchase'}
+          isDisabled={pendingAction !== null || selectedOffer.tier === tier}
+          onPress={() => showOutcome(purchase(selectedOffer))}
+        />
+      )}
+      {status === 'unreachable' && (
+        <Button label={t('common.retry')} onPress={loadOffers} />
+      )}
+      {status === 'unavailable' && (
+        <Button
+          variant="secondary"
+          label={t('paywall.notNow')}
+          onPress={navigation.goBack}
+        />
+      )}
+      <View className="-my-1 flex-row justify-center gap-4">
+        <FooterLink
+          label={t(
+            pendingAction === 'restore'
+              ? 'paywall.restoring'
+              : 'paywall.restore',
+          )}
+          isDisabled={pendingAction !== null}
+          onPress={() => showOutcome(restore())}
+        />
+        {(['terms', 'privacy'] as const).map(document => (
+          <FooterLink
+            key={document}
+            label={t(`paywall.${document}`)}
+            onPress={() => navigation.navigate('Legal', { document })}
+          />
+        ))}
+      </View>
+    </>
+  );
+
+  return (
+    <ScrollScreen footer={footer}>
+      <PaywallHeader reason={reason} />
+      <View className="absolute right-page top-2">
+        <IconButton
+          icon={X}
+          label={t('common.close')}
+          onPress={navigation.goBack}
+        />
+      </View>
+      <PlanBenefits />
+      {status === 'loading' && (
+        <Skeleton>
+          <SkeletonBlock className="h-16" />
+          <SkeletonBlock className="h-16" />
+        </Skeleton>
+      )}
+      {(status === 'unavailable' || status === 'unreachable') && (
+        <Notice
+          icon={Info}
+          tone="warning"
+          message={t(`paywall.store.${status}`)}
+        />
+      )}
+      {status === 'ready' && (
+        <>
+          <View role="radiogroup" className="gap-2.5">
+            {offers.map(offer => (
+              <OfferCard
+                key={offer.id}
+                offer={offer}
+                isSelected={offer === selectedOffer}
+                isCurrent={offer.tier === tier}
+                onSelect={() => setSelectedTier(offer.tier)}
+              />
+            ))}
+          </View>
+          <Typography
+            variant="caption"
+            color="foreground-muted"
+            className="text-center"
+          >
+            {t('paywall.renewalTerms')}
+          </Typography>
+        </>
+      )}
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,43 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { EmptyView } from '../../components/EmptyView';
+import { ScrollScreen } from '../../components/Screen';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectProfile } from '../../store/account';
+
+export function PurchaseSuccess({ title }: { title: string }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { tier, familyId } = useAppSelector(selectProfile);
+  const canCreateFamily = tier === 'family' && familyId === null;
+
+  const footer = (
+    <>
+      {canCreateFamily && (
+        <Button
+          label={t('paywall.success.setUpFamily')}
+          onPress={() => navigation.dispatch(StackActions.popTo('Family'))}
+        />
+      )}
+      <Button
+        variant={canCreateFamily ? 'secondary' : 'primary'}
+        label={t('common.done')}
+        onPress={navigation.goBack}
+      />
+    </>
+  );
+
+  return (
+    <ScrollScreen footer={footer}>
+      <EmptyView
+        picture="party_popper"
+        title={title}
+        message={t(
+          `paywall.success.${tier === 'family' ? 'family' : 'premium'}`,
+        )}
+      />
+    </ScrollScreen>
+  );
+}
