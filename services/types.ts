@@ -187,6 +187,8 @@ export interface System {
   appVersion: string;
   openSettings(): Promise<void>;
   hideSplashScreen(): Promise<void>;
+  /** Keeps the screen on while enabled. */
+  setKeepAwake(isEnabled: boolean): void;
 }
 
 /** Everything that touches the device. Each entry point passes its implementations to `App`. */

@@ -34,5 +34,6 @@ export const browserServices: AppServices = {
         'A phone opens its system settings here. Use the dev panel to change a permission.',
       ),
     hideSplashScreen: async () => {},
+    setKeepAwake: () => {},
   },
 };

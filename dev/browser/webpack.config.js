@@ -31,7 +31,7 @@ module.exports = ({ once = false }) => ({
     path: path.join(PROJECT_DIRECTORY, 'build/preview'),
     publicPath: '/',
   },
-  devtool: once ? false : 'eval-cheap-module-source-map',
+  devtool: once ? false : 'eval-source-map',
   stats: 'errors-warnings',
   infrastructureLogging: { level: 'warn' },
   cache: {

@@ -1,3 +1,7 @@
+import {
+  activateKeepAwake,
+  deactivateKeepAwake,
+} from '@sayem314/react-native-keep-awake';
 import { Linking } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import { getVersion } from 'react-native-device-info';
@@ -8,4 +12,6 @@ export const system: System = {
   appVersion: getVersion(),
   openSettings: () => Linking.openSettings(),
   hideSplashScreen: () => BootSplash.hide({ fade: true }),
+  setKeepAwake: isEnabled =>
+    isEnabled ? activateKeepAwake() : deactivateKeepAwake(),
 };
