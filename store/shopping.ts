@@ -5,14 +5,13 @@ import type {
   ListItem,
   PantryItem,
 } from '../services/api/generated';
-import { normalizeText } from '../utils/search';
+import { getFoodKey, getNameKey, type ListEntry } from '../utils/listEntry';
 import { selectContainer, selectSyncState } from './account';
+import { preferencesChanged } from './preferences';
 import type { RootState } from './reducer';
 import { addItems, type ItemFields } from './sync/edits';
 import { selectItems } from './sync/selectors';
 import type { AppThunk } from './types';
-
-export type ListEntry = Pick<ListItem, 'name' | 'foodId' | 'quantity' | 'unit'>;
 
 /** Returns the selected list, or the default list once access to the selected one is lost. */
 export function selectCurrentListId(state: RootState): string {
@@ -43,25 +42,35 @@ export function selectIsListOwner(
   return ownerId === uid || ownerId === familyId;
 }
 
-/** Equal for two entries of the same catalog food or, outside the catalog, the same name. */
-export function getFoodKey({
-  name,
-  foodId,
-}: Pick<ListEntry, 'name' | 'foodId'>): string {
-  return foodId === null ? `name:${normalizeText(name)}` : `food:${foodId}`;
+/** Selecting the default list stores null, so the selection follows the user into a family. */
+export const switchList =
+  (listId: string): AppThunk =>
+  (dispatch, getState) => {
+    const isDefault = listId === selectSyncState(getState()).defaultListId;
+    dispatch(preferencesChanged({ selectedListId: isDefault ? null : listId }));
+  };
+
+function findUncheckedItems(state: RootState, entry: ListEntry): ListItem[] {
+  const foodKey = getFoodKey(entry);
+  return [
+    ...selectItems<'list'>(state, selectCurrentListId(state)).values(),
+  ].filter(
+    item =>
+      !item.checked &&
+      item.foodId === entry.foodId &&
+      getFoodKey(item) === foodKey,
+  );
 }
 
-/** Returns false, and adds nothing, for an entry without a quantity whose food is still to buy. */
+/** Returns the new ID, or null for an entry that has no quantity and is already still to buy. */
 export const addListEntry =
-  (entry: ListEntry): AppThunk<boolean> =>
+  (entry: ListEntry): AppThunk<string | null> =>
   (dispatch, getState) => {
-    const listId = selectCurrentListId(getState());
-    const foodKey = getFoodKey(entry);
-    const isListed = [...selectItems<'list'>(getState(), listId).values()].some(
-      item => !item.checked && getFoodKey(item) === foodKey,
+    const isListed = findUncheckedItems(getState(), entry).some(
+      item => getNameKey(item.name) === getNameKey(entry.name),
     );
     if (isListed && entry.quantity === null) {
-      return false;
+      return null;
     }
     const fields: ItemFields<'list'> = {
       ...entry,
@@ -69,9 +78,18 @@ export const addListEntry =
       fromRecipeId: null,
       fromRecipeTitle: null,
     };
-    dispatch(addItems('list', listId, [fields]));
-    return true;
+    const [itemId = null] = dispatch(
+      addItems('list', selectCurrentListId(getState()), [fields]),
+    );
+    return itemId;
   };
 
-export const restockPantryItem = ({ name, foodId }: PantryItem) =>
-  addListEntry({ name, foodId, quantity: null, unit: null });
+/** Adds the item's food to the current list, unless it is already still to buy under any name. */
+export const restockPantryItem =
+  ({ name, foodId }: PantryItem): AppThunk =>
+  (dispatch, getState) => {
+    const entry = { name, foodId, quantity: null, unit: null };
+    if (findUncheckedItems(getState(), entry).length === 0) {
+      dispatch(addListEntry(entry));
+    }
+  };

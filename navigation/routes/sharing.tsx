@@ -1,4 +1,6 @@
+import { FamilyScreen } from '../../screens/family/FamilyScreen';
 import { PaywallScreen } from '../../screens/paywall/PaywallScreen';
+import { ListDetailsScreen } from '../../screens/shopping/ListDetailsScreen';
 import { MODAL_OPTIONS, Stack } from '../stack';
 
 export type PaywallReason =
@@ -12,6 +14,8 @@ export type SharingParamList = {
 
 export const sharingRoutes = (
   <>
+    <Stack.Screen name="Family" component={FamilyScreen} />
+    <Stack.Screen name="ListDetails" component={ListDetailsScreen} />
     <Stack.Screen
       name="Paywall"
       component={PaywallScreen}
