@@ -52,6 +52,8 @@ def load_backbone() -> Backbone:
     options.intra_op_num_threads = THREAD_COUNT
     # The arena would keep the activations of the largest photo allocated while OCR runs.
     options.enable_cpu_mem_arena = False
+    # Spinning threads would take the cores from OCR and from other jobs.
+    options.add_session_config_entry("session.intra_op.allow_spinning", "0")
     session = onnxruntime.InferenceSession(GraphBuilder(weights).build_model(), options)
     return Backbone(session, weights["_fc.weight"], weights["_fc.bias"])
 

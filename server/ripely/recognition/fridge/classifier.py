@@ -16,7 +16,7 @@ SCALE_SIDES = (544, 768, 1088, 1536)
 MAX_ASPECT_RATIO = 4
 # A score is the mean over this many of the best scales, which suppresses a chance response.
 AGREEING_SCALE_COUNT = 2
-MIN_SCORE = 0.5
+MIN_SCORE = 0.55
 
 FOOD_IDS_BY_IMAGENET_INDEX = {
     930: "bread",

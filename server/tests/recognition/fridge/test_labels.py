@@ -34,6 +34,14 @@ def test_a_japanese_label_is_matched():
     assert match_food_ids(stack_lines("納豆"), Language.JA) == ["natto"]
 
 
+def test_a_name_that_curves_out_of_sight_is_matched():
+    assert match_food_ids(stack_lines("YONNAISE")) == ["mayonnaise"]
+
+
+def test_part_of_a_fruit_name_is_ignored():
+    assert match_food_ids(stack_lines("STRAWBE")) == []
+
+
 def test_an_ingredient_list_is_ignored():
     boxes = stack_lines("Ingredients", "water", "sugar", "salt", "vinegar", "garlic", "onions")
 
