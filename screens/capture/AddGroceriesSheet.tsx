@@ -1,28 +1,146 @@
 import { useNavigation } from '@react-navigation/native';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Lock from 'lucide-react-native/icons/lock';
+import Mic from 'lucide-react-native/icons/mic';
 import Pencil from 'lucide-react-native/icons/pencil';
+import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { RowGroup } from '../../components/Card';
+import { Badge } from '../../components/Badge';
+import { RowGroup, TouchableCard } from '../../components/Card';
 import { IconTile } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
+import { Picture } from '../../components/Picture';
+import { SCAN_PICTURES } from '../../components/ScanProgress';
 import { Sheet, type SheetControlProps } from '../../components/Sheet';
+import { Typography } from '../../components/Typography';
+import { useOnlineAction } from '../../hooks/useOnlineAction';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectEntitlements } from '../../store/account';
+import { selectIsOnline } from '../../store/device';
+
+const PHOTO_KINDS = ['receipt', 'fridge'] as const;
+
+type PhotoKind = (typeof PHOTO_KINDS)[number];
+
+function AllowanceBadge() {
+  const { t } = useTranslation();
+  const isOnline = useAppSelector(selectIsOnline);
+  const { scansLeft, scanLimit } = useAppSelector(selectEntitlements);
+  if (!isOnline) {
+    return <Badge icon={CloudOff} tone="neutral" label={t('errors.offline')} />;
+  }
+  return (
+    <Badge
+      icon={scansLeft === 0 ? Lock : Sparkles}
+      tone={scansLeft === 0 ? 'warning' : 'primary'}
+      label={
+        scansLeft === null
+          ? t('capture.chooser.unlimited')
+          : t('capture.chooser.scansLeft', {
+              left: scansLeft,
+              limit: scanLimit,
+            })
+      }
+    />
+  );
+}
+
+function PhotoOption({ kind, onPress }: { kind: PhotoKind; onPress(): void }) {
+  const { t } = useTranslation();
+  return (
+    <TouchableCard onPress={() => onPress()} className="flex-1 gap-1.5 p-3.5">
+      <Picture name={SCAN_PICTURES[kind]} size={46} />
+      <View className="grow">
+        <Typography variant="label">
+          {t(`capture.chooser.${kind}.title`)}
+        </Typography>
+        <Typography variant="caption" color="foreground-muted">
+          {t(`capture.chooser.${kind}.hint`)}
+        </Typography>
+      </View>
+      <View className="flex-row">
+        <AllowanceBadge />
+      </View>
+    </TouchableCard>
+  );
+}
 
 export function AddGroceriesSheet({ isOpen, onClose }: SheetControlProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const runOnline = useOnlineAction();
+  const isOnline = useAppSelector(selectIsOnline);
+  const { hasPremium, scansLeft } = useAppSelector(selectEntitlements);
+
+  /** Offline, the sheet stays open, because adding by hand still works. */
+  const chooseOnline = (navigate: () => void) => () =>
+    runOnline(() => {
+      onClose();
+      navigate();
+    });
+
+  const openPhoto = (kind: PhotoKind) =>
+    scansLeft === 0
+      ? navigation.navigate('Paywall', { reason: 'scans' })
+      : navigation.navigate('Photo', { kind });
+
+  const openVoice = () =>
+    hasPremium
+      ? navigation.navigate('Voice')
+      : navigation.navigate('Paywall', { reason: 'voice' });
+
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={t('pantry.addGroceries')}>
-      <RowGroup>
-        <ListRow
-          leading={<IconTile icon={Pencil} tone="success" />}
-          title={t('pantry.byHand')}
-          subtitle={t('pantry.byHandHint')}
-          onPress={() => {
-            onClose();
-            navigation.navigate('ItemForm');
-          }}
-        />
-      </RowGroup>
+      <View className="gap-2.5">
+        <View className="flex-row gap-2.5">
+          {PHOTO_KINDS.map(kind => (
+            <PhotoOption
+              key={kind}
+              kind={kind}
+              onPress={chooseOnline(() => openPhoto(kind))}
+            />
+          ))}
+        </View>
+        <RowGroup>
+          <ListRow
+            leading={<IconTile icon={ScanBarcode} tone="info" />}
+            title={t('capture.kind.barcode')}
+            subtitle={t(
+              isOnline ? 'capture.chooser.barcodeHint' : 'errors.offline',
+            )}
+            onPress={chooseOnline(() => navigation.navigate('Barcode'))}
+          />
+          <ListRow
+            leading={<IconTile icon={Mic} tone="warning" />}
+            title={t('capture.kind.voice')}
+            subtitle={t(
+              isOnline ? 'capture.chooser.voiceHint' : 'errors.offline',
+            )}
+            trailing={
+              hasPremium ? undefined : (
+                <Badge
+                  icon={Lock}
+                  tone="warning"
+                  label={t('common.tier.premium')}
+                />
+              )
+            }
+            onPress={chooseOnline(openVoice)}
+          />
+          <ListRow
+            leading={<IconTile icon={Pencil} tone="success" />}
+            title={t('pantry.byHand')}
+            subtitle={t('pantry.byHandHint')}
+            onPress={() => {
+              onClose();
+              navigation.navigate('ItemForm');
+            }}
+          />
+        </RowGroup>
+      </View>
     </Sheet>
   );
 }

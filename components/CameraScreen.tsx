@@ -1,0 +1,86 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import Zap from 'lucide-react-native/icons/zap';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StatusBar, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useSafeBottom } from '../hooks/useBottomInset';
+import { useCameraAccess } from '../hooks/useCameraAccess';
+import { useIsForeground } from '../hooks/useIsForeground';
+import type { CameraViewProps } from '../services/types';
+import { CAMERA_COLORS, CameraButton, CameraLabel } from './CameraControls';
+import {
+  CameraUnavailableView,
+  isCameraUnavailable,
+} from './CameraUnavailableView';
+import { ScrollScreen } from './Screen';
+import { TopBar } from './TopBar';
+
+interface CameraScreenProps {
+  title: string;
+  renderCamera(props: CameraViewProps): ReactNode;
+  /** Buttons shown while the camera is denied or broken. */
+  alternatives: ReactNode;
+  /** Drawn over the camera image, below the title. */
+  children: ReactNode;
+}
+
+/** A full-screen camera with its torch and permission states. */
+export function CameraScreen({
+  title,
+  renderCamera,
+  alternatives,
+  children,
+}: CameraScreenProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const access = useCameraAccess();
+  const isFocused = useIsFocused();
+  const isActive = useIsForeground() && isFocused;
+  const paddingTop = useSafeAreaInsets().top;
+  const paddingBottom = useSafeBottom();
+  const [isTorchOn, setIsTorchOn] = useState(false);
+
+  if (isCameraUnavailable(access)) {
+    return (
+      <ScrollScreen header={<TopBar title={title} />}>
+        <CameraUnavailableView access={access}>
+          {alternatives}
+        </CameraUnavailableView>
+      </ScrollScreen>
+    );
+  }
+  return (
+    <View
+      className="flex-1"
+      style={{ backgroundColor: CAMERA_COLORS.background }}
+    >
+      {isFocused && <StatusBar barStyle="light-content" />}
+      {access.status === 'granted' &&
+        renderCamera({ isActive, isTorchOn, onError: access.reportError })}
+      <View
+        pointerEvents="box-none"
+        className="flex-1 gap-3 px-page"
+        style={{ paddingTop, paddingBottom }}
+      >
+        <View className="flex-row items-center justify-between gap-3 py-2">
+          <CameraButton
+            icon={ChevronLeft}
+            label={t('common.back')}
+            onPress={navigation.goBack}
+          />
+          <CameraLabel isTitle text={title} />
+          <CameraButton
+            icon={Zap}
+            label={t('capture.camera.torch')}
+            isOn={isTorchOn}
+            onPress={() => setIsTorchOn(!isTorchOn)}
+          />
+        </View>
+        {children}
+      </View>
+    </View>
+  );
+}

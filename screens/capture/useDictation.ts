@@ -1,0 +1,109 @@
+import { useEffect, useRef, useState } from 'react';
+
+import { useLanguage } from '../../hooks/useLanguage';
+import { useServices } from '../../hooks/useRuntime';
+import { LANGUAGE_TAGS } from '../../utils/languages';
+
+/** The server's limit, in code points. */
+export const MAX_TRANSCRIPT_LENGTH = 2_000;
+
+/** Leaves room for the words that arrive while the recogniser stops. */
+const AUTO_STOP_LENGTH = MAX_TRANSCRIPT_LENGTH - 200;
+
+/** A shorter press is a tap, which keeps listening until the next one. */
+const MIN_HOLD_MS = 400;
+
+/** `holding` ends when the finger lifts, and `latched` at the next tap. */
+type DictationPhase = 'idle' | 'holding' | 'latched' | 'stopping';
+
+type DictationProblem = 'silent' | 'failed' | 'denied' | 'unavailable';
+
+export type Dictation = ReturnType<typeof useDictation>;
+
+export function useDictation(onComplete: (transcript: string) => void) {
+  const { speech } = useServices();
+  const language = useLanguage();
+  const [phase, setPhaseState] = useState<DictationPhase>('idle');
+  const [transcript, setTranscript] = useState('');
+  const [problem, setProblem] = useState<DictationProblem | null>(null);
+  // The recogniser's callbacks outlive the render that created them.
+  const phaseRef = useRef(phase);
+  const pressTimeRef = useRef(0);
+
+  function setPhase(nextPhase: DictationPhase): void {
+    phaseRef.current = nextPhase;
+    setPhaseState(nextPhase);
+  }
+
+  useEffect(
+    () => () => {
+      phaseRef.current = 'idle';
+      void speech.cancel();
+    },
+    [speech],
+  );
+
+  const isListening = () =>
+    phaseRef.current === 'holding' || phaseRef.current === 'latched';
+
+  /** What was heard before a failure is still used. */
+  async function stop(): Promise<void> {
+    if (!isListening()) {
+      return;
+    }
+    setPhase('stopping');
+    const text = (await speech.stop()).trim();
+    // Leaving the screen meanwhile resets the phase.
+    if (phaseRef.current === 'stopping') {
+      setPhase('idle');
+      if (text) {
+        onComplete(text);
+      } else {
+        setProblem(reportedProblem => reportedProblem ?? 'silent');
+      }
+    }
+  }
+
+  function start(initialPhase: DictationPhase): void {
+    pressTimeRef.current = Date.now();
+    setPhase(initialPhase);
+    setTranscript('');
+    setProblem(null);
+    void speech.start(LANGUAGE_TAGS[language], {
+      onTranscript(text) {
+        setTranscript(text);
+        if (text.length >= AUTO_STOP_LENGTH) {
+          void stop();
+        }
+      },
+      onError(reason) {
+        // A refusal can arrive after the release, because its prompt interrupts the press.
+        setProblem(reason);
+        void stop();
+      },
+    });
+  }
+
+  const toggle = (initialPhase: DictationPhase) =>
+    phaseRef.current === 'idle' ? start(initialPhase) : stop();
+
+  return {
+    phase,
+    transcript,
+    problem,
+    clearProblem: () => setProblem(null),
+    handlePressIn: () => toggle('holding'),
+    handlePressOut(): void {
+      if (phaseRef.current !== 'holding') {
+        return;
+      }
+      if (Date.now() - pressTimeRef.current < MIN_HOLD_MS) {
+        setPhase('latched');
+      } else {
+        void stop();
+      }
+    },
+    /** A screen reader cannot hold a button, so its activation starts or stops listening. */
+    handleActivate: () => toggle('latched'),
+  };
+}
