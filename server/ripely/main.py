@@ -19,7 +19,7 @@ from ripely.core.error_handlers import add_error_handlers
 from ripely.core.errors import ErrorResponse
 from ripely.core.health import router as health_router
 from ripely.core.logs import configure_logging
-from ripely.core.middleware import RequestLimitMiddleware, RequestLogMiddleware
+from ripely.core.middleware import RequestContextMiddleware, RequestLimitMiddleware
 from ripely.core.resources import Resources, create_resources
 from ripely.core.settings import Settings
 from ripely.families.router import router as families_router
@@ -81,7 +81,7 @@ def create_api() -> FastAPI:
     add_error_handlers(app)
     app.add_middleware(GZipMiddleware, minimum_size=4096, compresslevel=1)
     app.add_middleware(RequestLimitMiddleware)
-    app.add_middleware(RequestLogMiddleware)
+    app.add_middleware(RequestContextMiddleware)
     return app
 
 

@@ -90,10 +90,10 @@ def resources(settings, shared_resources, task_queue):
     )
     yield resources
     resources.engine.dispose()
-    with shared_resources.engine.begin() as connection:
+    with resources.engine.begin() as connection:
         for table in reversed(load_metadata().sorted_tables):
-            if connection.dialect.has_table(connection, table.name):
-                connection.execute(table.delete())
+            connection.execute(table.delete())
+    resources.engine.dispose()
     for key in shared_resources.redis.scan_iter(f"{settings.redis_key_prefix}:*", count=1000):
         shared_resources.redis.delete(key)
 

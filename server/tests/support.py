@@ -6,6 +6,7 @@ from threading import Barrier
 from dev.stand_ins.smtp import ReceivedMail
 from ripely.core.mail import SEND_MAIL_TASK
 from ripely.worker import TASKS
+from tests.factories import PASSWORD
 
 
 class RecordingTaskQueue:
@@ -43,3 +44,30 @@ def run_concurrently(functions):
 
 def get_error(response):
     return response.status_code, response.json()["code"]
+
+
+def sign_up(client, **overrides):
+    body = {
+        "email": "user@example.com",
+        "password": PASSWORD,
+        "displayName": "Alex",
+        "language": "en",
+    }
+    return client.post("/auth/signup", json=body | overrides)
+
+
+def log_in(client, email="user@example.com", *, password=PASSWORD):
+    return client.post("/auth/login", json={"email": email, "password": password})
+
+
+def create_headers(auth_response):
+    return {"Authorization": f"Bearer {auth_response.json()['token']}"}
+
+
+def get_sync_state(client, user):
+    return client.get("/sync", headers=user.headers).json()
+
+
+def list_item_names(client, user, collection, container_id):
+    page = client.get(f"/{collection}/{container_id}/items", headers=user.headers).json()
+    return [record["item"]["name"] for record in page["records"] if record["item"]]

@@ -785,8 +785,7 @@ export type ErrorCode =
   | "unsupported_file"
   | "corrupt_file"
   | "encrypted_pdf"
-  | "recognition_failed"
-  | "invalid_barcode";
+  | "recognition_failed";
 export type ErrorResponse = {
   code: ErrorCode;
   message: string;

@@ -23,9 +23,10 @@ from ripely.pantries.service import PANTRY_ITEMS
 from ripely.shopping_lists import service as lists
 from ripely.shopping_lists.schemas import ListItemInput
 from ripely.sync.containers import get_default_container_id
-from ripely.sync.items import ItemType, put_item
+from ripely.sync.items import put_item
 from ripely.sync.models import ContainerKind
 from ripely.sync.schemas import ItemInput
+from ripely.sync.statements import ItemType
 
 HISTORY_DAYS = 182
 MAX_DAYS_SINCE_PURCHASE = 30

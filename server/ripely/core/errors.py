@@ -48,7 +48,6 @@ class ErrorCode(StrEnum):
     CORRUPT_FILE = auto()
     ENCRYPTED_PDF = auto()
     RECOGNITION_FAILED = auto()
-    INVALID_BARCODE = auto()
 
 
 DEFAULT_STATUS = 400

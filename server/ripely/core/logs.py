@@ -14,12 +14,11 @@ def format_exception_without_message(exc_info: ExcInfo) -> str:
     return "".join([*traceback.format_tb(stack), exception_type.__qualname__])
 
 
-def redact_library_message(logger: WrappedLogger, method_name: str, event: EventDict) -> EventDict:
-    """Drop the arguments of a library's message, which can hold addresses or exception text."""
-    record: logging.LogRecord = event["_record"]
-    if record.args and record.name.startswith("celery.app.trace"):
-        arguments = record.args if isinstance(record.args, dict) else {}
-        event.update(event="task_failed", task=arguments.get("name"), task_id=arguments.get("id"))
+def redact_task_failure(logger: WrappedLogger, method_name: str, event: EventDict) -> EventDict:
+    """Replace Celery's message about a failed task, which quotes the exception."""
+    task = event.pop("positional_args")
+    if event["_record"].name == "celery.app.trace" and isinstance(task, dict):
+        event.update(event="task_failed", task=task.get("name"), task_id=task.get("id"))
     return event
 
 
@@ -50,7 +49,8 @@ def configure_logging(*, is_development: bool = False) -> None:
     handler = logging.StreamHandler(sys.stderr)
     handler.setFormatter(
         structlog.stdlib.ProcessorFormatter(
-            foreign_pre_chain=[] if is_development else [redact_library_message],
+            foreign_pre_chain=[] if is_development else [redact_task_failure],
+            pass_foreign_args=not is_development,
             processors=[structlog.stdlib.ProcessorFormatter.remove_processors_meta, *processors],
         )
     )

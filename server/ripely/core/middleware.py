@@ -55,8 +55,8 @@ class RequestLimitMiddleware:
         return await self.app(scope, receive_within_limit, send)
 
 
-class RequestLogMiddleware:
-    """Logs each request under a new ID. It logs the route's template, never the URL."""
+class RequestContextMiddleware:
+    """Sets the common response headers, and logs the route's template under a new request ID."""
 
     def __init__(self, app: ASGIApp) -> None:
         self.app = app
@@ -69,17 +69,20 @@ class RequestLogMiddleware:
         start_time = time.perf_counter()
         status = 500
 
-        async def send_with_request_id(message: Message) -> None:
+        async def send_with_headers(message: Message) -> None:
             nonlocal status
             if message["type"] == "http.response.start":
                 status = message["status"]
-                MutableHeaders(scope=message)["X-Request-ID"] = request_id
+                headers = MutableHeaders(scope=message)
+                headers["X-Request-ID"] = request_id
+                # Responses are personal, and a phone's HTTP cache would write them to disk.
+                headers["Cache-Control"] = "no-store"
             await send(message)
 
         # Each request runs in its own context, so the ID also reaches the server's error log.
         structlog.contextvars.bind_contextvars(request_id=request_id)
         try:
-            return await self.app(scope, receive, send_with_request_id)
+            return await self.app(scope, receive, send_with_headers)
         finally:
             logger.info(
                 "request",

@@ -5,7 +5,11 @@ from alembic.config import Config
 from sqlalchemy import Engine
 
 
-def migrate_database(engine: Engine, revision: str = "head") -> None:
+def create_alembic_config(engine: Engine) -> Config:
     config = Config(attributes={"engine": engine})
     config.set_main_option("script_location", "ripely:migrations")
-    command.upgrade(config, revision)
+    return config
+
+
+def migrate_database(engine: Engine, revision: str = "head") -> None:
+    command.upgrade(create_alembic_config(engine), revision)

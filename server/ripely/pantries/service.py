@@ -5,8 +5,8 @@ from sqlmodel import Session, col, select
 
 from ripely.pantries.models import ItemStatus, PantryItemRow
 from ripely.sync.containers import get_default_container_id
-from ripely.sync.items import ItemType
 from ripely.sync.models import ContainerKind
+from ripely.sync.statements import ItemType
 
 # The limit includes used and discarded items: 20 a day for more than ten years.
 PANTRY_ITEMS = ItemType(ContainerKind.PANTRY, PantryItemRow, max_item_count=100_000)

@@ -14,10 +14,10 @@ from ripely.shopping_lists.schemas import ListMember
 from ripely.sync import containers
 from ripely.sync.containers import ContainerAccess
 from ripely.sync.events import announce_state_change
-from ripely.sync.items import ItemType
 from ripely.sync.models import Container, ContainerKind, ContainerMember
 from ripely.sync.schemas import ContainerSummary
 from ripely.sync.state import list_container_summaries
+from ripely.sync.statements import ItemType
 
 LIST_ITEMS = ItemType(ContainerKind.LIST, ListItemRow, max_item_count=10_000)
 MAX_LISTS_PER_USER = 50

@@ -1,33 +1,23 @@
 """Reading and writing the items of a container. docs/sync.md states the rules."""
 
-from dataclasses import dataclass
 from datetime import datetime, timedelta
-from functools import cache
 from operator import itemgetter
 from typing import Any, TypedDict
 from uuid import UUID
 
-from sqlalchemy import Select, bindparam, inspect, select
 from sqlmodel import Session
 
 from ripely.core.clock import get_current_time
 from ripely.core.errors import ApiError, ErrorCode
+from ripely.sync import statements
 from ripely.sync.containers import ContainerAccess, get_access, lock_and_get_access
 from ripely.sync.events import announce_item_change
-from ripely.sync.models import Container, ContainerKind, SyncedRow, Tombstone
+from ripely.sync.models import Container
 from ripely.sync.schemas import ItemInput
+from ripely.sync.statements import ItemType
 
 PAGE_SIZE = 1000
 MAX_CLOCK_LEAD = timedelta(days=1)
-
-
-@dataclass(frozen=True)
-class ItemType:
-    """What distinguishes pantry items from list items."""
-
-    container_kind: ContainerKind
-    row_class: type[SyncedRow]
-    max_item_count: int
 
 
 class Record(TypedDict):
@@ -50,21 +40,6 @@ def create_tombstone_record(item_id: UUID, revision: int) -> Record:
     return {"id": item_id, "revision": revision, "item": None}
 
 
-@cache
-def select_changed_rows(row_class: type[SyncedRow | Tombstone]) -> Select[Any]:
-    table = inspect(row_class, raiseerr=True).local_table
-    return (
-        select(table)
-        .where(
-            table.c.container_id == bindparam("container_id"),
-            table.c.revision > bindparam("since"),
-            table.c.revision <= bindparam("until"),
-        )
-        .order_by(table.c.revision)
-        .limit(PAGE_SIZE + 1)
-    )
-
-
 def list_changes(
     session: Session, item_type: ItemType, *, container_id: UUID, user_id: UUID, since: int
 ) -> Page:
@@ -72,13 +47,18 @@ def list_changes(
     container = get_access(
         session, kind=item_type.container_kind, container_id=container_id, user_id=user_id
     ).container
-    # The upper bound hides writes that commit between the two statements.
-    parameters = {"container_id": container_id, "since": since, "until": container.revision}
+    parameters = {
+        "container_id": container_id,
+        "since": since,
+        # The upper bound hides writes that commit between the two statements.
+        "until": container.revision,
+        "limit": PAGE_SIZE + 1,
+    }
     connection = session.connection()
-    items = connection.execute(select_changed_rows(item_type.row_class), parameters)
+    items = connection.execute(item_type.select_changes, parameters)
     column_names = list(items.keys())
     records = [create_item_record(dict(zip(column_names, row, strict=True))) for row in items.all()]
-    tombstones = connection.execute(select_changed_rows(Tombstone), parameters)
+    tombstones = connection.execute(statements.SELECT_TOMBSTONE_CHANGES, parameters).all()
     records += [create_tombstone_record(row.id, row.revision) for row in tombstones]
     records.sort(key=itemgetter("revision"))
 
@@ -88,10 +68,21 @@ def list_changes(
     return {"records": records, "cursor": cursor, "has_more": has_more}
 
 
-def allocate_revision(container: Container) -> int:
+def find_record(
+    session: Session, item_type: ItemType, *, container_id: UUID, item_id: UUID
+) -> Record | None:
+    parameters = {"container_id": container_id, "item_id": item_id}
+    row = session.connection().execute(item_type.select_record, parameters).one()
+    if row.tombstone_revision is not None:
+        return create_tombstone_record(item_id, row.tombstone_revision)
+    return None if row.id is None else create_item_record(row._asdict())
+
+
+def allocate_revision(session: Session, container: Container, *, item_count_change: int) -> int:
     """Return the next revision of a container whose row lock the caller holds."""
-    container.revision += 1
-    return container.revision
+    parameters = {"container_id": container.id, "item_count_change": item_count_change}
+    revision: int = session.connection().scalar(statements.ADVANCE_CONTAINER, parameters)
+    return revision
 
 
 def require_writable(access: ContainerAccess, edited_at: datetime) -> None:
@@ -118,42 +109,28 @@ def put_item(
     access = lock_and_get_access(
         session, kind=item_type.container_kind, container_id=container_id, user_id=user_id
     )
-    container = access.container
-    row = session.get(item_type.row_class, (container_id, item_id))
-    if row is None and (tombstone := session.get(Tombstone, (container_id, item_id))):
-        return create_tombstone_record(item_id, tombstone.revision)
-    if row is not None and row.updated_at >= item.updated_at:
-        return create_item_record(row.model_dump())
+    stored = find_record(session, item_type, container_id=container_id, item_id=item_id)
+    stored_item = stored["item"] if stored else None
+    if stored and (stored_item is None or stored_item["updated_at"] >= item.updated_at):
+        return stored
 
     require_writable(access, item.updated_at)
-    if row is None and container.item_count >= item_type.max_item_count:
+    if stored is None and access.container.item_count >= item_type.max_item_count:
         raise ApiError(
             ErrorCode.CONTAINER_FULL,
-            f"A {container.kind} holds at most {item_type.max_item_count} items.",
+            f"A {item_type.container_kind} holds at most {item_type.max_item_count} items.",
         )
-    values = {**item.model_dump(), "revision": allocate_revision(container)}
-    if row is None:
-        container.item_count += 1
-        row = item_type.row_class(container_id=container_id, id=item_id, added_by=user_id, **values)
-        session.add(row)
-    else:
-        row.sqlmodel_update(values)
+    revision = allocate_revision(session, access.container, item_count_change=0 if stored else 1)
+    values = {
+        **item.model_dump(),
+        "container_id": container_id,
+        "id": item_id,
+        "revision": revision,
+        "added_by": stored_item["added_by"] if stored_item else user_id,
+    }
+    session.connection().execute(item_type.upsert_item, values)
     announce_item_change(session, user_ids=access.member_ids, container_id=container_id)
-    return create_item_record(row.model_dump())
-
-
-def replace_with_tombstone(session: Session, container: Container, row: SyncedRow) -> Tombstone:
-    session.delete(row)
-    container.item_count -= 1
-    return add_tombstone(session, container, row.id)
-
-
-def add_tombstone(session: Session, container: Container, item_id: UUID) -> Tombstone:
-    tombstone = Tombstone(
-        container_id=container.id, id=item_id, revision=allocate_revision(container)
-    )
-    session.add(tombstone)
-    return tombstone
+    return create_item_record(values)
 
 
 def delete_item(
@@ -169,13 +146,14 @@ def delete_item(
     access = lock_and_get_access(
         session, kind=item_type.container_kind, container_id=container_id, user_id=user_id
     )
-    tombstone = session.get(Tombstone, (container_id, item_id))
-    if tombstone is None:
-        require_writable(access, deleted_at or get_current_time())
-        row = session.get(item_type.row_class, (container_id, item_id))
-        if row is None:
-            tombstone = add_tombstone(session, access.container, item_id)
-        else:
-            tombstone = replace_with_tombstone(session, access.container, row)
-        announce_item_change(session, user_ids=access.member_ids, container_id=container_id)
-    return create_tombstone_record(item_id, tombstone.revision)
+    stored = find_record(session, item_type, container_id=container_id, item_id=item_id)
+    if stored and stored["item"] is None:
+        return stored
+
+    require_writable(access, deleted_at or get_current_time())
+    revision = allocate_revision(session, access.container, item_count_change=-1 if stored else 0)
+    key = {"container_id": container_id, "id": item_id}
+    session.connection().execute(item_type.delete_item, key)
+    session.connection().execute(statements.INSERT_TOMBSTONE, {**key, "revision": revision})
+    announce_item_change(session, user_ids=access.member_ids, container_id=container_id)
+    return create_tombstone_record(item_id, revision)

@@ -28,12 +28,13 @@ class Subscriber:
 
     def __init__(self, session_id: UUID) -> None:
         self.session_id = session_id
-        self._container_ids: set[UUID | None] = set()
+        self._container_ids: list[UUID | None] = []
         self._close_code: int | None = None
         self._has_work = asyncio.Event()
 
     def notify(self, container_id: UUID | None) -> None:
-        self._container_ids.add(container_id)
+        if container_id not in self._container_ids:
+            self._container_ids.append(container_id)
         self._has_work.set()
 
     def close(self, code: int) -> None:
@@ -43,7 +44,7 @@ class Subscriber:
     async def forward_events(self, socket: WebSocket) -> None:
         while self._close_code is None:
             if self._container_ids:
-                container_id = self._container_ids.pop()
+                container_id = self._container_ids.pop(0)
                 await socket.send_json({"containerId": container_id and str(container_id)})
             else:
                 self._has_work.clear()

@@ -4,26 +4,25 @@ The caller holds the row locks of both containers. Transfers ignore `max_item_co
 they never drop an item.
 """
 
-from sqlalchemy import delete, func, insert, inspect, literal, select
-from sqlmodel import Session, col
+from sqlalchemy import delete, func, insert, literal, select
+from sqlmodel import Session
 
-from ripely.sync.items import ItemType
-from ripely.sync.models import Container, Tombstone
+from ripely.sync.models import Container
+from ripely.sync.statements import TOMBSTONES, ItemType
 
 
 def copy_items(
     session: Session, item_type: ItemType, *, source: Container, target: Container
 ) -> None:
-    table = inspect(item_type.row_class, raiseerr=True).local_table
-    position = func.row_number().over(order_by=table.c.revision)
+    table = item_type.table
     columns = {
         **table.c,
         "container_id": literal(target.id),
         "id": func.gen_random_uuid(),
-        "revision": target.revision + position,
+        "revision": target.revision + func.row_number().over(order_by=table.c.revision),
     }
     copies = select(*columns.values()).where(table.c.container_id == source.id)
-    session.exec(insert(item_type.row_class).from_select(list(columns), copies))
+    session.exec(insert(table).from_select(list(columns), copies))
     target.revision += source.item_count
     target.item_count += source.item_count
 
@@ -34,13 +33,11 @@ def move_items(
     """Copy every item, and replace the originals with tombstones."""
     copy_items(session, item_type, source=source, target=target)
 
-    row_class = item_type.row_class
-    is_in_source = col(row_class.container_id) == source.id
-    position = func.row_number().over(order_by=col(row_class.revision))
-    tombstones = select(
-        col(row_class.container_id), col(row_class.id), source.revision + position
-    ).where(is_in_source)
-    session.exec(insert(Tombstone).from_select(["container_id", "id", "revision"], tombstones))
-    session.exec(delete(row_class).where(is_in_source))
+    table = item_type.table
+    is_in_source = table.c.container_id == source.id
+    revision = source.revision + func.row_number().over(order_by=table.c.revision)
+    tombstones = select(table.c.container_id, table.c.id, revision).where(is_in_source)
+    session.exec(insert(TOMBSTONES).from_select(["container_id", "id", "revision"], tombstones))
+    session.exec(delete(table).where(is_in_source))
     source.revision += source.item_count
     source.item_count = 0
