@@ -12,12 +12,14 @@ interface DiscardGuardProps {
   hasUnsavedChanges: boolean;
   /** Set `current` to true just before leaving the screen after a save. */
   isSavedRef: RefObject<boolean>;
+  onDiscard?(): void;
 }
 
 /** Asks before the back button or gesture discards what the user entered. */
 export function DiscardGuard({
   hasUnsavedChanges,
   isSavedRef,
+  onDiscard,
 }: DiscardGuardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -42,6 +44,7 @@ export function DiscardGuard({
       onConfirm={() => {
         setBlockedAction(null);
         if (blockedAction) {
+          onDiscard?.();
           navigation.dispatch(blockedAction);
         }
       }}

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
@@ -8,6 +8,7 @@ import { useAppSelector } from '../hooks/useStore';
 import { selectToday } from '../store/device';
 import { addCalendarDays, addCalendarMonths } from '../utils/dates';
 import { LOCATIONS } from '../utils/pantryDraft';
+import { BarcodeScanButton } from './BarcodeScanButton';
 import { Chip, ChipRow } from './Chip';
 import { DateField } from './DateField';
 import { ExpiryBadge } from './ExpiryBadge';
@@ -97,16 +98,7 @@ function ExpiryField({ draftForm }: { draftForm: DraftForm }) {
   );
 }
 
-interface DraftFormFieldsProps {
-  draftForm: DraftForm;
-  /** Shown at the end of the barcode field. */
-  barcodeAction?: ReactNode;
-}
-
-export function DraftFormFields({
-  draftForm,
-  barcodeAction,
-}: DraftFormFieldsProps) {
+export function DraftFormFields({ draftForm }: { draftForm: DraftForm }) {
   const { t } = useTranslation();
   const { control } = draftForm.form;
   const [foodId, unit, location] = useWatch({
@@ -151,7 +143,7 @@ export function DraftFormFields({
         label={t('pantry.form.barcode')}
         placeholder={t('common.optional')}
         inputMode="numeric"
-        trailing={barcodeAction}
+        trailing={<BarcodeScanButton draftForm={draftForm} />}
       />
     </>
   );

@@ -32,6 +32,8 @@ interface SwipeRowProps extends Pick<
   /** Revealed by a left swipe and offered to screen readers. Each one removes the row. */
   actions: SwipeAction[];
   onPress(): void;
+  /** A control over the row's right end. It is a sibling of the row, so screen readers reach it. */
+  trailing?: ReactNode;
   children: ReactNode;
 }
 
@@ -39,6 +41,7 @@ export function SwipeRow({
   itemId,
   actions,
   onPress,
+  trailing,
   children,
   ...accessibilityProps
 }: SwipeRowProps) {
@@ -110,6 +113,11 @@ export function SwipeRow({
             {children}
           </View>
         </Pressable>
+        {trailing && (
+          <View className="absolute inset-y-0 right-2 justify-center">
+            {trailing}
+          </View>
+        )}
       </Swipeable>
     </Animated.View>
   );

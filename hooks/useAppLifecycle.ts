@@ -1,23 +1,15 @@
 import { startOfTomorrow } from 'date-fns/startOfTomorrow';
-import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
+import { useEffect } from 'react';
 
 import { baseApi } from '../services/api/baseApi';
+import { submitStoreReceipt } from '../store/billing';
 import { deviceChanged, selectIsOnline, selectToday } from '../store/device';
 import { refreshPushPermission } from '../store/reminders';
 import { startLiveSync } from '../store/sync/liveSync';
 import { getToday } from '../utils/dates';
+import { useIsForeground } from './useIsForeground';
 import { useRuntime } from './useRuntime';
 import { useAppSelector } from './useStore';
-
-function useIsForeground(): boolean {
-  const [appState, setAppState] = useState(AppState.currentState);
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', setAppState);
-    return () => subscription.remove();
-  }, []);
-  return appState !== 'background';
-}
 
 /** Connects the store to the network, the calendar and the app's foreground state. */
 export function useAppLifecycle(): void {
@@ -38,6 +30,7 @@ export function useAppLifecycle(): void {
 
   useEffect(() => {
     if (token && isForeground && isConnected) {
+      void store.dispatch(submitStoreReceipt());
       return startLiveSync(store, sync, services.network, token);
     }
   }, [token, isForeground, isConnected, store, sync, services]);

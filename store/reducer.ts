@@ -8,6 +8,7 @@ import { baseApi } from '../services/api/baseApi';
 import { accountSlice } from './account';
 import { catalogSlice } from './catalog';
 import { deviceSlice } from './device';
+import { dismissedJobsSlice } from './dismissedJobs';
 import { preferencesSlice } from './preferences';
 import { recipesSlice } from './recipes';
 import { remindersSlice } from './reminders';
@@ -22,6 +23,7 @@ const reduceSlices = combineSlices(
   catalogSlice,
   containersSlice,
   deviceSlice,
+  dismissedJobsSlice,
   preferencesSlice,
   queueSlice,
   recipesSlice,

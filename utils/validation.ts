@@ -3,7 +3,7 @@ import { z } from 'zod/mini';
 import type { Language } from '../services/api/generated';
 import { parseQuantity } from './quantity';
 
-const MAX_NAME_LENGTH = 80;
+export const MAX_NAME_LENGTH = 80;
 const MIN_PASSWORD_LENGTH = 8;
 const MAX_BARCODE_LENGTH = 64;
 

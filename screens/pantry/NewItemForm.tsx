@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
+import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -81,6 +82,13 @@ export function NewItemForm({
           icon={Check}
           tone="success"
           message={t('pantry.toast.added', { name: previousName })}
+        />
+      )}
+      {initialDraft.source === 'barcode' && (
+        <Notice
+          icon={ScanBarcode}
+          tone="info"
+          message={t('capture.barcode.notFound')}
         />
       )}
       <DraftFormFields draftForm={draftForm} />

@@ -5,6 +5,7 @@ import type { ContainerCache } from '../sync/types';
 /** Each has its own key. Checkups and the other RTK Query data are never stored. */
 const USER_SLICES = [
   'account',
+  'dismissedJobs',
   'preferences',
   'queue',
   'recipes',
