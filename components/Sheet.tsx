@@ -7,6 +7,7 @@ import {
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, View } from 'react-native';
+import { hideMessage } from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useSafeBottom } from '../hooks/useBottomInset';
@@ -57,6 +58,8 @@ export function Sheet({ isOpen, onClose, title, children }: SheetProps) {
       isPresentedRef.current = isOpen;
       Keyboard.dismiss();
       if (isOpen) {
+        // A toast is drawn above sheets and would cover their buttons.
+        hideMessage();
         sheetRef.current?.present();
       } else {
         sheetRef.current?.dismiss();
