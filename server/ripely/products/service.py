@@ -14,7 +14,8 @@ from ripely.products.barcodes import list_equivalent_codes, parse_barcode
 from ripely.products.models import ProductRow
 from ripely.products.schemas import Product, ProductSource
 
-MIN_NAME_SCORE = 0.65
+# A wrong food gives a wrong expiry estimate, so a doubtful name gets none.
+MIN_NAME_SCORE = 0.85
 MIN_CATEGORY_SCORE = 0.95
 
 

@@ -23,6 +23,12 @@ def create_pdf(page_count):
     return buffer.getvalue()
 
 
+def create_encrypted_pdf():
+    digest = b"<" + b"ab" * 32 + b">"
+    entry = b"/Encrypt<</Filter/Standard/V 1/R 2/P -4/O" + digest + b"/U" + digest + b">>"
+    return create_pdf(1).replace(b"/Root", entry + b"/Root")
+
+
 def test_upload_is_stored_under_the_user(client, user, resources):
     upload_file(client, user)
 
@@ -41,6 +47,7 @@ def test_upload_needs_a_token(client):
     [
         (lambda: b"plain text", (415, "unsupported_file")),
         (lambda: create_jpeg()[:200], (400, "corrupt_file")),
+        (create_encrypted_pdf, (400, "encrypted_pdf")),
         (lambda: create_pdf(MAX_PAGE_COUNT + 1), (400, "too_many_pages")),
         (lambda: bytes(MAX_UPLOAD_BYTES + 1024 * 1024), (413, "file_too_large")),
     ],
