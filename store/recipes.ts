@@ -1,6 +1,14 @@
-import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  createSelector,
+  createSlice,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
 
-import { api, type FoodsToAvoid, type RecipeCollection } from '../services/api/generated';
+import {
+  api,
+  type FoodsToAvoid,
+  type RecipeCollection,
+} from '../services/api/generated';
 import type { RootState } from './reducer';
 
 /** The last known server data, which is stored on the phone for offline use. */
@@ -13,7 +21,12 @@ export interface RecipesState {
   latestRequestId: string | null;
 }
 
-const initialState: RecipesState = { collection: null, foodsToAvoid: null, revision: 0, latestRequestId: null };
+const initialState: RecipesState = {
+  collection: null,
+  foodsToAvoid: null,
+  revision: 0,
+  latestRequestId: null,
+};
 
 const { listRecipes, getFoodsToAvoid } = api.endpoints;
 
@@ -24,11 +37,18 @@ export const recipesSlice = createSlice({
     recipesInvalidated(state) {
       state.revision += 1;
     },
-    savedStateChanged(state, { payload }: PayloadAction<{ recipeId: string; isSaved: boolean }>) {
+    savedStateChanged(
+      state,
+      { payload }: PayloadAction<{ recipeId: string; isSaved: boolean }>,
+    ) {
       state.latestRequestId = null;
       if (state.collection) {
-        const otherIds = state.collection.savedIds.filter(id => id !== payload.recipeId);
-        state.collection.savedIds = payload.isSaved ? [payload.recipeId, ...otherIds] : otherIds;
+        const otherIds = state.collection.savedIds.filter(
+          id => id !== payload.recipeId,
+        );
+        state.collection.savedIds = payload.isSaved
+          ? [payload.recipeId, ...otherIds]
+          : otherIds;
       }
     },
   },
@@ -40,38 +60,60 @@ export const recipesSlice = createSlice({
       .addMatcher(listRecipes.matchFulfilled, (state, { meta, payload }) => {
         if (meta.requestId === state.latestRequestId) {
           // Health notes reveal checkup results, which are never stored on the phone.
-          const recipes = payload.recipes.map(recipe => ({ ...recipe, healthNotes: [] }));
+          const recipes = payload.recipes.map(recipe => ({
+            ...recipe,
+            healthNotes: [],
+          }));
           state.collection = { ...payload, recipes };
         }
       })
       .addMatcher(getFoodsToAvoid.matchFulfilled, (state, { payload }) => {
         state.foodsToAvoid = payload;
       })
-      .addMatcher(api.endpoints.setFoodsToAvoid.matchFulfilled, (state, { payload }) => {
-        state.foodsToAvoid = payload;
-        state.revision += 1;
-      }),
+      .addMatcher(
+        api.endpoints.setFoodsToAvoid.matchFulfilled,
+        (state, { payload }) => {
+          state.foodsToAvoid = payload;
+          state.revision += 1;
+        },
+      ),
 });
 
 export const { recipesInvalidated, savedStateChanged } = recipesSlice.actions;
 
 const selectCollection = (state: RootState) => state.recipes.collection;
 
-export function selectRecipe(state: RootState, recipeId: string | null | undefined) {
-  return selectCollection(state)?.recipes.find(recipe => recipe.id === recipeId);
+export function selectRecipe(
+  state: RootState,
+  recipeId: string | null | undefined,
+) {
+  return selectCollection(state)?.recipes.find(
+    recipe => recipe.id === recipeId,
+  );
 }
 
-export const selectTonightRecipe = (state: RootState) => selectRecipe(state, selectCollection(state)?.tonightId);
+export const selectTonightRecipe = (state: RootState) =>
+  selectRecipe(state, selectCollection(state)?.tonightId);
 
-export function selectIsRecipeSaved(state: RootState, recipeId: string): boolean {
+export function selectIsRecipeSaved(
+  state: RootState,
+  recipeId: string,
+): boolean {
   return selectCollection(state)?.savedIds.includes(recipeId) ?? false;
 }
 
 /** Null until the first response. */
-export const selectRecipeLists = createSelector([selectCollection], collection => {
-  if (!collection) {
-    return null;
-  }
-  const findRecipes = (ids: string[]) => ids.flatMap(id => collection.recipes.filter(recipe => recipe.id === id));
-  return { suggested: findRecipes(collection.suggestedIds), saved: findRecipes(collection.savedIds) };
-});
+export const selectRecipeLists = createSelector(
+  [selectCollection],
+  collection => {
+    if (!collection) {
+      return null;
+    }
+    const findRecipes = (ids: string[]) =>
+      ids.flatMap(id => collection.recipes.filter(recipe => recipe.id === id));
+    return {
+      suggested: findRecipes(collection.suggestedIds),
+      saved: findRecipes(collection.savedIds),
+    };
+  },
+);

@@ -16,7 +16,11 @@ export type RecipesParamList = {
 export const recipesRoutes = (
   <>
     <Stack.Screen name="RecipeDetail" component={RecipeDetailScreen} />
-    <Stack.Screen name="Cooking" component={CookingScreen} options={MODAL_OPTIONS} />
+    <Stack.Screen
+      name="Cooking"
+      component={CookingScreen}
+      options={MODAL_OPTIONS}
+    />
     <Stack.Screen name="CookedReview" component={CookedReviewScreen} />
     <Stack.Screen name="FoodsToAvoid" component={FoodsToAvoidScreen} />
   </>

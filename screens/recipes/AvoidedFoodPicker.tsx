@@ -20,7 +20,10 @@ interface AvoidedFoodPickerProps {
   onToggle(foodId: string): void;
 }
 
-export function AvoidedFoodPicker({ foodIds, onToggle }: AvoidedFoodPickerProps) {
+export function AvoidedFoodPicker({
+  foodIds,
+  onToggle,
+}: AvoidedFoodPickerProps) {
   const { t } = useTranslation();
   const language = useLanguage();
   const foodIndex = useFoodIndex();
@@ -36,21 +39,48 @@ export function AvoidedFoodPicker({ foodIds, onToggle }: AvoidedFoodPickerProps)
 
   return (
     <>
-      <SearchInput label={t('recipes.avoid.search')} value={query} onChangeText={setQuery} />
+      <SearchInput
+        label={t('recipes.avoid.search')}
+        value={query}
+        onChangeText={setQuery}
+      />
       {matches.length > 0 && (
         <ChipRow>
           {matches.map(food => (
-            <Chip key={food.id} leading={<FoodPicture foodId={food.id} size={22} />} label={getFoodName(food, language)} onPress={() => addFood(food.id)} />
+            <Chip
+              key={food.id}
+              leading={<FoodPicture foodId={food.id} size={22} />}
+              label={getFoodName(food, language)}
+              onPress={() => addFood(food.id)}
+            />
           ))}
         </ChipRow>
       )}
-      {matches.length === 0 && query.trim() !== '' && <Typography variant="caption" color="foreground-muted">{t('recipes.avoid.noMatch')}</Typography>}
+      {matches.length === 0 && query.trim() !== '' && (
+        <Typography variant="caption" color="foreground-muted">
+          {t('recipes.avoid.noMatch')}
+        </Typography>
+      )}
       {foodIds.length > 0 && (
         <RowGroup>
           {foodIds.map(foodId => {
             const food = foodIndex.get(foodId)?.food;
             const name = food ? getFoodName(food, language) : foodId;
-            return <ListRow key={foodId} leading={<FoodTile foodId={foodId} size={40} />} title={name} trailing={<IconButton variant="plain" icon={X} label={t('recipes.avoid.remove', { name })} onPress={() => onToggle(foodId)} />} />;
+            return (
+              <ListRow
+                key={foodId}
+                leading={<FoodTile foodId={foodId} size={40} />}
+                title={name}
+                trailing={
+                  <IconButton
+                    variant="plain"
+                    icon={X}
+                    label={t('recipes.avoid.remove', { name })}
+                    onPress={() => onToggle(foodId)}
+                  />
+                }
+              />
+            );
           })}
         </RowGroup>
       )}

@@ -29,17 +29,29 @@ interface TonightCardProps {
   onPress(): void;
 }
 
-function TonightCard({ picture, tone, title, subtitle, badge, onPress }: TonightCardProps) {
+function TonightCard({
+  picture,
+  tone,
+  title,
+  subtitle,
+  badge,
+  onPress,
+}: TonightCardProps) {
   const { t } = useTranslation();
   return (
     <Section title={t('recipes.tonight.title')}>
-      <TouchableCard onPress={onPress} className="flex-row items-center gap-3 p-3">
+      <TouchableCard
+        onPress={onPress}
+        className="flex-row items-center gap-3 p-3"
+      >
         <View className={`rounded-card p-2.5 ${TONES[tone].backgroundClass}`}>
           <Picture name={picture} size={48} />
         </View>
         <View className="flex-1 items-start gap-0.5">
           <Typography variant="title">{title}</Typography>
-          <Typography variant="caption" color="foreground-muted">{subtitle}</Typography>
+          <Typography variant="caption" color="foreground-muted">
+            {subtitle}
+          </Typography>
           {badge}
         </View>
         <Icon icon={ChevronRight} size={18} color="foreground-muted" />
@@ -53,7 +65,9 @@ export function CookTonight() {
   const navigation = useNavigation();
   const { isLoading } = useRecipesQuery();
   const recipe = useAppSelector(selectTonightRecipe);
-  const hasCollection = useAppSelector(state => state.recipes.collection !== null);
+  const hasCollection = useAppSelector(
+    state => state.recipes.collection !== null,
+  );
 
   if (!recipe) {
     return isLoading && !hasCollection ? (
@@ -63,19 +77,36 @@ export function CookTonight() {
         </Skeleton>
       </Section>
     ) : (
-      <TonightCard picture="pot_of_food" tone="primary" title={t('recipes.intro.title')} subtitle={t('recipes.tonight.prompt')} onPress={() => navigation.navigate('Tabs', { screen: 'Recipes' })} />
+      <TonightCard
+        picture="pot_of_food"
+        tone="primary"
+        title={t('recipes.intro.title')}
+        subtitle={t('recipes.tonight.prompt')}
+        onPress={() => navigation.navigate('Tabs', { screen: 'Recipes' })}
+      />
     );
   }
 
   const { missingCount, expiringCount } = countIngredients(recipe);
-  const availability = missingCount > 0 ? t('recipes.card.missing', { count: missingCount }) : t('recipes.tonight.haveEverything');
+  const availability =
+    missingCount > 0
+      ? t('recipes.card.missing', { count: missingCount })
+      : t('recipes.tonight.haveEverything');
   return (
     <TonightCard
       picture={resolvePictureName(recipe.picture)}
       tone={DISH_TONES[recipe.dishType]}
       title={recipe.title}
       subtitle={`${t('recipes.minutes', { count: recipe.minutes })} · ${availability}`}
-      badge={expiringCount > 0 && <Badge tone="success" icon={Leaf} label={t('recipes.card.expiring', { count: expiringCount })} />}
+      badge={
+        expiringCount > 0 && (
+          <Badge
+            tone="success"
+            icon={Leaf}
+            label={t('recipes.card.expiring', { count: expiringCount })}
+          />
+        )
+      }
       onPress={() => navigation.navigate('RecipeDetail', { recipe })}
     />
   );

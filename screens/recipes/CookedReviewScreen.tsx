@@ -19,14 +19,20 @@ import { useLazyListRecipeDeductionsQuery } from '../../services/api/generated';
 import { showToast } from '../../services/toast';
 import { selectIsReadOnly, selectPantryId } from '../../store/account';
 import { selectToday } from '../../store/device';
-import { getDeductionUpdate, getRestoreUpdate, selectActiveItems, updatePantryItems } from '../../store/pantry';
+import {
+  getDeductionUpdate,
+  getRestoreUpdate,
+  selectActiveItems,
+  updatePantryItems,
+} from '../../store/pantry';
 import { DeductionRow } from './DeductionRow';
 import { buildDeductions, type DeductionEdits } from './deductions';
 
 function useProposedDeductions(recipeId: string, servings: number) {
   const { sync } = useRuntime();
   const today = useAppSelector(selectToday);
-  const [fetchDeductions, { currentData, error, isSuccess, isFetching }] = useLazyListRecipeDeductionsQuery();
+  const [fetchDeductions, { currentData, error, isSuccess, isFetching }] =
+    useLazyListRecipeDeductionsQuery();
 
   const loadProposals = useCallback(async () => {
     // Unsent edits would make the proposals wrong. If the server is unreachable, the query reports it.
@@ -39,16 +45,28 @@ function useProposedDeductions(recipeId: string, servings: number) {
   }, [loadProposals]);
 
   // The cache may hold the proposals of an earlier visit, made for a different pantry.
-  return { proposals: isSuccess && !isFetching ? currentData : undefined, error, loadProposals };
+  return {
+    proposals: isSuccess && !isFetching ? currentData : undefined,
+    error,
+    loadProposals,
+  };
 }
 
-export function CookedReviewScreen({ navigation, route }: ScreenProps<'CookedReview'>) {
+export function CookedReviewScreen({
+  navigation,
+  route,
+}: ScreenProps<'CookedReview'>) {
   const { recipe, servings } = route.params;
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { proposals, error, loadProposals } = useProposedDeductions(recipe.id, servings);
+  const { proposals, error, loadProposals } = useProposedDeductions(
+    recipe.id,
+    servings,
+  );
   const activeItems = useAppSelector(selectActiveItems);
-  const isReadOnly = useAppSelector(state => selectIsReadOnly(state, selectPantryId(state)));
+  const isReadOnly = useAppSelector(state =>
+    selectIsReadOnly(state, selectPantryId(state)),
+  );
   const [edits, setEdits] = useState<DeductionEdits>({});
   const isAppliedRef = useRef(false);
   const deductions = buildDeductions(proposals ?? [], activeItems, edits);
@@ -61,35 +79,85 @@ export function CookedReviewScreen({ navigation, route }: ScreenProps<'CookedRev
     }
     isAppliedRef.current = true;
     navigation.popToTop();
-    dispatch(updatePantryItems(selected.map(({ item, amount }) => getDeductionUpdate(item, amount ?? 0))));
-    const undo = () => dispatch(updatePantryItems(selected.map(({ item }) => getRestoreUpdate(item))));
-    showToast(t('recipes.review.applied'), [{ label: t('common.undo'), onPress: undo }]);
+    dispatch(
+      updatePantryItems(
+        selected.map(({ item, amount }) =>
+          getDeductionUpdate(item, amount ?? 0),
+        ),
+      ),
+    );
+    const undo = () =>
+      dispatch(
+        updatePantryItems(selected.map(({ item }) => getRestoreUpdate(item))),
+      );
+    showToast(t('recipes.review.applied'), [
+      { label: t('common.undo'), onPress: undo },
+    ]);
   }
 
   if (!proposals) {
-    return <ScrollScreen header={<TopBar />}>{error ? <ErrorView error={error} onRetry={loadProposals} /> : <SkeletonRows />}</ScrollScreen>;
+    return (
+      <ScrollScreen header={<TopBar />}>
+        {error ? (
+          <ErrorView error={error} onRetry={loadProposals} />
+        ) : (
+          <SkeletonRows />
+        )}
+      </ScrollScreen>
+    );
   }
   if (deductions.length === 0) {
     return (
       <ScrollScreen header={<TopBar />}>
-        <EmptyView picture="fork_and_knife_with_plate" tone="success" title={t('recipes.review.title')} message={t('recipes.review.nothing')}>
-          <Button label={t('common.done')} onPress={() => navigation.popToTop()} />
+        <EmptyView
+          picture="fork_and_knife_with_plate"
+          tone="success"
+          title={t('recipes.review.title')}
+          message={t('recipes.review.nothing')}
+        >
+          <Button
+            label={t('common.done')}
+            onPress={() => navigation.popToTop()}
+          />
         </EmptyView>
       </ScrollScreen>
     );
   }
 
   return (
-    <ScrollScreen header={<TopBar />} footer={<Button label={t('recipes.review.apply', { count: selected.length })} isDisabled={isReadOnly || selected.length === 0} onPress={applyDeductions} />}>
+    <ScrollScreen
+      header={<TopBar />}
+      footer={
+        <Button
+          label={t('recipes.review.apply', { count: selected.length })}
+          isDisabled={isReadOnly || selected.length === 0}
+          onPress={applyDeductions}
+        />
+      }
+    >
       <View className="gap-1">
-        <Typography role="heading" variant="display">{t('recipes.review.title')}</Typography>
-        <Typography color="foreground-muted">{t('recipes.review.message', { count: servings })}</Typography>
+        <Typography role="heading" variant="display">
+          {t('recipes.review.title')}
+        </Typography>
+        <Typography color="foreground-muted">
+          {t('recipes.review.message', { count: servings })}
+        </Typography>
       </View>
-      {isReadOnly && <Notice icon={Lock} tone="warning" message={t('errors.read_only')} />}
+      {isReadOnly && (
+        <Notice icon={Lock} tone="warning" message={t('errors.read_only')} />
+      )}
       <RowGroup>
         {deductions.map(deduction => {
           const { id } = deduction.item;
-          return <DeductionRow key={id} deduction={deduction} onChange={edit => setEdits({ ...edits, [id]: { ...edits[id], ...edit } })} />;
+          return (
+            <DeductionRow
+              key={id}
+              deduction={deduction}
+              onChange={edit =>
+                setEdits({ ...edits, [id]: { ...edits[id], ...edit } })
+              }
+            />
+          );
         })}
       </RowGroup>
     </ScrollScreen>

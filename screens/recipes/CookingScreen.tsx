@@ -16,11 +16,20 @@ import { RecipeScene } from './RecipeScene';
 /** Readable from across a worktop. */
 const STEP_TEXT_STYLE = { fontSize: 24, lineHeight: 36 };
 
-function StepProgress({ stepIndex, stepCount }: { stepIndex: number; stepCount: number }) {
+function StepProgress({
+  stepIndex,
+  stepCount,
+}: {
+  stepIndex: number;
+  stepCount: number;
+}) {
   return (
     <View aria-hidden className="flex-row gap-1.5 px-page py-2">
       {Array.from({ length: stepCount }, (_, index) => (
-        <View key={index} className={`h-1.5 flex-1 rounded-full ${index <= stepIndex ? 'bg-primary' : 'bg-border'}`} />
+        <View
+          key={index}
+          className={`h-1.5 flex-1 rounded-full ${index <= stepIndex ? 'bg-primary' : 'bg-border'}`}
+        />
       ))}
     </View>
   );
@@ -35,22 +44,47 @@ export function CookingScreen({ navigation, route }: ScreenProps<'Cooking'>) {
 
   function showStep(index: number): void {
     setStepIndex(index);
-    AccessibilityInfo.announceForAccessibility(recipe.steps[index]);
+    AccessibilityInfo.announceForAccessibility(recipe.steps[index] ?? '');
   }
 
   const header = (
     <>
-      <TopBar title={recipe.title} action={<IconButton icon={ListChecks} label={t('recipes.detail.ingredients')} onPress={() => setIsIngredientSheetOpen(true)} />} />
+      <TopBar
+        title={recipe.title}
+        action={
+          <IconButton
+            icon={ListChecks}
+            label={t('recipes.detail.ingredients')}
+            onPress={() => setIsIngredientSheetOpen(true)}
+          />
+        }
+      />
       <StepProgress stepIndex={stepIndex} stepCount={stepCount} />
     </>
   );
   const footer = (
     <View className="flex-row gap-2">
-      <Button className="flex-1" variant="secondary" label={t('recipes.cooking.previous')} isDisabled={stepIndex === 0} onPress={() => showStep(stepIndex - 1)} />
+      <Button
+        className="flex-1"
+        variant="secondary"
+        label={t('recipes.cooking.previous')}
+        isDisabled={stepIndex === 0}
+        onPress={() => showStep(stepIndex - 1)}
+      />
       {stepIndex < stepCount - 1 ? (
-        <Button className="flex-1" label={t('recipes.cooking.next')} onPress={() => showStep(stepIndex + 1)} />
+        <Button
+          className="flex-1"
+          label={t('recipes.cooking.next')}
+          onPress={() => showStep(stepIndex + 1)}
+        />
       ) : (
-        <Button className="flex-1" label={t('recipes.detail.cooked')} onPress={() => navigation.replace('CookedReview', { recipe, servings })} />
+        <Button
+          className="flex-1"
+          label={t('recipes.detail.cooked')}
+          onPress={() =>
+            navigation.replace('CookedReview', { recipe, servings })
+          }
+        />
       )}
     </View>
   );
@@ -58,12 +92,26 @@ export function CookingScreen({ navigation, route }: ScreenProps<'Cooking'>) {
   return (
     <Screen header={header} footer={footer}>
       {/* The key starts each step at the top. */}
-      <ScrollView key={stepIndex} contentContainerClassName="grow gap-3 px-page pt-4">
-        <Typography role="heading" variant="title" color="primary">{t('recipes.cooking.step', { number: stepIndex + 1, total: stepCount })}</Typography>
-        <Typography variant="label" style={STEP_TEXT_STYLE} className="grow">{recipe.steps[stepIndex]}</Typography>
+      <ScrollView
+        key={stepIndex}
+        contentContainerClassName="grow gap-3 px-page pt-4"
+      >
+        <Typography role="heading" variant="title" color="primary">
+          {t('recipes.cooking.step', {
+            number: stepIndex + 1,
+            total: stepCount,
+          })}
+        </Typography>
+        <Typography variant="label" style={STEP_TEXT_STYLE} className="grow">
+          {recipe.steps[stepIndex]}
+        </Typography>
         <RecipeScene recipe={recipe} height={132} className="rounded-card" />
       </ScrollView>
-      <Sheet isOpen={isIngredientSheetOpen} onClose={() => setIsIngredientSheetOpen(false)} title={t('recipes.cooking.ingredientsFor', { count: servings })}>
+      <Sheet
+        isOpen={isIngredientSheetOpen}
+        onClose={() => setIsIngredientSheetOpen(false)}
+        title={t('recipes.cooking.ingredientsFor', { count: servings })}
+      >
         <IngredientList recipe={recipe} servings={servings} />
       </Sheet>
     </Screen>

@@ -18,9 +18,20 @@ export function FoodsToAvoidRow() {
   const { foods } = useFoodsToAvoid();
   const names = [
     ...(foods?.isVegetarian ? [t('recipes.avoid.vegetarian')] : []),
-    ...(foods?.allergens ?? []).map(allergen => t(`recipes.allergen.${allergen}`)),
-    ...(foods?.foodIds ?? []).flatMap(foodId => foodIndex.get(foodId) ?? []).map(({ food }) => getFoodName(food, language)),
+    ...(foods?.allergens ?? []).map(allergen =>
+      t(`recipes.allergen.${allergen}`),
+    ),
+    ...(foods?.foodIds ?? [])
+      .flatMap(foodId => foodIndex.get(foodId) ?? [])
+      .map(({ food }) => getFoodName(food, language)),
   ];
 
-  return <ListRow leading={<IconTile icon={WheatOff} tone="primary" />} title={t('recipes.avoid.title')} value={names.length > 1 ? `${names[0]} +${names.length - 1}` : names[0]} onPress={() => navigation.navigate('FoodsToAvoid')} />;
+  return (
+    <ListRow
+      leading={<IconTile icon={WheatOff} tone="primary" />}
+      title={t('recipes.avoid.title')}
+      value={names.length > 1 ? `${names[0]} +${names.length - 1}` : names[0]}
+      onPress={() => navigation.navigate('FoodsToAvoid')}
+    />
+  );
 }

@@ -22,7 +22,9 @@ import { useFoodsToAvoid } from './useFoodsToAvoid';
 const ALLERGENS = Object.keys(englishMessages.allergen) as Allergen[];
 
 function toggleValue<Value>(values: Value[], value: Value): Value[] {
-  return values.includes(value) ? values.filter(other => other !== value) : [value, ...values];
+  return values.includes(value)
+    ? values.filter(other => other !== value)
+    : [value, ...values];
 }
 
 export function FoodsToAvoidScreen() {
@@ -31,27 +33,60 @@ export function FoodsToAvoidScreen() {
   const header = <TopBar title={t('recipes.avoid.title')} />;
 
   if (!foods) {
-    return <ScrollScreen header={header}>{error ? <ErrorView error={error} onRetry={refetch} /> : <SkeletonRows />}</ScrollScreen>;
+    return (
+      <ScrollScreen header={header}>
+        {error ? (
+          <ErrorView error={error} onRetry={refetch} />
+        ) : (
+          <SkeletonRows />
+        )}
+      </ScrollScreen>
+    );
   }
 
   return (
     <ScrollScreen header={header}>
       <Notice icon={Info} tone="info" message={t('recipes.avoid.message')} />
       <LabelledGroup label={t('recipes.avoid.foods')}>
-        <AvoidedFoodPicker foodIds={foods.foodIds} onToggle={foodId => changeFoods({ ...foods, foodIds: toggleValue(foods.foodIds, foodId) })} />
+        <AvoidedFoodPicker
+          foodIds={foods.foodIds}
+          onToggle={foodId =>
+            changeFoods({
+              ...foods,
+              foodIds: toggleValue(foods.foodIds, foodId),
+            })
+          }
+        />
       </LabelledGroup>
       <RowGroup>
         <ListRow
           leading={<IconTile icon={Leaf} tone="success" />}
           title={t('recipes.avoid.vegetarian')}
           subtitle={t('recipes.avoid.vegetarianHint')}
-          trailing={<Toggle label={t('recipes.avoid.vegetarian')} value={foods.isVegetarian} onChange={isVegetarian => changeFoods({ ...foods, isVegetarian })} />}
+          trailing={
+            <Toggle
+              label={t('recipes.avoid.vegetarian')}
+              value={foods.isVegetarian}
+              onChange={isVegetarian => changeFoods({ ...foods, isVegetarian })}
+            />
+          }
         />
       </RowGroup>
       <LabelledGroup label={t('recipes.avoid.allergens')}>
         <View className="flex-row flex-wrap gap-2">
           {ALLERGENS.map(allergen => (
-            <Chip key={allergen} role="checkbox" label={t(`recipes.allergen.${allergen}`)} isSelected={foods.allergens.includes(allergen)} onPress={() => changeFoods({ ...foods, allergens: toggleValue(foods.allergens, allergen) })} />
+            <Chip
+              key={allergen}
+              role="checkbox"
+              label={t(`recipes.allergen.${allergen}`)}
+              isSelected={foods.allergens.includes(allergen)}
+              onPress={() =>
+                changeFoods({
+                  ...foods,
+                  allergens: toggleValue(foods.allergens, allergen),
+                })
+              }
+            />
           ))}
         </View>
       </LabelledGroup>

@@ -12,11 +12,22 @@ export function HealthNotice({ notes }: { notes: HealthNote[] }) {
     return null;
   }
   const lines = notes.map(note =>
-    t(note.meetsTarget ? 'recipes.health.withinTarget' : 'recipes.health.aboveTarget', {
-      nutrient: t(`recipes.nutrient.${note.nutrient}`),
-      amount: formatQuantity(note.grams, 'g'),
-      target: formatQuantity(note.targetGrams, 'g'),
-    }),
+    t(
+      note.meetsTarget
+        ? 'recipes.health.withinTarget'
+        : 'recipes.health.aboveTarget',
+      {
+        nutrient: t(`recipes.nutrient.${note.nutrient}`),
+        amount: formatQuantity(note.grams, 'g'),
+        target: formatQuantity(note.targetGrams, 'g'),
+      },
+    ),
   );
-  return <Notice icon={HeartPulse} tone="info" message={[...lines, t('recipes.health.disclaimer')].join('\n')} />;
+  return (
+    <Notice
+      icon={HeartPulse}
+      tone="info"
+      message={[...lines, t('health.disclaimer')].join('\n')}
+    />
+  );
 }

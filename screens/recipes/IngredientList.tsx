@@ -9,34 +9,82 @@ import { useAppSelector } from '../../hooks/useStore';
 import type { Recipe, RecipeIngredient } from '../../services/api/generated';
 import { selectListedFoodIds } from '../../store/recipeActions';
 import type { Tone } from '../../theme/colors';
-import { formatFraction, getIngredientStatus, isMissing, scaleAmount, type IngredientStatus } from './ingredients';
+import {
+  formatFraction,
+  getIngredientStatus,
+  isMissing,
+  scaleAmount,
+  type IngredientStatus,
+} from './ingredients';
 
 const STATUS_TONES: Record<IngredientStatus | 'listed', Tone> = {
-  avoided: 'danger', assumed: 'neutral', have: 'success', optional: 'neutral', short: 'warning', missing: 'primary', listed: 'info',
+  avoided: 'danger',
+  assumed: 'neutral',
+  have: 'success',
+  optional: 'neutral',
+  short: 'warning',
+  missing: 'primary',
+  listed: 'info',
 };
 
-export function IngredientList({ recipe, servings }: { recipe: Recipe; servings: number }) {
+export function IngredientList({
+  recipe,
+  servings,
+}: {
+  recipe: Recipe;
+  servings: number;
+}) {
   const { t } = useTranslation();
-  const listedFoodIds = useAppSelector(state => selectListedFoodIds(state, recipe.id));
+  const listedFoodIds = useAppSelector(state =>
+    selectListedFoodIds(state, recipe.id),
+  );
 
   function formatAmount(ingredient: RecipeIngredient): string {
-    const { quantity, unit } = scaleAmount(ingredient, servings / recipe.servings);
-    const values = { count: Math.ceil(quantity), amount: formatFraction(quantity) };
-    return unit === 'tsp' || unit === 'tbsp' || unit === 'clove' || unit === 'pinch' ? t(`recipes.amount.${unit}`, values) : t(`units.amount.${unit}`, values);
+    const { quantity, unit } = scaleAmount(
+      ingredient,
+      servings / recipe.servings,
+    );
+    const values = {
+      count: Math.ceil(quantity),
+      amount: formatFraction(quantity),
+    };
+    return unit === 'tsp' ||
+      unit === 'tbsp' ||
+      unit === 'clove' ||
+      unit === 'pinch'
+      ? t(`recipes.amount.${unit}`, values)
+      : t(`units.amount.${unit}`, values);
   }
 
   return (
     <RowGroup>
       {recipe.ingredients.map((ingredient, index) => {
-        const isListed = !ingredient.isAvoided && isMissing(ingredient, servings) && listedFoodIds.has(ingredient.foodId);
-        const status = isListed ? 'listed' : getIngredientStatus(ingredient, servings);
+        const isListed =
+          !ingredient.isAvoided &&
+          isMissing(ingredient, servings) &&
+          listedFoodIds.has(ingredient.foodId);
+        const status = isListed
+          ? 'listed'
+          : getIngredientStatus(ingredient, servings);
         return (
-          <View key={index} accessible role="listitem" className="min-h-touch flex-row items-center gap-2.5 py-2">
+          <View
+            key={index}
+            accessible
+            role="listitem"
+            className="min-h-touch flex-row items-center gap-2.5 py-2"
+          >
             <Picture name={resolvePictureName(ingredient.picture)} size={26} />
-            <Typography variant="label" className="flex-1">{ingredient.name}</Typography>
+            <Typography variant="label" className="flex-1">
+              {ingredient.name}
+            </Typography>
             <View className="max-w-40 shrink flex-row flex-wrap items-center justify-end gap-x-2.5">
-              <Typography variant="caption" color="foreground-muted">{formatAmount(ingredient)}</Typography>
-              <Badge tone={STATUS_TONES[status]} label={t(`recipes.status.${status}`)} />
+              <Typography variant="caption" color="foreground-muted">
+                {formatAmount(ingredient)}
+              </Typography>
+              <Badge
+                tone={STATUS_TONES[status]}
+                label={t(`recipes.status.${status}`)}
+              />
             </View>
           </View>
         );

@@ -11,10 +11,22 @@ export function NutritionCard({ nutrition }: { nutrition: RecipeNutrition }) {
   const { formatNumber, formatQuantity } = useFormat();
   const entries = [
     { label: 'kcal', value: formatNumber(nutrition.kcal) },
-    { label: t('recipes.nutrient.protein'), value: formatQuantity(nutrition.proteinG, 'g') },
-    { label: t('recipes.nutrient.fat'), value: formatQuantity(nutrition.fatG, 'g') },
-    { label: t('recipes.nutrient.carbs'), value: formatQuantity(nutrition.carbsG, 'g') },
-    { label: t('recipes.nutrient.salt'), value: formatQuantity(nutrition.saltG, 'g') },
+    {
+      label: t('recipes.nutrient.protein'),
+      value: formatQuantity(nutrition.proteinG, 'g'),
+    },
+    {
+      label: t('recipes.nutrient.fat'),
+      value: formatQuantity(nutrition.fatG, 'g'),
+    },
+    {
+      label: t('recipes.nutrient.carbs'),
+      value: formatQuantity(nutrition.carbsG, 'g'),
+    },
+    {
+      label: t('recipes.nutrient.salt'),
+      value: formatQuantity(nutrition.saltG, 'g'),
+    },
   ];
 
   return (
@@ -22,7 +34,9 @@ export function NutritionCard({ nutrition }: { nutrition: RecipeNutrition }) {
       {entries.map(({ label, value }) => (
         <View key={label} accessible className="grow items-center px-0.5">
           <Typography variant="title">{value}</Typography>
-          <Typography variant="caption" color="foreground-muted">{label}</Typography>
+          <Typography variant="caption" color="foreground-muted">
+            {label}
+          </Typography>
         </View>
       ))}
     </Card>

@@ -14,6 +14,8 @@ import { countIngredients } from './ingredients';
 import { RecipeScene } from './RecipeScene';
 import { SaveButton } from './SaveButton';
 
+const SCENE_HEIGHT = 132;
+
 export function RecipeCard({ recipe }: { recipe: Recipe }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -26,22 +28,61 @@ export function RecipeCard({ recipe }: { recipe: Recipe }) {
 
   return (
     <View role="listitem">
-      <TouchableCard onPress={() => navigation.navigate('RecipeDetail', { recipe })}>
-        <RecipeScene recipe={recipe} height={132} className="rounded-t-card" />
+      <TouchableCard
+        onPress={() => navigation.navigate('RecipeDetail', { recipe })}
+      >
+        <RecipeScene
+          recipe={recipe}
+          height={SCENE_HEIGHT}
+          className="rounded-t-card"
+        />
         <View className="gap-1 px-4 pb-3.5 pt-3">
-          <Typography role="heading" variant="title">{recipe.title}</Typography>
-          <Typography variant="caption" color="foreground-muted">{facts.join(' · ')}</Typography>
+          <Typography role="heading" variant="title" className="mr-8">
+            {recipe.title}
+          </Typography>
+          <Typography variant="caption" color="foreground-muted">
+            {facts.join(' · ')}
+          </Typography>
           <View className="mt-1 flex-row flex-wrap gap-1.5">
-            {recipe.ingredients.some(ingredient => ingredient.isAvoided) && <Badge tone="danger" icon={TriangleAlert} label={t('recipes.card.avoided')} />}
-            {haveCount > 0 && <Badge tone="success" icon={Check} label={t(missingCount > 0 ? 'recipes.card.have' : 'recipes.card.haveAll', { count: haveCount })} />}
-            {missingCount > 0 && <Badge tone="primary" icon={ShoppingBasket} label={t('recipes.card.missing', { count: missingCount })} />}
-            {expiringCount > 0 && <Badge tone="warning" icon={Leaf} label={t('recipes.card.expiring', { count: expiringCount })} />}
+            {recipe.ingredients.some(ingredient => ingredient.isAvoided) && (
+              <Badge
+                tone="danger"
+                icon={TriangleAlert}
+                label={t('recipes.card.avoided')}
+              />
+            )}
+            {haveCount > 0 && (
+              <Badge
+                tone="success"
+                icon={Check}
+                label={t(
+                  missingCount > 0
+                    ? 'recipes.card.have'
+                    : 'recipes.card.haveAll',
+                  { count: haveCount },
+                )}
+              />
+            )}
+            {missingCount > 0 && (
+              <Badge
+                tone="primary"
+                icon={ShoppingBasket}
+                label={t('recipes.card.missing', { count: missingCount })}
+              />
+            )}
+            {expiringCount > 0 && (
+              <Badge
+                tone="warning"
+                icon={Leaf}
+                label={t('recipes.card.expiring', { count: expiringCount })}
+              />
+            )}
           </View>
         </View>
       </TouchableCard>
       {/* A sibling of the card, because screen readers cannot reach a button inside a button. */}
-      <View className="absolute right-2 top-2">
-        <SaveButton recipe={recipe} />
+      <View className="absolute right-1" style={{ top: SCENE_HEIGHT + 2 }}>
+        <SaveButton recipe={recipe} variant="plain" />
       </View>
     </View>
   );

@@ -1,4 +1,3 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Clock from 'lucide-react-native/icons/clock';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -10,10 +9,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
 import { Icon } from '../../components/Icon';
-import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
 import { ScrollScreen } from '../../components/Screen';
 import { LabelledGroup, Section } from '../../components/Section';
+import { TopBar } from '../../components/TopBar';
 import { Typography } from '../../components/Typography';
 import { useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/types';
@@ -34,7 +33,9 @@ function StepList({ steps }: { steps: string[] }) {
     <RowGroup>
       {steps.map((step, index) => (
         <View key={index} accessible className="flex-row gap-3 py-3.5">
-          <Typography variant="title" color="primary" className="min-w-4">{index + 1}</Typography>
+          <Typography variant="title" color="primary" className="min-w-4">
+            {index + 1}
+          </Typography>
           <Typography className="flex-1 pt-0.5">{step}</Typography>
         </View>
       ))}
@@ -42,51 +43,94 @@ function StepList({ steps }: { steps: string[] }) {
   );
 }
 
-export function RecipeDetailScreen({ navigation, route }: ScreenProps<'RecipeDetail'>) {
+export function RecipeDetailScreen({
+  navigation,
+  route,
+}: ScreenProps<'RecipeDetail'>) {
   const { t } = useTranslation();
   const topInset = useSafeAreaInsets().top;
   const { data } = useRecipesQuery();
-  const recipe = useAppSelector(state => selectRecipe(state, route.params.recipe.id)) ?? route.params.recipe;
-  const healthNotes = data?.recipes.find(({ id }) => id === recipe.id)?.healthNotes ?? [];
+  const recipe =
+    useAppSelector(state => selectRecipe(state, route.params.recipe.id)) ??
+    route.params.recipe;
+  const healthNotes =
+    data?.recipes.find(({ id }) => id === recipe.id)?.healthNotes ?? [];
   const [servings, setServings] = useState(recipe.servings);
 
   const header = (
-    <View className={TONES[DISH_TONES[recipe.dishType]].backgroundClass} style={{ height: topInset }} />
+    <View
+      className={TONES[DISH_TONES[recipe.dishType]].backgroundClass}
+      style={{ paddingTop: topInset }}
+    >
+      <TopBar action={<SaveButton recipe={recipe} variant="surface" />} />
+    </View>
   );
   const footer = (
     <View className="flex-row gap-2">
-      <Button className="flex-1" variant="secondary" label={t('recipes.detail.cooked')} onPress={() => navigation.navigate('CookedReview', { recipe, servings })} />
-      <Button className="flex-1" label={t('recipes.detail.startCooking')} onPress={() => navigation.navigate('Cooking', { recipe, servings })} />
+      <Button
+        className="flex-1"
+        variant="secondary"
+        label={t('recipes.detail.cooked')}
+        onPress={() =>
+          navigation.navigate('CookedReview', { recipe, servings })
+        }
+      />
+      <Button
+        className="flex-1"
+        label={t('recipes.detail.startCooking')}
+        onPress={() => navigation.navigate('Cooking', { recipe, servings })}
+      />
     </View>
   );
 
   return (
     <ScrollScreen isFullBleed header={header} footer={footer}>
-      <View className="-mx-page">
-        <RecipeScene recipe={recipe} height={156} topInset={28} />
-        <View className="absolute inset-x-0 top-2 flex-row justify-between px-page">
-          <IconButton icon={ChevronLeft} label={t('common.back')} onPress={navigation.goBack} />
-          <SaveButton recipe={recipe} />
-        </View>
-      </View>
+      <RecipeScene
+        recipe={recipe}
+        height={148}
+        className="-mx-page -mt-4 pb-1"
+      />
       <View className="gap-2">
-        <Typography role="heading" variant="headline">{recipe.title}</Typography>
+        <Typography role="heading" variant="headline">
+          {recipe.title}
+        </Typography>
         <View className="flex-row flex-wrap items-center justify-between gap-2">
           <View className="flex-row items-center gap-1.5">
             <Icon icon={Clock} size={16} color="foreground-muted" />
-            <Typography color="foreground-muted">{t('recipes.minutes', { count: recipe.minutes })}</Typography>
+            <Typography color="foreground-muted">
+              {t('recipes.minutes', { count: recipe.minutes })}
+            </Typography>
           </View>
-          <ServingsStepper servings={servings} maxServings={recipe.maxServings} onChange={setServings} />
+          <ServingsStepper
+            servings={servings}
+            maxServings={recipe.maxServings}
+            onChange={setServings}
+          />
         </View>
         <LabelledGroup label={t('recipes.detail.perServing')}>
           <NutritionCard nutrition={recipe.nutrition} />
         </LabelledGroup>
       </View>
-      {recipe.ingredients.some(ingredient => ingredient.isAvoided) && <Notice icon={TriangleAlert} tone="danger" message={t('recipes.detail.avoided')} />}
+      {recipe.ingredients.some(ingredient => ingredient.isAvoided) && (
+        <Notice
+          icon={TriangleAlert}
+          tone="danger"
+          message={t('recipes.detail.avoided')}
+        />
+      )}
       <HealthNotice notes={healthNotes} />
-      {recipe.isGenerated && <Notice icon={Sparkles} tone="neutral" message={t('recipes.detail.generated')} />}
+      {recipe.isGenerated && (
+        <Notice
+          icon={Sparkles}
+          tone="neutral"
+          message={t('recipes.detail.generated')}
+        />
+      )}
       <OfflineNotice />
-      <Section title={t('recipes.detail.ingredients')} action={<AddMissingButton recipe={recipe} servings={servings} />}>
+      <Section
+        title={t('recipes.detail.ingredients')}
+        action={<AddMissingButton recipe={recipe} servings={servings} />}
+      >
         <IngredientList recipe={recipe} servings={servings} />
       </Section>
       <Section title={t('recipes.detail.steps')}>

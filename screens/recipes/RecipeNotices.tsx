@@ -11,17 +11,38 @@ import { selectIsOnline } from '../../store/device';
 export function OfflineNotice() {
   const { t } = useTranslation();
   const isOnline = useAppSelector(selectIsOnline);
-  return isOnline ? null : <Notice icon={CloudOff} tone="warning" message={t('recipes.offline')} />;
+  return isOnline ? null : (
+    <Notice icon={CloudOff} tone="warning" message={t('recipes.offline')} />
+  );
 }
 
 /** Explains the suggestions below it: why a run left them unchanged, and that they are tuned. */
-export function SuggestionNotices({ runState, isTuned }: { runState: RecipeRunState | null; isTuned: boolean }) {
+export function SuggestionNotices({
+  runState,
+  isTuned,
+}: {
+  runState: RecipeRunState | null;
+  isTuned: boolean;
+}) {
   const { t } = useTranslation();
-  const isUnchanged = runState !== null && runState !== 'ready' && runState !== 'processing';
+  const isUnchanged =
+    runState !== null && runState !== 'ready' && runState !== 'processing';
   return (
     <>
-      {isUnchanged && <Notice icon={Info} tone="warning" message={t(`recipes.run.${runState}.message`)} />}
-      {isTuned && <Notice icon={HeartPulse} tone="info" message={`${t('recipes.health.tuned')}\n${t('recipes.health.disclaimer')}`} />}
+      {isUnchanged && (
+        <Notice
+          icon={Info}
+          tone="warning"
+          message={t(`recipes.run.${runState}.message`)}
+        />
+      )}
+      {isTuned && (
+        <Notice
+          icon={HeartPulse}
+          tone="info"
+          message={`${t('recipes.health.tuned')}\n${t('health.disclaimer')}`}
+        />
+      )}
     </>
   );
 }

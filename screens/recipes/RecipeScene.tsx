@@ -4,18 +4,34 @@ import type { DishType, Recipe } from '../../services/api/generated';
 import type { Tone } from '../../theme/colors';
 
 export const DISH_TONES: Record<DishType, Tone> = {
-  soup: 'info', stew: 'primary', stir_fry: 'success', pan_fried: 'danger', baked: 'primary', steamed: 'info',
-  rice: 'warning', noodles: 'warning', eggs: 'success', salad: 'success', sandwich: 'warning', sweet: 'danger',
+  soup: 'info',
+  stew: 'primary',
+  stir_fry: 'success',
+  pan_fried: 'danger',
+  baked: 'primary',
+  steamed: 'info',
+  rice: 'warning',
+  noodles: 'warning',
+  eggs: 'success',
+  salad: 'success',
+  sandwich: 'warning',
+  sweet: 'danger',
 };
 
 interface RecipeSceneProps {
   recipe: Recipe;
   height: number;
-  topInset?: number;
   className?: string;
 }
 
 /** The dish among its main ingredients. */
 export function RecipeScene({ recipe, ...props }: RecipeSceneProps) {
-  return <PictureScene picture={resolvePictureName(recipe.picture)} sidePictures={recipe.mainFoodPictures.map(resolvePictureName)} tone={DISH_TONES[recipe.dishType]} {...props} />;
+  return (
+    <PictureScene
+      picture={resolvePictureName(recipe.picture)}
+      sidePictures={recipe.mainFoodPictures.map(resolvePictureName)}
+      tone={DISH_TONES[recipe.dishType]}
+      {...props}
+    />
+  );
 }

@@ -25,6 +25,8 @@ import { useSuggest } from './useSuggest';
 
 const TABS = ['suggested', 'saved'] as const;
 
+type Tab = (typeof TABS)[number];
+
 export function RecipesScreen() {
   const { t } = useTranslation();
   const bottomInset = useBottomInset();
@@ -32,10 +34,11 @@ export function RecipesScreen() {
   const { data, error, refetch } = useRecipesQuery();
   const { suggest, isSuggesting, runState } = useSuggest();
   const { recipesLeft } = useAppSelector(selectEntitlements);
-  const [tab, setTab] = useState<(typeof TABS)[number]>('suggested');
+  const [tab, setTab] = useState<Tab>('suggested');
   const recipes = useAppSelector(selectRecipeLists)?.[tab];
   const isSuggestedTab = tab === 'suggested';
-  const isTuned = data?.recipes.some(recipe => recipe.healthNotes.length > 0) ?? false;
+  const isTuned =
+    data?.recipes.some(recipe => recipe.healthNotes.length > 0) ?? false;
 
   function showNewSuggestions(): void {
     setTab('suggested');
@@ -50,12 +53,32 @@ export function RecipesScreen() {
   const header = (
     <>
       <PageHeader title={t('common.tabs.Recipes')}>
-        <Button isCompact icon={Sparkles} label={t('recipes.suggest')} isLoading={isSuggesting} onPress={showNewSuggestions} />
+        <Button
+          isCompact
+          icon={Sparkles}
+          label={t('recipes.suggest')}
+          isLoading={isSuggesting}
+          onPress={showNewSuggestions}
+        />
       </PageHeader>
       <View className="items-start gap-2.5 px-page pb-2">
-        {recipesLeft !== null && <Badge tone="primary" icon={Sparkles} label={t('recipes.runsLeft', { count: recipesLeft })} />}
+        {recipesLeft !== null && (
+          <Badge
+            tone="primary"
+            icon={Sparkles}
+            label={t('recipes.runsLeft', { count: recipesLeft })}
+          />
+        )}
         <View className="self-stretch">
-          <SegmentedControl label={t('common.tabs.Recipes')} options={TABS.map(value => ({ value, label: t(`recipes.tabs.${value}`) }))} value={tab} onChange={setTab} />
+          <SegmentedControl<Tab>
+            label={t('common.tabs.Recipes')}
+            options={TABS.map(value => ({
+              value,
+              label: t(`recipes.tabs.${value}`),
+            }))}
+            value={tab}
+            onChange={setTab}
+          />
         </View>
       </View>
     </>
@@ -79,13 +102,24 @@ export function RecipesScreen() {
     return isSuggestedTab ? (
       <SuggestionsEmptyView runState={runState} onSuggest={suggest} />
     ) : (
-      <EmptyView picture="bookmark" title={t('recipes.noSaved.title')} message={t('recipes.noSaved.message')} />
+      <EmptyView
+        picture="bookmark"
+        title={t('recipes.noSaved.title')}
+        message={t('recipes.noSaved.message')}
+      />
     );
   }
 
   const placeholder = renderPlaceholder();
   if (placeholder) {
-    return <ScrollScreen header={header} refresh={{ ...refresh, onRefresh: refreshRecipes }}>{placeholder}</ScrollScreen>;
+    return (
+      <ScrollScreen
+        header={header}
+        refresh={{ ...refresh, onRefresh: refreshRecipes }}
+      >
+        {placeholder}
+      </ScrollScreen>
+    );
   }
 
   return (
@@ -101,7 +135,9 @@ export function RecipesScreen() {
         ListHeaderComponent={
           <View className="gap-2 px-page">
             <OfflineNotice />
-            {isSuggestedTab && <SuggestionNotices runState={runState} isTuned={isTuned} />}
+            {isSuggestedTab && (
+              <SuggestionNotices runState={runState} isTuned={isTuned} />
+            )}
           </View>
         }
         renderItem={({ item }) => (

@@ -10,23 +10,44 @@ import { showErrorToast, showToast } from '../../services/toast';
 import { setRecipeSaved } from '../../store/recipeActions';
 import { selectIsRecipeSaved } from '../../store/recipes';
 
-export function SaveButton({ recipe }: { recipe: Recipe }) {
+interface SaveButtonProps {
+  recipe: Recipe;
+  variant: 'surface' | 'plain';
+}
+
+export function SaveButton({ recipe, variant }: SaveButtonProps) {
   const { t } = useTranslation();
   const { formatError } = useFormat();
   const dispatch = useAppDispatch();
   const runOnline = useOnlineAction();
-  const isSaved = useAppSelector(state => selectIsRecipeSaved(state, recipe.id));
+  const isSaved = useAppSelector(state =>
+    selectIsRecipeSaved(state, recipe.id),
+  );
 
   function setSaved(shouldSave: boolean): void {
-    dispatch(setRecipeSaved(recipe.id, shouldSave)).catch(error => showErrorToast(formatError(error)));
+    dispatch(setRecipeSaved(recipe.id, shouldSave)).catch(error =>
+      showErrorToast(formatError(error)),
+    );
   }
 
   function toggleSaved(): void {
     setSaved(!isSaved);
     if (isSaved) {
-      showToast(t('recipes.unsaved'), [{ label: t('common.undo'), onPress: () => setSaved(true) }]);
+      showToast(t('recipes.unsaved'), [
+        { label: t('common.undo'), onPress: () => setSaved(true) },
+      ]);
     }
   }
 
-  return <IconButton icon={Bookmark} isFilled={isSaved} label={t(isSaved ? 'recipes.unsave' : 'recipes.save', { title: recipe.title })} onPress={() => runOnline(toggleSaved)} />;
+  return (
+    <IconButton
+      icon={Bookmark}
+      variant={variant}
+      isFilled={isSaved}
+      label={t(isSaved ? 'recipes.unsave' : 'recipes.save', {
+        title: recipe.title,
+      })}
+      onPress={() => runOnline(toggleSaved)}
+    />
+  );
 }

@@ -12,13 +12,31 @@ interface ServingsStepperProps {
   onChange(servings: number): void;
 }
 
-export function ServingsStepper({ servings, maxServings, onChange }: ServingsStepperProps) {
+export function ServingsStepper({
+  servings,
+  maxServings,
+  onChange,
+}: ServingsStepperProps) {
   const { t } = useTranslation();
   return (
     <View className="flex-row items-center rounded-full bg-surface-muted">
-      <IconButton variant="plain" icon={Minus} label={t('recipes.detail.fewerServings')} isDisabled={servings <= 1} onPress={() => onChange(servings - 1)} />
-      <Typography aria-live="polite" variant="captionStrong">{t('recipes.servings', { count: servings })}</Typography>
-      <IconButton variant="plain" icon={Plus} label={t('recipes.detail.moreServings')} isDisabled={servings >= maxServings} onPress={() => onChange(servings + 1)} />
+      <IconButton
+        variant="plain"
+        icon={Minus}
+        label={t('recipes.detail.fewerServings')}
+        isDisabled={servings <= 1}
+        onPress={() => onChange(servings - 1)}
+      />
+      <Typography aria-live="polite" variant="captionStrong">
+        {t('recipes.servings', { count: servings })}
+      </Typography>
+      <IconButton
+        variant="plain"
+        icon={Plus}
+        label={t('recipes.detail.moreServings')}
+        isDisabled={servings >= maxServings}
+        onPress={() => onChange(servings + 1)}
+      />
     </View>
   );
 }

@@ -17,7 +17,10 @@ interface SuggestionsEmptyViewProps {
   onSuggest(): void;
 }
 
-export function SuggestionsEmptyView({ runState, onSuggest }: SuggestionsEmptyViewProps) {
+export function SuggestionsEmptyView({
+  runState,
+  onSuggest,
+}: SuggestionsEmptyViewProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const hasItems = useAppSelector(state => selectActiveItems(state).length > 0);
@@ -25,17 +28,40 @@ export function SuggestionsEmptyView({ runState, onSuggest }: SuggestionsEmptyVi
 
   if (hasItems && (runState === null || runState === 'ready')) {
     return (
-      <EmptyView picture="pot_of_food" title={t('recipes.intro.title')} message={t('recipes.intro.message')}>
-        <Button icon={Sparkles} label={t('recipes.intro.action')} onPress={onSuggest} />
+      <EmptyView
+        picture="pot_of_food"
+        title={t('recipes.intro.title')}
+        message={t('recipes.intro.message')}
+      >
+        <Button
+          icon={Sparkles}
+          label={t('recipes.intro.action')}
+          onPress={onSuggest}
+        />
       </EmptyView>
     );
   }
 
-  const reason = hasItems && runState !== 'empty_pantry' ? 'no_match' : 'empty_pantry';
+  const reason =
+    hasItems && runState !== 'empty_pantry' ? 'no_match' : 'empty_pantry';
   return (
-    <EmptyView picture={reason === 'no_match' ? 'magnifying_glass' : 'basket'} tone="warning" title={t(`recipes.run.${reason}.title`)} message={t(`recipes.run.${reason}.message`)}>
-      <Button icon={Plus} label={t('recipes.addGroceries')} onPress={() => setIsAdding(true)} />
-      {reason === 'no_match' && <TextButton label={t('recipes.avoid.title')} onPress={() => navigation.navigate('FoodsToAvoid')} />}
+    <EmptyView
+      picture={reason === 'no_match' ? 'magnifying_glass' : 'basket'}
+      tone="warning"
+      title={t(`recipes.run.${reason}.title`)}
+      message={t(`recipes.run.${reason}.message`)}
+    >
+      <Button
+        icon={Plus}
+        label={t('recipes.addGroceries')}
+        onPress={() => setIsAdding(true)}
+      />
+      {reason === 'no_match' && (
+        <TextButton
+          label={t('recipes.avoid.title')}
+          onPress={() => navigation.navigate('FoodsToAvoid')}
+        />
+      )}
       <AddGroceriesSheet isOpen={isAdding} onClose={() => setIsAdding(false)} />
     </EmptyView>
   );

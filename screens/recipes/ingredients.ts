@@ -1,6 +1,11 @@
-import type { Recipe, RecipeIngredient, RecipeUnit } from '../../services/api/generated';
+import type {
+  Recipe,
+  RecipeIngredient,
+  RecipeUnit,
+} from '../../services/api/generated';
 
-export type IngredientStatus = 'avoided' | 'assumed' | 'have' | 'optional' | 'short' | 'missing';
+export type IngredientStatus =
+  'avoided' | 'assumed' | 'have' | 'optional' | 'short' | 'missing';
 
 export interface Amount {
   quantity: number;
@@ -9,13 +14,23 @@ export interface Amount {
 
 const MAX_PINCH_TEASPOONS = 0.2;
 const TEASPOONS_PER_TABLESPOON = 3;
-const FRACTION_GLYPHS: Record<number, string> = { 0.25: '¼', 0.5: '½', 0.75: '¾' };
+const FRACTION_GLYPHS: Record<number, string> = {
+  0.25: '¼',
+  0.5: '½',
+  0.75: '¾',
+};
 
-export function isMissing(ingredient: RecipeIngredient, servings: number): boolean {
+export function isMissing(
+  ingredient: RecipeIngredient,
+  servings: number,
+): boolean {
   return !ingredient.isOptional && ingredient.stockedServings < servings;
 }
 
-export function getIngredientStatus(ingredient: RecipeIngredient, servings: number): IngredientStatus {
+export function getIngredientStatus(
+  ingredient: RecipeIngredient,
+  servings: number,
+): IngredientStatus {
   if (ingredient.isAvoided) {
     return 'avoided';
   }
@@ -31,7 +46,9 @@ export function getIngredientStatus(ingredient: RecipeIngredient, servings: numb
 /** Counts ingredients at the recipe's own servings. Water, salt, pepper and oil are not counted. */
 export function countIngredients({ ingredients, servings }: Recipe) {
   const counted = ingredients.filter(ingredient => !ingredient.isAssumed);
-  const missingCount = counted.filter(ingredient => isMissing(ingredient, servings)).length;
+  const missingCount = counted.filter(ingredient =>
+    isMissing(ingredient, servings),
+  ).length;
   return {
     haveCount: counted.length - missingCount,
     missingCount,
@@ -39,10 +56,14 @@ export function countIngredients({ ingredients, servings }: Recipe) {
   };
 }
 
-const roundToStep = (quantity: number, step: number) => Math.max(step, Math.round(quantity / step) * step);
+const roundToStep = (quantity: number, step: number) =>
+  Math.max(step, Math.round(quantity / step) * step);
 
 /** Multiplies the amount by `scale`, and rounds it to what a cook can measure. */
-export function scaleAmount({ foodId, quantity, unit }: RecipeIngredient, scale: number): Amount {
+export function scaleAmount(
+  { foodId, quantity, unit }: RecipeIngredient,
+  scale: number,
+): Amount {
   const scaled = quantity * scale;
   if (unit === 'g' || unit === 'ml') {
     return { quantity: roundToStep(scaled, scaled < 50 ? 1 : 5), unit };
@@ -51,10 +72,16 @@ export function scaleAmount({ foodId, quantity, unit }: RecipeIngredient, scale:
     return { quantity: 1, unit: 'pinch' };
   }
   if (unit === 'tbsp' && scaled < 0.5) {
-    return { quantity: roundToStep(scaled * TEASPOONS_PER_TABLESPOON, 0.25), unit: 'tsp' };
+    return {
+      quantity: roundToStep(scaled * TEASPOONS_PER_TABLESPOON, 0.25),
+      unit: 'tsp',
+    };
   }
   // The catalog counts garlic in cloves.
-  return { quantity: roundToStep(scaled, 0.25), unit: foodId === 'garlic' && unit === 'piece' ? 'clove' : unit };
+  return {
+    quantity: roundToStep(scaled, 0.25),
+    unit: foodId === 'garlic' && unit === 'piece' ? 'clove' : unit,
+  };
 }
 
 /** Writes a multiple of 0.25 as a mixed fraction, such as "1½". */

@@ -5,11 +5,15 @@ import { useFormat } from '../../hooks/useFormat';
 import { useOnlineAction } from '../../hooks/useOnlineAction';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import { useLazyListRecipePurchasesQuery, type Recipe } from '../../services/api/generated';
+import {
+  useLazyListRecipePurchasesQuery,
+  type Recipe,
+} from '../../services/api/generated';
 import { showErrorToast, showToast } from '../../services/toast';
 import { selectIsReadOnly } from '../../store/account';
 import { selectToday } from '../../store/device';
-import { addPurchasesToList, selectRecipeListId } from '../../store/recipeActions';
+import { addPurchasesToList } from '../../store/recipeActions';
+import { selectCurrentListId } from '../../store/shopping';
 import { deleteItems } from '../../store/sync/edits';
 
 export function useAddMissing(recipe: Recipe, servings: number) {
@@ -19,7 +23,7 @@ export function useAddMissing(recipe: Recipe, servings: number) {
   const dispatch = useAppDispatch();
   const runOnline = useOnlineAction();
   const today = useAppSelector(selectToday);
-  const listId = useAppSelector(selectRecipeListId);
+  const listId = useAppSelector(selectCurrentListId);
   const isReadOnly = useAppSelector(state => selectIsReadOnly(state, listId));
   const [fetchPurchases] = useLazyListRecipePurchasesQuery();
   const [isAdding, setIsAdding] = useState(false);
@@ -28,11 +32,17 @@ export function useAddMissing(recipe: Recipe, servings: number) {
     setIsAdding(true);
     try {
       await sync.drainQueue();
-      const purchases = await fetchPurchases({ recipeId: recipe.id, today, servings }).unwrap();
+      const purchases = await fetchPurchases({
+        recipeId: recipe.id,
+        today,
+        servings,
+      }).unwrap();
       const itemIds = dispatch(addPurchasesToList(recipe, purchases));
       if (itemIds.length > 0) {
         const undo = () => dispatch(deleteItems('list', listId, itemIds));
-        showToast(t('recipes.detail.added', { count: itemIds.length }), [{ label: t('common.undo'), onPress: undo }]);
+        showToast(t('recipes.detail.added', { count: itemIds.length }), [
+          { label: t('common.undo'), onPress: undo },
+        ]);
       }
     } catch (error) {
       showErrorToast(formatError(error));
@@ -42,6 +52,9 @@ export function useAddMissing(recipe: Recipe, servings: number) {
 
   return {
     isAdding,
-    addMissing: () => (isReadOnly ? showErrorToast(t('errors.read_only')) : runOnline(addPurchases)),
+    addMissing: () =>
+      isReadOnly
+        ? showErrorToast(t('errors.read_only'))
+        : runOnline(addPurchases),
   };
 }

@@ -3,7 +3,11 @@ import { useRef, useState } from 'react';
 import { useFormat } from '../../hooks/useFormat';
 import { useOnlineAction } from '../../hooks/useOnlineAction';
 import { useAppSelector } from '../../hooks/useStore';
-import { useGetFoodsToAvoidQuery, useSetFoodsToAvoidMutation, type FoodsToAvoid } from '../../services/api/generated';
+import {
+  useGetFoodsToAvoidQuery,
+  useSetFoodsToAvoidMutation,
+  type FoodsToAvoid,
+} from '../../services/api/generated';
 import { showErrorToast } from '../../services/toast';
 
 /** Shows each change at once and sends changes in order. A failed change is reverted. */
@@ -27,7 +31,9 @@ export function useFoodsToAvoid() {
   function changeFoods(foods: FoodsToAvoid): void {
     runOnline(() => {
       setUnsentFoods(foods);
-      lastRequestRef.current = lastRequestRef.current.then(() => sendFoods(foods));
+      lastRequestRef.current = lastRequestRef.current.then(() =>
+        sendFoods(foods),
+      );
     });
   }
 

@@ -22,9 +22,13 @@ export function useSuggest() {
   const { recipesLeft } = useAppSelector(selectEntitlements);
   const itemCount = useAppSelector(state => selectActiveItems(state).length);
   const [isSuggesting, setIsSuggesting] = useState(false);
-  const [result, setResult] = useState<{ state: RecipeRunState; itemCount: number } | null>(null);
+  const [result, setResult] = useState<{
+    state: RecipeRunState;
+    itemCount: number;
+  } | null>(null);
 
-  const openPaywall = () => navigation.navigate('Paywall', { reason: 'recipes' });
+  const openPaywall = () =>
+    navigation.navigate('Paywall', { reason: 'recipes' });
 
   async function startRun(): Promise<void> {
     setIsSuggesting(true);

@@ -122,7 +122,8 @@ def _adapt_ingredient(
         portion=portion,
         stock=stock,
         stocked_servings=int(min(stocked_servings, MAX_SERVINGS)),
-        is_avoided=portion.food.id in context.avoided_food_ids,
+        # The steps must not name an avoided food either, even if an equivalent replaces it.
+        is_avoided=not context.avoided_food_ids.isdisjoint((portion.food.id, portion.text_food_id)),
         is_expiring=not portion.is_assumed and stock.days_left <= context.reminder_days,
     )
 

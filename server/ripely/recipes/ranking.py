@@ -5,7 +5,7 @@ from dataclasses import dataclass
 
 from ripely.recipes.adaptation import AdaptedIngredient, AdaptedRecipe
 from ripely.recipes.library import DishType
-from ripely.recipes.steering import SteeringRule, create_nutrient_notes
+from ripely.recipes.steering import NutrientNote, SteeringRule, create_nutrient_notes
 
 MAX_SUGGESTION_COUNT = 5
 PREFERRED_MAX_MISSING_COUNT = 2
@@ -20,9 +20,12 @@ STOCKED_WEIGHT_BONUS = 1.5
 MISSING_FOOD_PENALTY = 1.0
 MISSING_SEASONING_PENALTY = 0.7
 MISSING_KEY_FOOD_PENALTY = 1.0
-NON_MEAL_PENALTY = 0.7
+SWEET_DISH_PENALTY = 1.5
+SIDE_DISH_PENALTY = 0.7
 MIN_MEAL_KCAL = 150
-NUTRIENT_PENALTY_PER_TARGET = 2.0
+# Per multiple of a limited nutrient's target, and again per multiple beyond the target.
+NUTRIENT_PENALTY = 0.7
+EXCESS_NUTRIENT_PENALTY = 3.0
 RECENT_SUGGESTION_PENALTY = 3.0
 SAME_DISH_TYPE_PENALTY = 1.0
 SAME_MAIN_FOOD_PENALTY = 1.0
@@ -92,17 +95,13 @@ def score_recipe(recipe: AdaptedRecipe, steering_rules: Sequence[SteeringRule]) 
     expiry_bonus = sum(
         _score_expiry(ingredient, recipe.source.servings) for ingredient in recipe.ingredients
     )
-    nutrient_penalty = sum(
-        NUTRIENT_PENALTY_PER_TARGET * note.grams / note.target_grams
-        for note in create_nutrient_notes(recipe.nutrition, steering_rules)
-    )
-    is_meal = recipe.source.dish_type != DishType.SWEET and recipe.nutrition.kcal >= MIN_MEAL_KCAL
     return (
         expiry_bonus
         + STOCKED_WEIGHT_BONUS * _compute_stocked_weight_fraction(recipe)
         - _score_purchases(recipe)
-        - nutrient_penalty
-        - (0 if is_meal else NON_MEAL_PENALTY)
+        - sum(map(_score_nutrient, create_nutrient_notes(recipe.nutrition, steering_rules)))
+        - (SWEET_DISH_PENALTY if recipe.source.dish_type == DishType.SWEET else 0)
+        - (SIDE_DISH_PENALTY if recipe.nutrition.kcal < MIN_MEAL_KCAL else 0)
     )
 
 
@@ -112,6 +111,13 @@ def _score_expiry(ingredient: AdaptedIngredient, servings: int) -> float:
     urgency: float = 0.5 ** (ingredient.stock.days_left / EXPIRY_HALF_LIFE_DAYS)
     portion_weight = min(1, ingredient.portion.grams / servings / FULL_BONUS_GRAMS_PER_SERVING)
     return EXPIRY_BONUS * urgency * portion_weight
+
+
+def _score_nutrient(note: NutrientNote) -> float:
+    target_multiple = note.grams / note.target_grams
+    return NUTRIENT_PENALTY * target_multiple + EXCESS_NUTRIENT_PENALTY * max(
+        0, target_multiple - 1
+    )
 
 
 def _score_purchases(recipe: AdaptedRecipe) -> float:

@@ -99,6 +99,14 @@ def test_equivalent_food_satisfies_an_ingredient():
     assert recipe.missing_ingredients == []
 
 
+def test_equivalent_does_not_replace_an_avoided_food_that_the_steps_name():
+    source = build_recipe(build_ingredient("butter", 20))
+
+    recipe = adapt_recipe(source, build_context(build_item("margarine"), food_ids=["butter"]))
+
+    assert recipe.has_avoided_food
+
+
 def test_one_item_does_not_satisfy_two_ingredients():
     source = build_recipe(build_ingredient("ground_beef"), build_ingredient("ground_pork"))
 

@@ -90,6 +90,15 @@ def test_raised_blood_sugar_ranks_fewer_carbohydrates_first():
     assert ids == ["tofu", "rice"]
 
 
+def test_best_recipe_is_a_meal_rather_than_a_sweet_dish():
+    sources = [build_dish("sweet", "rice", dish_type="sweet"), build_dish("meal", "rice")]
+    context = build_context(build_item("rice"))
+
+    best_recipe = select_best_recipe(adapt_recipe(source, context) for source in sources)
+
+    assert best_recipe.source.id == "meal"
+
+
 def test_there_is_no_best_recipe_when_all_food_is_expired():
     context = build_context(build_item("carrot", days_left=-1))
 

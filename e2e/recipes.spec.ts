@@ -1,0 +1,262 @@
+import type { Page } from '@playwright/test';
+
+import type { PantryItemInput } from '../services/api/generated';
+import { getDateIn, type ApiClient, type TestUser } from './support/api';
+import { expect, test } from './support/fixtures';
+import {
+  getButton,
+  getField,
+  getText,
+  openTab,
+  setPanelSetting,
+} from './support/phone';
+
+const createItem = (
+  name: string,
+  foodId: string,
+  fields: Partial<PantryItemInput> = {},
+) => ({ name, foodId, quantity: 2.5, unit: 'kg' as const, ...fields });
+
+const POTATOES = createItem('Potatoes', 'potato');
+const MUSHROOMS = createItem('Mushrooms', 'mushroom', {
+  expiryDate: getDateIn(1),
+});
+const ONIONS = createItem('Onions', 'onion');
+const EGGS = createItem('Eggs', 'egg', { quantity: 12, unit: 'piece' });
+
+/** For two servings, this takes 450 g of potatoes, 120 g of mushrooms and half an onion. */
+const RECIPE_TITLE = 'Potato hash with mushrooms';
+
+const getRecipeCards = (page: Page) =>
+  page.getByRole('listitem').getByRole('heading');
+
+async function createCook(
+  api: ApiClient,
+  items = [POTATOES, MUSHROOMS, ONIONS],
+): Promise<TestUser> {
+  const user = await api.signUp();
+  await api.addPantryItems(user, items);
+  return user;
+}
+
+async function suggestRecipes(page: Page): Promise<void> {
+  await openTab(page, 'Recipes');
+  await getButton(page, 'Suggest').click();
+  await getRecipeCards(page).first().waitFor();
+}
+
+async function openRecipe(page: Page): Promise<void> {
+  await getRecipeCards(page).filter({ hasText: RECIPE_TITLE }).click();
+}
+
+async function getQuantities(api: ApiClient, user: TestUser) {
+  const items = await api.listPantryItems(user);
+  return Object.fromEntries(items.map(item => [item.name, item.quantity]));
+}
+
+test('check 7: two missing ingredients appear on the list once', async ({
+  api,
+  openPhone,
+}) => {
+  const page = await openPhone(
+    await createCook(api, [POTATOES, { ...MUSHROOMS, quantity: 0.02 }]),
+  );
+  await suggestRecipes(page);
+  await openRecipe(page);
+
+  await getButton(page, 'Add 2 missing to list').dblclick();
+
+  await expect(getText(page, 'Added to your list')).toBeVisible();
+  await getButton(page, 'Back').click();
+  await openTab(page, 'List');
+  await expect(page.getByRole('checkbox')).toHaveCount(2);
+  await expect(getText(page, 'Mushrooms')).toHaveCount(1);
+  await expect(getText(page, 'Onions')).toHaveCount(1);
+  await expect(getText(page, /^100 g/)).toBeVisible();
+});
+
+test('the fourth free run in a month opens the Paywall', async ({
+  api,
+  openPhone,
+}) => {
+  const page = await openPhone(
+    await createCook(api, [POTATOES, MUSHROOMS, ONIONS, EGGS]),
+  );
+  for (const remainder of [
+    '2 free suggestions',
+    '1 free suggestion',
+    '0 free suggestions',
+  ]) {
+    await suggestRecipes(page);
+    await expect(getText(page, `${remainder} left this month`)).toBeVisible();
+  }
+
+  await getButton(page, 'Suggest').click();
+
+  await expect(getText(page, 'Waste less, cook more')).toBeVisible();
+});
+
+test('a pantry that fits no recipe says so and keeps the allowance', async ({
+  api,
+  openPhone,
+}) => {
+  const user = await createCook(api, [createItem('Cola', 'cola')]);
+  const page = await openPhone(user);
+  await openTab(page, 'Recipes');
+
+  await getButton(page, 'Suggest').click();
+
+  await expect(getText(page, 'No recipe fits yet')).toBeVisible();
+  expect((await api.getSyncState(user)).entitlements.recipesLeft).toBe(3);
+});
+
+test('cooking deducts the scaled amounts after review', async ({
+  api,
+  openPhone,
+}) => {
+  const user = await createCook(api);
+  const page = await openPhone(user);
+  await suggestRecipes(page);
+  await openRecipe(page);
+  await getButton(page, 'More servings').click();
+  await getButton(page, 'More servings').click();
+  await getButton(page, 'Start cooking').click();
+  await getButton(page, 'Next').click();
+  await getButton(page, 'Next').click();
+  await getButton(page, 'I cooked this').click();
+
+  await page.getByRole('checkbox', { name: /Onions/ }).click();
+  await getButton(page, 'Update 2 items').click();
+
+  await expect
+    .poll(() => getQuantities(api, user))
+    .toEqual({ Potatoes: 1.6, Mushrooms: 2.26, Onions: 2.5 });
+});
+
+test('cooking with 500 g of 2.5 kg leaves 2 kg', async ({ api, openPhone }) => {
+  const user = await createCook(api);
+  const page = await openPhone(user);
+  await suggestRecipes(page);
+  await openRecipe(page);
+  await getButton(page, 'I cooked this').click();
+
+  await getButton(page, /Change the amount of Potatoes/).click();
+  await getField(page, 'Amount used (kg)').fill('1/2');
+  await getButton(page, 'Done').click();
+  await getButton(page, 'Update 3 items').click();
+
+  await expect
+    .poll(() => getQuantities(api, user))
+    .toMatchObject({ Potatoes: 2 });
+});
+
+test('Undo restores the pantry after cooking', async ({ api, openPhone }) => {
+  const user = await createCook(api);
+  const page = await openPhone(user);
+  await suggestRecipes(page);
+  await openRecipe(page);
+  await getButton(page, 'I cooked this').click();
+  await getButton(page, 'Update 3 items').click();
+  await expect
+    .poll(() => getQuantities(api, user))
+    .toMatchObject({ Potatoes: 2.05 });
+
+  await getButton(page, 'Undo').click();
+
+  await expect
+    .poll(() => getQuantities(api, user))
+    .toMatchObject({ Potatoes: 2.5 });
+});
+
+test('a missing ingredient turns to "Have" when another phone adds it', async ({
+  api,
+  openPhone,
+}) => {
+  const user = await createCook(api, [POTATOES, MUSHROOMS]);
+  const page = await openPhone(user);
+  await suggestRecipes(page);
+  await openRecipe(page);
+  await expect(getText(page, 'Missing')).toHaveCount(1);
+
+  await api.addPantryItems(user, [ONIONS]);
+
+  await expect(getText(page, 'Have')).toHaveCount(3);
+});
+
+test('Home shows the recipe for what is expiring', async ({
+  api,
+  openPhone,
+}) => {
+  const page = await openPhone(await createCook(api));
+  await suggestRecipes(page);
+
+  await openTab(page, 'Home');
+
+  await expect(getButton(page, /mushroom.*Uses 1 expiring/i)).toBeVisible();
+});
+
+test('a saved recipe opens offline after a restart', async ({
+  api,
+  openPhone,
+}) => {
+  const page = await openPhone(await createCook(api));
+  await suggestRecipes(page);
+  await getButton(page, `Save ${RECIPE_TITLE}`).click();
+  await page.waitForFunction(() =>
+    /"savedIds":\["/.test(Object.values(localStorage).join()),
+  );
+
+  await setPanelSetting(page, 'Network', 'offline');
+  await page.reload();
+  await openTab(page, 'Recipes');
+  await page.getByRole('radio', { name: 'Saved' }).click();
+  await openRecipe(page);
+
+  await expect(getText(page, /^Cut the potatoes/)).toBeVisible();
+});
+
+test('Suggest needs a connection', async ({ api, openPhone }) => {
+  const page = await openPhone(await createCook(api));
+  await suggestRecipes(page);
+  await setPanelSetting(page, 'Network', 'offline');
+
+  await getButton(page, 'Suggest').click();
+
+  await expect(getText(page, 'Needs connection')).toBeVisible();
+});
+
+test('an avoided food disappears from the suggestions', async ({
+  api,
+  openPhone,
+}) => {
+  const page = await openPhone(await createCook(api));
+  await suggestRecipes(page);
+  await expect(
+    getRecipeCards(page).filter({ hasText: RECIPE_TITLE }),
+  ).toBeVisible();
+
+  await openTab(page, 'You');
+  await getButton(page, /Foods to avoid/).click();
+  await page.getByRole('textbox').fill('mushroom');
+  await getButton(page, 'Mushrooms').click();
+  await getButton(page, 'Back').click();
+  await openTab(page, 'Recipes');
+
+  await expect(
+    getRecipeCards(page).filter({ hasText: /mushroom/i }),
+  ).toHaveCount(0);
+});
+
+test('a tuned recipe carries a note and the disclaimer', async ({
+  api,
+  openPhone,
+}) => {
+  const page = await openPhone(await api.logIn('owner'));
+  await openTab(page, 'Recipes');
+
+  await getRecipeCards(page).first().click();
+
+  await expect(
+    getText(page, /^Salt: [\d.]+ g a serving.*not a medical device/s),
+  ).toBeVisible();
+});
