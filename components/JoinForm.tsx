@@ -13,12 +13,13 @@ const schema = z.object({ code: inviteCodeSchema });
 
 interface JoinFormProps {
   label: string;
+  hint?: string;
   /** A rejection is shown below the field. */
   onJoin(code: string): Promise<void>;
 }
 
 /** The field for the invite code of a list or a family. */
-export function JoinForm({ label, onJoin }: JoinFormProps) {
+export function JoinForm({ label, hint, onJoin }: JoinFormProps) {
   const { t } = useTranslation();
   const { formatError } = useFormat();
   const { control, handleSubmit, setError, formState } = useForm({
@@ -37,6 +38,7 @@ export function JoinForm({ label, onJoin }: JoinFormProps) {
       control={control}
       name="code"
       label={label}
+      hint={hint}
       icon={KeyRound}
       placeholder={t('family.invite.codePlaceholder')}
       autoCapitalize="characters"

@@ -6,7 +6,7 @@ export type ListEntry = Pick<ListItem, 'name' | 'foodId' | 'quantity' | 'unit'>;
 
 /** Folds spelling and regular English and French plurals, so "onion" equals "Onions". */
 export function getNameKey(name: string): string {
-  return normalizeText(name).replace(/(?<=[a-z]{2})(ies|es|[esxy])\b/g, '');
+  return normalizeText(name).replace(/(?<=[a-z]{2})[eisxy]+\b/g, '');
 }
 
 /** Equal for two entries of the same catalog food or, outside the catalog, the same name. */

@@ -8,7 +8,6 @@ import { JoinForm } from '../../components/JoinForm';
 import { NeedsConnectionNotice } from '../../components/NeedsConnectionNotice';
 import { PictureCard } from '../../components/PictureCard';
 import { Section } from '../../components/Section';
-import { Typography } from '../../components/Typography';
 import { useFormat } from '../../hooks/useFormat';
 import { useOnlineAction } from '../../hooks/useOnlineAction';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
@@ -97,10 +96,11 @@ export function FamilySetup() {
         )}
       </PictureCard>
       <Section title={t('family.setup.joinTitle')}>
-        <Typography variant="caption" color="foreground-muted" className="pb-2">
-          {t('family.setup.joinMessage')}
-        </Typography>
-        <JoinForm label={t('family.setup.codeLabel')} onJoin={joinByCode} />
+        <JoinForm
+          hint={t('family.setup.joinMessage')}
+          label={t('family.setup.codeLabel')}
+          onJoin={joinByCode}
+        />
       </Section>
       <MergeSheet
         isOpen={mergeOffer !== null}

@@ -4,6 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
@@ -49,6 +50,7 @@ function FooterLink({ label, isDisabled, onPress }: FooterLinkProps) {
 export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
   const { t } = useTranslation();
   const { reason } = route.params;
+  const topInset = useSafeAreaInsets().top;
   const { tier } = useAppSelector(selectProfile);
   const { status, offers, loadOffers } = useOffers();
   const { pendingAction, purchase, restore } = usePurchases();
@@ -117,51 +119,53 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
   );
 
   return (
-    <ScrollScreen footer={footer}>
-      <PaywallHeader reason={reason} />
-      <View className="absolute right-page top-2">
+    <View className="flex-1">
+      <ScrollScreen footer={footer}>
+        <PaywallHeader reason={reason} />
+        <PlanBenefits />
+        {status === 'loading' && (
+          <Skeleton>
+            <SkeletonBlock className="h-16" />
+            <SkeletonBlock className="h-16" />
+          </Skeleton>
+        )}
+        {(status === 'unavailable' || status === 'unreachable') && (
+          <Notice
+            icon={Info}
+            tone="warning"
+            message={t(`paywall.store.${status}`)}
+          />
+        )}
+        {status === 'ready' && (
+          <>
+            <View role="radiogroup" className="gap-2.5">
+              {offers.map(offer => (
+                <OfferCard
+                  key={offer.id}
+                  offer={offer}
+                  isSelected={offer === selectedOffer}
+                  isCurrent={offer.tier === tier}
+                  onSelect={() => setSelectedTier(offer.tier)}
+                />
+              ))}
+            </View>
+            <Typography
+              variant="caption"
+              color="foreground-muted"
+              className="text-center"
+            >
+              {t('paywall.renewalTerms')}
+            </Typography>
+          </>
+        )}
+      </ScrollScreen>
+      <View className="absolute right-page mt-2" style={{ top: topInset }}>
         <IconButton
           icon={X}
           label={t('common.close')}
           onPress={navigation.goBack}
         />
       </View>
-      <PlanBenefits />
-      {status === 'loading' && (
-        <Skeleton>
-          <SkeletonBlock className="h-16" />
-          <SkeletonBlock className="h-16" />
-        </Skeleton>
-      )}
-      {(status === 'unavailable' || status === 'unreachable') && (
-        <Notice
-          icon={Info}
-          tone="warning"
-          message={t(`paywall.store.${status}`)}
-        />
-      )}
-      {status === 'ready' && (
-        <>
-          <View role="radiogroup" className="gap-2.5">
-            {offers.map(offer => (
-              <OfferCard
-                key={offer.id}
-                offer={offer}
-                isSelected={offer === selectedOffer}
-                isCurrent={offer.tier === tier}
-                onSelect={() => setSelectedTier(offer.tier)}
-              />
-            ))}
-          </View>
-          <Typography
-            variant="caption"
-            color="foreground-muted"
-            className="text-center"
-          >
-            {t('paywall.renewalTerms')}
-          </Typography>
-        </>
-      )}
-    </ScrollScreen>
+    </View>
   );
 }

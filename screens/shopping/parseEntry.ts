@@ -54,7 +54,7 @@ function listInterpretations(
   }
 
   const leadingCount = matchText(`${NUMBER}(?: ?[x×])? (.+)`);
-  if (leadingCount) {
+  if (leadingCount && !unitIndex.has(leadingCount[2]?.toLowerCase() ?? '')) {
     const [, numberText = '', name = ''] = leadingCount;
     interpretations.push({
       name,
