@@ -15,17 +15,19 @@ LEXICON_DIRECTORY = Path(__file__).parent / "lexicon"
 _WORD = re.compile(r"\d%|[a-z]+|[ぁ-ゖ][ぁ-ゖー]*|[ァ-ヺ][ァ-ヺー]*|[一-鿿々]+|[가-힣]+")
 _CAMEL_CASE_BOUNDARY = re.compile(r"(?<=[a-z]{2})(?=[A-Z][a-z]{2})")
 _DIGIT_IN_WORD = re.compile(
-    r"(?<=[a-z]{2})[015](?![\d.,%]|[lgp]\b|[kmc][gl]|$)|(?<=[a-z])0+(?=[a-z]{2})"
+    r"(?<=[a-z]{2})[015](?=[a-z])(?![lgpx]\b|[kmc][gl]|[cp][tkc]\b|lb|oz)|(?<=[a-z]{3})0\b"
+    r"|(?<=[a-z])0+(?=[a-z])|(?<![\d.,])0(?=[a-z]{2})",
+    re.IGNORECASE,
 )
 _APOSTROPHE_BEFORE_S = re.compile(r"['’](?=s\b)")
 _LATIN_ACCENT = re.compile("[\u0300-\u036f]")
 # OCR reads the voicing marks of half-width katakana as punctuation.
-_MISREAD_VOICING_MARK = re.compile(r"(?<=[カ-トハ-ホウ])(?:[・*°\"'`^]| [\u3099\u309a])")
+_MISREAD_VOICING_MARK = re.compile(r"(?<=[カ-トハ-ホウ])(?:[・*°“”\"'`^]| [\u3099\u309a])")
 _KATAKANA_LOOKALIKE = re.compile(
     "(?<=[ァ-ヺー])[-一力口二卜夕工才八千比]|[力口二卜夕工才八比](?=[ァ-ヺー])"
 )
 
-_DIGITS_TO_LETTERS = str.maketrans("015", "ols")
+_DIGITS_TO_LETTERS = str.maketrans("015", "OIS")
 _LIGATURES = str.maketrans({"œ": "oe", "æ": "ae"})
 _LOOKALIKES_TO_KATAKANA = str.maketrans("-一力口二卜夕工才八千比", "ーーカロニトタエオハチヒ")
 _KATAKANA_TO_HIRAGANA = {code: code - 0x60 for code in range(ord("ァ"), ord("ヶ") + 1)}
@@ -50,7 +52,7 @@ def fold_words(text: str, language: Language) -> list[str]:
     text = _MISREAD_VOICING_MARK.sub("", unicodedata.normalize("NFKC", text))
     text = _CAMEL_CASE_BOUNDARY.sub(" ", text).casefold().translate(_LIGATURES)
     text = unicodedata.normalize("NFC", _LATIN_ACCENT.sub("", unicodedata.normalize("NFD", text)))
-    text = _DIGIT_IN_WORD.sub(lambda match: match[0].translate(_DIGITS_TO_LETTERS), text)
+    text = restore_letters(text).lower()
     text = _KATAKANA_LOOKALIKE.sub(lambda match: match[0].translate(_LOOKALIKES_TO_KATAKANA), text)
     text = text.replace("1/2", " demi ") if language is Language.FR else text
     expansions = _load_expansions(Language.FR if language is Language.FR else Language.EN)
@@ -59,6 +61,11 @@ def fold_words(text: str, language: Language) -> list[str]:
         for printed_word in _WORD.findall(_APOSTROPHE_BEFORE_S.sub("", text))
         for word in expansions.get(printed_word, printed_word).split()
     ]
+
+
+def restore_letters(text: str) -> str:
+    """Replace the digits that OCR put inside words: "0RGAN1C" becomes "ORGANIC"."""
+    return _DIGIT_IN_WORD.sub(lambda match: match[0].translate(_DIGITS_TO_LETTERS), text)
 
 
 def fold_similar_kana(text: str) -> str:

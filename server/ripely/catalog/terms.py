@@ -1,5 +1,6 @@
 """Finds known terms in a product name, also when they are shortened, reordered or misread."""
 
+import math
 import re
 import unicodedata
 from collections import defaultdict
@@ -19,9 +20,10 @@ Value = TypeVar("Value")
 
 CONNECTING_WORDS = frozenset({"a", "and", "au", "aux", "d", "de", "du", "en", "l", "la", "n", "of"})
 MIN_CJK_SIMILARITY = 0.79
+MIN_PREFIX_SHARE = 0.65
 
 # The quality of each kind of inexact match. An exact match has a quality of 1.
-REORDERED_QUALITY = 0.96
+REORDERED_QUALITY = 0.93
 INTERRUPTED_QUALITY = 0.93
 SIMILAR_KANA_QUALITY = 0.92
 TRUNCATED_QUALITY = 0.86
@@ -59,13 +61,18 @@ class TermIndex(Generic[Value]):
         self._latin_terms_by_word: dict[str, list[Term[Value]]] = defaultdict(list)
         self._words_by_initial: dict[str, set[str]] = defaultdict(set)
         self._terms_by_key: dict[str, list[Term[Value]]] = defaultdict(list)
+        self._terms_by_prefix: dict[str, list[Term[Value]]] = defaultdict(list)
         for text, language, value in entries:
             term = Term(tuple(fold_words(text, language)), language, value)
-            self._terms_by_key[fold_similar_kana(term.text)].append(term)
+            key = fold_similar_kana(term.text)
+            self._terms_by_key[key].append(term)
             if term.text.isascii():
                 for word in term.words:
                     self._latin_terms_by_word[word].append(term)
                     self._words_by_initial[word[0]].add(word)
+            else:
+                for length in range(max(3, math.ceil(MIN_PREFIX_SHARE * len(key))), len(key)):
+                    self._terms_by_prefix[key[:length]].append(term)
         self._max_key_length = max(map(len, self._terms_by_key))
         self._decomposed_keys = {
             key: unicodedata.normalize("NFD", key)
@@ -117,7 +124,7 @@ class TermIndex(Generic[Value]):
         return {word: quality for word in words if (quality := _compare_words(printed_word, word))}
 
     def _find_substring_hits(self, text: str, boundaries: set[int]) -> Iterator[TermHit[Value]]:
-        """Match CJK terms, and Latin terms that are split or joined to other words."""
+        """Match whole or truncated CJK terms, and Latin terms that are split or run together."""
         key = fold_similar_kana(text)
         for start in range(len(text)):
             for end in range(start + 1, min(len(text), start + self._max_key_length) + 1):
@@ -128,9 +135,13 @@ class TermIndex(Generic[Value]):
                         quality *= SIMILAR_KANA_QUALITY if is_distinctive else 0
                     if quality:
                         yield TermHit(term, frozenset(range(start, end)), quality)
+                if end in boundaries:
+                    for term in self._terms_by_prefix.get(key[start:end], ()):
+                        quality = _rate_similarity((end - start) / len(term.text))
+                        yield TermHit(term, frozenset(range(start, end)), quality)
 
     def _find_similar_cjk_hits(self, text: str) -> Iterator[TermHit[Value]]:
-        """Match truncated and misread CJK terms. Hangul is compared letter by letter."""
+        """Match misread CJK terms. Hangul is compared letter by letter."""
         letters = [unicodedata.normalize("NFD", character) for character in fold_similar_kana(text)]
         offsets = [offset for offset, group in enumerate(letters) for _ in group]
         query = "".join(letters)
@@ -147,10 +158,12 @@ class TermIndex(Generic[Value]):
                 continue
             window = query[alignment.src_start : alignment.src_end]
             similarity = OSA.normalized_similarity(window, decomposed_key)
-            is_truncated = query.endswith(window) and decomposed_key.startswith(window)
-            if similarity >= MIN_CJK_SIMILARITY or (is_truncated and similarity > 0.6):
-                matched_offsets = frozenset(offsets[alignment.src_start : alignment.src_end])
-                quality = 0.5 + 0.44 * similarity
+            if similarity >= MIN_CJK_SIMILARITY:
+                # A wrong first or last letter belongs to the neighbouring word.
+                start = alignment.src_start + (window[0] != decomposed_key[0])
+                end = alignment.src_end - (window[-1] not in decomposed_key)
+                matched_offsets = frozenset(offsets[start:end])
+                quality = _rate_similarity(similarity)
                 yield from (TermHit(t, matched_offsets, quality) for t in self._terms_by_key[key])
 
 
@@ -165,6 +178,10 @@ def _compare_words(printed_word: str, word: str) -> float:
         3, len(printed_word) - 1, len(consonants) - (printed_word == printed_consonants)
     ) and OSA.distance(printed_word, word) == len(word) - len(printed_word)
     return CONTRACTED_QUALITY if is_contraction else 0
+
+
+def _rate_similarity(similarity: float) -> float:
+    return MISSPELLED_QUALITY + (similarity - MIN_CJK_SIMILARITY) / 2
 
 
 def _strip_vowels(word: str) -> str:

@@ -8,8 +8,6 @@ from io import BytesIO
 
 import pypdfium2
 from PIL import Image, ImageFile, ImageOps
-from PIL.JpegImagePlugin import JpegImageFile
-from PIL.PngImagePlugin import PngImageFile
 
 from ripely.recognition.errors import FileErrorCode, UnreadableFileError
 from ripely.recognition.layout import TextBox
@@ -27,6 +25,9 @@ MAX_TEXT_LAYER_BOX_COUNT = 3000
 # Gaps between characters, as fractions of the text height. A wider gap separates two columns.
 MIN_SPACE_WIDTH = 0.12
 MAX_SPACE_WIDTH = 0.7
+
+# Pillow's own limit refuses 200-megapixel photos. _open_image enforces the limits above.
+Image.MAX_IMAGE_PIXELS = None
 
 # PDFium is not thread-safe, and the API validates uploads in a thread pool.
 _pdfium_lock = threading.Lock()
@@ -101,17 +102,16 @@ def _detect_content_type(content: bytes) -> ContentType:
 
 @contextmanager
 def _open_image(content: bytes, content_type: ContentType) -> Iterator[ImageFile.ImageFile]:
-    # Image.open is not used: its process-wide pixel limit refuses 200-megapixel photos.
     is_jpeg = content_type is ContentType.JPEG
     try:
-        image = JpegImageFile(BytesIO(content)) if is_jpeg else PngImageFile(BytesIO(content))
+        image = Image.open(BytesIO(content), formats=[content_type.name])
         is_baseline_jpeg = is_jpeg and not image.info.get("progressive")
         max_pixels = MAX_BASELINE_JPEG_PIXELS if is_baseline_jpeg else MAX_IMAGE_PIXELS
         if image.width * image.height > max_pixels:
             message = f"size={image.width}x{image.height} exceeds the limit of {max_pixels} pixels"
             raise UnreadableFileError(FileErrorCode.TOO_MANY_PIXELS, message)
         yield image
-    except (OSError, SyntaxError, ValueError) as error:
+    except (OSError, SyntaxError, ValueError, IndexError) as error:
         message = f"cannot decode content_type={content_type}: {error}"
         raise UnreadableFileError(FileErrorCode.CORRUPT_FILE, message) from error
 

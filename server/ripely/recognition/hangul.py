@@ -17,7 +17,8 @@ from ripely.catalog.vocabulary import Language
 TESSERACT_TIMEOUT_SECONDS = 60
 # A fully read line has at least this many half-width characters per unit of aspect ratio.
 MIN_CHARACTER_DENSITY = 1.3
-MIN_UNREAD_SHARE = 0.25
+MAX_UNREAD_SCORE = 0.6
+MIN_UNREAD_RATIO = 0.5
 MIN_HANGUL_CONFIDENCE = 0.6
 HIGH_CONFIDENCE = 0.85
 
@@ -45,8 +46,12 @@ def add_hangul_readings(
 ) -> list[Reading]:
     """Replace the `readings` of Korean lines. A page with many unread lines may be Korean too."""
     scores = [_score_reading(crop, reading) for crop, reading in zip(crops, readings, strict=True)]
-    unread_share = sum(score < 0.5 for score in scores) / len(scores)
-    if language is not Language.KO and unread_share < MIN_UNREAD_SHARE:
+    unread_count = sum(score < MAX_UNREAD_SCORE for score in scores)
+    read_count = sum(
+        score >= MAX_UNREAD_SCORE and any(map(str.isalpha, reading.text))
+        for reading, score in zip(readings, scores, strict=True)
+    )
+    if language is not Language.KO and unread_count <= MIN_UNREAD_RATIO * read_count:
         return readings
     min_confidence = 0 if language is Language.KO else MIN_HANGUL_CONFIDENCE
     return [
@@ -68,12 +73,13 @@ def _score_reading(crop: MatLike, reading: Reading) -> float:
 def _merge_readings(reading: Reading, score: float, korean: Reading) -> Reading:
     syllable_count = len(_SYLLABLE.findall(korean.text))
     is_well_read = score > 0.9 and sum(map(str.isalpha, reading.text)) > syllable_count
-    if syllable_count >= 3 and korean.confidence > HIGH_CONFIDENCE:
-        is_korean = True
-    elif syllable_count >= 2:
-        is_korean = not is_well_read and korean.confidence > min(score - 0.2, MIN_HANGUL_CONFIDENCE)
+    if syllable_count < 2:
+        min_confidence = score if syllable_count else 1
+    elif is_well_read:
+        min_confidence = HIGH_CONFIDENCE
     else:
-        is_korean = syllable_count == 1 and korean.confidence > score
+        min_confidence = min(score - 0.2, MIN_HANGUL_CONFIDENCE)
+    is_korean = korean.confidence > min_confidence
     return _restore_ascii_words(korean, reading) if is_korean else reading
 
 

@@ -53,10 +53,6 @@ class TextRow:
     def text(self) -> str:
         return " ".join(box.text for box in self.boxes)
 
-    @property
-    def confidence(self) -> float:
-        return min(box.confidence for box in self.boxes)
-
 
 def group_rows(boxes: Sequence[TextBox]) -> list[TextRow]:
     """Return rows from top to bottom, following the local slope of curved or tilted paper."""

@@ -1,6 +1,7 @@
 """Text recognition with the models that ship in the rapidocr package. Worker process only."""
 
 import math
+import re
 from collections.abc import Iterator
 from functools import cache
 from importlib.resources import files
@@ -35,6 +36,12 @@ RECOGNIZER_STRIDE = 8
 ORIENTATION_SAMPLE_COUNT = 12
 MAX_LINE_ASPECT_RATIO = 80
 MIN_CONFIDENCE = 0.3
+MAX_REREAD_CONFIDENCE = 0.95
+KATAKANA_STRETCH = 1.7
+# The confidence that one more katakana character is worth, when two readings are compared.
+KATAKANA_BONUS = 0.08
+
+_KATAKANA = re.compile("[ァ-ヺ]")
 
 # Shape (count, 4, 2): the corners of each text region, clockwise from the top left.
 Quads = NDArray[np.float32]
@@ -55,7 +62,8 @@ def read_image(image: Image.Image, language: Language) -> list[TextBox]:
     if _is_upside_down(crops):
         crops = [cv2.rotate(crop, cv2.ROTATE_180) for crop in crops]
         quads = np.roll(quads.max(axis=(0, 1)) - quads, 2, axis=1)
-    readings = add_hangul_readings(crops, _recognize_lines(crops), language)
+    readings = _reread_katakana(crops, _recognize_lines(crops))
+    readings = add_hangul_readings(crops, readings, language)
     return [
         _create_box(quad, reading)
         for quad, reading in zip(quads, readings, strict=True)
@@ -160,6 +168,21 @@ def _recognize_lines(crops: list[MatLike]) -> list[Reading]:
             output.txts or (), output.scores, output.word_results, strict=True
         )
     ]
+
+
+def _reread_katakana(crops: list[MatLike], readings: list[Reading]) -> list[Reading]:
+    """Stretch doubtful katakana lines: the recogniser skips half-width characters."""
+    results = list(readings)
+    for index, (crop, reading) in enumerate(zip(crops, readings, strict=True)):
+        katakana_count = len(_KATAKANA.findall(reading.text))
+        if katakana_count and reading.confidence < MAX_REREAD_CONFIDENCE:
+            (stretched,) = _recognize_lines([cv2.resize(crop, None, fx=KATAKANA_STRETCH, fy=1)])
+            gained_count = len(_KATAKANA.findall(stretched.text)) - katakana_count
+            if stretched.confidence + KATAKANA_BONUS * gained_count > reading.confidence:
+                results[index] = reading._replace(
+                    text=stretched.text, confidence=stretched.confidence
+                )
+    return results
 
 
 def _locate_words(word_info: object) -> list[Word]:

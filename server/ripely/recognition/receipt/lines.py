@@ -4,6 +4,7 @@ import re
 import unicodedata
 from dataclasses import dataclass
 
+from ripely.catalog.folding import restore_letters
 from ripely.catalog.vocabulary import Language
 from ripely.recognition.layout import TextRow
 from ripely.recognition.receipt.conventions import Conventions
@@ -60,7 +61,7 @@ _LEADING_COUNT = re.compile(
     r"^\W*([1-9]\d?)(?:\s*([xX*])\s+|\s+)(?!(?i:ct|pk|oz|lb|pack)\b)(?=[^\W\d])"
 )
 _LEADING_CODES = re.compile(
-    r"^(?:[^\w(\[【]|[外内]税?\d{0,2}(?=[\s\d*])|[軽轻特](?=[\s\d*])|[A-Z]\s+(?=\d{3}|\s)"
+    r"^(?:[^\w(\[【]|[外内]税?\d{0,2}(?=[\s\d*])|[軽轻特](?=[\s\d*])|[A-Z]\s+(?=\d{3}|\s|[가-힣])|F(?=[ぁ-鿿])|WT\s"
     r"|\d{3,}(?![\d%gG]|m[lL])|\d{1,2}[.)、](?!\d)|\(\d\)|\d{1,2}(?=\s\s|\s?[*가-힣])|0\d\s)+"
 )
 _JAPANESE_REDUCED_RATE = re.compile(r"[※*★☆＊◆]|[軽轻]|^[外内]\d?8|8%")
@@ -83,6 +84,7 @@ class ReceiptLine:
     # A bare number beside the name. It is a count only if the receipt has such a column.
     possible_count: int | None
     tax_mark: str
+    has_product_code: bool
 
 
 def parse_line(row: TextRow, conventions: Conventions, is_right_aligned: bool) -> ReceiptLine:
@@ -102,6 +104,7 @@ def parse_line(row: TextRow, conventions: Conventions, is_right_aligned: bool) -
         text, cells = _split_trailing_cells(text[: match.start()])
         quantity = quantity or infer_quantity(cells, amount, has_decimals)
         possible_count = next((int(cell) for cell in cells if _is_count(cell)), None)
+    text = restore_letters(text)
     if leading_count := _LEADING_COUNT.match(text):
         possible_count = possible_count or int(leading_count[1])
         quantity = quantity or (Quantity(int(leading_count[1])) if leading_count[2] else None)
@@ -120,6 +123,7 @@ def parse_line(row: TextRow, conventions: Conventions, is_right_aligned: bool) -
         quantity=quantity,
         possible_count=possible_count,
         tax_mark=tax_mark,
+        has_product_code=bool(_PRODUCT_CODE.search(printed_text)),
     )
 
 

@@ -128,6 +128,8 @@ def _continues_name(current: Purchase, line: ReceiptLine, next_line: ReceiptLine
     """Tell whether `line` translates or completes the name of `current`."""
     if len(current.name_lines) > 1 or (current.amount is not None and line.amount is not None):
         return False
+    if line.has_product_code and current.name_lines[0].has_product_code:
+        return False
     first_match, second_match = current.match, line.meaning.match
     is_same_food = bool(first_match and second_match and first_match.food == second_match.food)
     is_translation = _has_cjk(current.name) != _has_cjk(line.name)
@@ -137,6 +139,9 @@ def _continues_name(current: Purchase, line: ReceiptLine, next_line: ReceiptLine
     if is_translation and line.amount is None:
         return True
     if current.amount is None and not is_priced:
+        return False
+    # A name wraps only when its line is full, so a longer line starts the next name.
+    if not is_priced and len(line.name) > len(current.name):
         return False
     # Two different foods are two purchases, of which one lost its price.
     if first_match and second_match:

@@ -13,7 +13,7 @@ MAX_KILOGRAMS = 30
 ROUNDING_TOLERANCE = 0.051
 
 NUMBER = r"(?:\d{1,6}(?:[.,]\d{1,3}){0,2}|\.\d{1,3})"
-_PRICE = rf"[$£€¥₩]? ?{NUMBER}(?: ?(?:€|eur\b|円|원|元))?"
+_PRICE = rf"[$£€¥₩]? ?{NUMBER}(?: ?(?:€|eur[o0]?\b|円|원|元))?"
 _COUNTER = r"(?:[点個个コヶケ本袋枚件개]|pcs?\b|ea\b)"
 # OCR reads the "l" of "lb" as a "1" or an "I".
 _WEIGHT_UNIT = r"(?:k[g9]|[l1i]bs?|oz|g|公斤|千克|斤)(?![a-wyz])"
@@ -29,7 +29,7 @@ _WEIGHT = re.compile(
     re.IGNORECASE,
 )
 _MULTI_BUY = re.compile(
-    rf"(?<![a-z\d.,])(?:[@単单]価? ?)?(?P<first>{_PRICE})\s*(?P<first_counter>{_COUNTER})?\s*"
+    rf"(?<![a-z\d.,])(?:[@単单]価? ?)?(?P<first>{_PRICE})\.?\s*(?P<first_counter>{_COUNTER})?\s*"
     rf"(?P<operator>[@x*à]|\bat\b)\s*(?:[@単单][価价]? ?)?(?:(?P<deal>\d) ?(?:/|for) ?)?"
     rf"(?P<second>{_PRICE})(?: ?/?(?P<second_counter>{_COUNTER})|(?![\d/%]| ?(?:[kmc]?[gl]|oz)\b))",
     re.IGNORECASE,
@@ -37,7 +37,7 @@ _MULTI_BUY = re.compile(
 _DEAL = re.compile(r"(?<![\d.,/])(?P<count>\d) ?(?:/|for) ?(?P<price>[$£€]?\d+\.\d\d)", re.I)
 _LABELLED_COUNT = re.compile(
     r"(?:\b(?:qty|quantity|qt[eé])|数量|수량)\W*(\d{1,2})(?![\d.,]|\s*[@x])"
-    r"|(?<![\d.,])(\d{1,2}) ?点"
+    r"|(?<![\d.,])(\d{1,2}) ?(?:点|qty\b|@(?=\s\s))"
     r"|(?:^|\s\s)(?:x ?(\d{1,2})|(\d{1,2}) ?[個コ개])(?=\s\s|$)",
     re.IGNORECASE,
 )
