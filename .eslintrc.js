@@ -104,7 +104,7 @@ module.exports = {
     },
     { files: ['dev/browser/**'], env: { browser: true } },
     {
-      files: ['*.config.{js,ts}', 'scripts/**', 'e2e/**'],
+      files: ['*.config.{js,ts}', 'benchmarks/**', 'e2e/**', 'scripts/**'],
       env: { node: true, es2022: true },
     },
   ],

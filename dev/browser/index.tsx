@@ -4,6 +4,7 @@ import { TextInput } from 'react-native';
 import App from '../../App';
 import { DevPanel } from './DevPanel';
 import { browserServices } from './services';
+import './keepClippedViewsUnscrolled';
 import './preview.css';
 
 // BottomSheetTextInput calls this on blur; react-native-web has only the older name.

@@ -22,9 +22,12 @@ function moveTokenToHeader(proxyRequest) {
   }
 }
 
-/** With `--env once`, the preview is built once and never reloads. */
+/** With `--env once`, the preview is a production build that never reloads. */
 module.exports = ({ once = false }) => ({
-  mode: 'development',
+  mode: once ? 'production' : 'development',
+  // These two passes cost more build time than they save on loopback.
+  optimization: { minimize: false, concatenateModules: false },
+  performance: false,
   context: PROJECT_DIRECTORY,
   entry: './dev/browser/index.tsx',
   output: {
@@ -36,7 +39,7 @@ module.exports = ({ once = false }) => ({
   infrastructureLogging: { level: 'warn' },
   cache: {
     type: 'filesystem',
-    name: `preview-${PREVIEW_PORT}`,
+    name: `${once ? 'once' : 'watch'}-${PREVIEW_PORT}`,
     idleTimeoutForInitialStore: 0,
     buildDependencies: {
       config: [__filename, path.join(PROJECT_DIRECTORY, 'babel.config.js')],
@@ -77,7 +80,7 @@ module.exports = ({ once = false }) => ({
   plugins: [
     new HtmlWebpackPlugin({ template: './dev/browser/index.html' }),
     new DefinePlugin({
-      __DEV__: true,
+      __DEV__: !once,
       'process.env.JEST_WORKER_ID': undefined,
     }),
   ],
