@@ -1,7 +1,9 @@
 """Creates and drops development and test databases."""
 
+import os
 from collections.abc import Iterator
 from contextlib import contextmanager
+from uuid import uuid4
 
 from sqlalchemy import Connection, NullPool, create_engine, text
 
@@ -39,3 +41,17 @@ def drop_database(database_url: str) -> None:
     with connect_to_server(database_url) as (connection, name):
         quoted_name = connection.dialect.identifier_preparer.quote(name)
         connection.exec_driver_sql(f"DROP DATABASE IF EXISTS {quoted_name} WITH (FORCE)")
+
+
+@contextmanager
+def create_temporary_database() -> Iterator[str]:
+    """Yield the URL of a new database on the server of DATABASE_URL, and drop it afterwards."""
+    server_url = parse_database_url(os.environ.get("DATABASE_URL", "postgresql://localhost"))
+    url = server_url.set(database=f"ripely_test_{uuid4().hex}").render_as_string(
+        hide_password=False
+    )
+    create_database(url)
+    try:
+        yield url
+    finally:
+        drop_database(url)

@@ -1,6 +1,7 @@
 """The composition root of the API."""
 
 import asyncio
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, suppress
 from importlib.metadata import version
@@ -99,8 +100,11 @@ def create_app(
 
 def create_production_app() -> FastAPI:
     configure_logging()
-    return create_app(
+    app = create_app(
         create_resources(Settings()),
         purchase_verifier=UnavailablePurchaseVerifier(),
         identity_keys=create_published_keys(),
     )
+    # Otherwise each full garbage collection stalls a request while it visits every loaded module.
+    gc.freeze()
+    return app

@@ -1,6 +1,5 @@
 """Fixtures on real PostgreSQL and Redis. Each run has its own database and Redis key prefix."""
 
-import os
 from dataclasses import replace
 from uuid import uuid4
 
@@ -8,14 +7,14 @@ import pytest
 from fastapi.testclient import TestClient
 from sqlalchemy import event
 
-from dev.databases import create_database, drop_database
+from dev.databases import create_temporary_database
 from dev.settings import create_dev_settings
 from dev.stand_ins.identity import FakeIdentityProvider
 from dev.stand_ins.purchases import FakePurchaseVerifier
 from dev.stand_ins.s3 import run_s3_server
 from ripely.accounts.identity_tokens import IdentityKeys
 from ripely.accounts.passwords import password_context
-from ripely.core.database import create_database_engine, parse_database_url
+from ripely.core.database import create_database_engine
 from ripely.core.resources import create_resources, create_session
 from ripely.core.settings import DatabaseSettings
 from ripely.main import create_app
@@ -27,30 +26,19 @@ from tests.support import RecordingTaskQueue
 password_context.update(bcrypt_sha256__rounds=4)
 
 
-def create_unique_database_url():
-    url = parse_database_url(os.environ.get("DATABASE_URL", "postgresql://localhost"))
-    return url.set(database=f"ripely_test_{uuid4().hex}").render_as_string(hide_password=False)
-
-
 @pytest.fixture
 def empty_database_url():
-    url = create_unique_database_url()
-    create_database(url)
-    yield url
-    drop_database(url)
+    with create_temporary_database() as url:
+        yield url
 
 
 @pytest.fixture(scope="session")
 def database_url():
-    url = create_unique_database_url()
-    create_database(url)
-    try:
+    with create_temporary_database() as url:
         engine = create_database_engine(DatabaseSettings(database_url=url))
         migrate_database(engine)
         engine.dispose()
         yield url
-    finally:
-        drop_database(url)
 
 
 @pytest.fixture(scope="session")

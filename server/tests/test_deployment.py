@@ -10,12 +10,7 @@ from sqlalchemy import text
 from websockets import ConnectionClosed
 from websockets.sync.client import connect
 
-from dev.stand_ins.smtp import list_mail, run_smtp_server
-from ripely.accounts.auth_router import RESET_ADDRESS_LIMIT
-from ripely.sync.containers import lock_containers
-from tests.factories import build_list_item
-from tests.processes import (
-    connect_to_api,
+from dev.processes import (
     create_api_process,
     create_cli_process,
     create_redis_process,
@@ -23,6 +18,10 @@ from tests.processes import (
     is_listening,
     wait_until,
 )
+from dev.stand_ins.smtp import list_mail, run_smtp_server
+from ripely.accounts.auth_router import RESET_ADDRESS_LIMIT
+from ripely.sync.containers import lock_containers
+from tests.factories import build_list_item
 from tests.support import get_error, sign_up
 
 RECEIVE_TIMEOUT_SECONDS = 30
@@ -42,13 +41,16 @@ def process_settings(settings, redis_server):
 
 @pytest.fixture
 def api(resources, process_settings, tmp_path):
-    with create_api_process(process_settings, tmp_path) as process:
+    with create_api_process(process_settings, tmp_path, port=find_free_port()) as process:
         yield process
 
 
 @pytest.fixture
 def http(api, user):
-    with connect_to_api(api, user) as client:
+    base_url = f"http://127.0.0.1:{api.port}"
+    with httpx.Client(
+        base_url=base_url, headers=user.headers, timeout=30, trust_env=False
+    ) as client:
         yield client
 
 
@@ -68,7 +70,7 @@ def test_change_crosses_between_two_api_processes(http, factory, user, process_s
     guest = factory.create_guest(user, user.list_id)
 
     with (
-        create_api_process(process_settings, tmp_path) as other,
+        create_api_process(process_settings, tmp_path, port=find_free_port()) as other,
         open_socket(other, guest) as socket,
     ):
         put_item(http, user.list_id)

@@ -1,4 +1,4 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, Response
 
 from ripely.accounts.dependencies import CurrentUser
 from ripely.core.dependencies import DatabaseSession
@@ -13,10 +13,11 @@ router = APIRouter(prefix="/pantries/{containerId}/items", tags=["pantries"])
 @router.get("", response_model=PantryItemPage)
 def list_pantry_items(
     container_id: ContainerId, user: CurrentUser, session: DatabaseSession, since: Cursor = 0
-) -> items.Page:
-    return items.list_changes(
+) -> Response:
+    page = items.read_page_json(
         session, PANTRY_ITEMS, container_id=container_id, user_id=user.id, since=since
     )
+    return Response(page, media_type="application/json")
 
 
 @router.put("/{itemId}", response_model=PantryItemRecord)

@@ -1,7 +1,7 @@
 """Reading and writing the items of a container. docs/sync.md states the rules."""
 
+import json
 from datetime import datetime, timedelta
-from operator import itemgetter
 from typing import Any, TypedDict
 from uuid import UUID
 
@@ -26,12 +26,6 @@ class Record(TypedDict):
     item: dict[str, Any] | None
 
 
-class Page(TypedDict):
-    records: list[Record]
-    cursor: int
-    has_more: bool
-
-
 def create_item_record(item: dict[str, Any]) -> Record:
     return {"id": item["id"], "revision": item["revision"], "item": item}
 
@@ -40,32 +34,25 @@ def create_tombstone_record(item_id: UUID, revision: int) -> Record:
     return {"id": item_id, "revision": revision, "item": None}
 
 
-def list_changes(
+def read_page_json(
     session: Session, item_type: ItemType, *, container_id: UUID, user_id: UUID, since: int
-) -> Page:
-    """Return one page of the records whose revision is above `since`, oldest first."""
+) -> str:
+    """Return the JSON of one page of the records whose revision is above `since`."""
     container = get_access(
         session, kind=item_type.container_kind, container_id=container_id, user_id=user_id
     ).container
     parameters = {
         "container_id": container_id,
         "since": since,
-        # The upper bound hides writes that commit between the two statements.
+        # The cursor is this revision, so later writes belong to the next page.
         "until": container.revision,
         "limit": PAGE_SIZE + 1,
     }
-    connection = session.connection()
-    items = connection.execute(item_type.select_changes, parameters)
-    column_names = list(items.keys())
-    records = [create_item_record(dict(zip(column_names, row, strict=True))) for row in items.all()]
-    tombstones = connection.execute(statements.SELECT_TOMBSTONE_CHANGES, parameters).all()
-    records += [create_tombstone_record(row.id, row.revision) for row in tombstones]
-    records.sort(key=itemgetter("revision"))
-
-    has_more = len(records) > PAGE_SIZE
-    del records[PAGE_SIZE:]
-    cursor = records[-1]["revision"] if has_more else container.revision
-    return {"records": records, "cursor": cursor, "has_more": has_more}
+    rows = session.connection().execute(item_type.select_changes, parameters).all()
+    has_more = len(rows) > PAGE_SIZE
+    cursor = rows[PAGE_SIZE - 1].revision if has_more else container.revision
+    records = ",".join(record for _, record in rows[:PAGE_SIZE])
+    return f'{{"records":[{records}],"cursor":{cursor},"hasMore":{json.dumps(has_more)}}}'
 
 
 def find_record(

@@ -1,11 +1,29 @@
 """The SQL of the item routes.
 
-These routes carry most requests, so their statements are built once and return plain rows.
+These routes carry most requests, so their statements are built once and bypass the ORM, and
+PostgreSQL writes the JSON of a page.
 """
 
+from collections.abc import Mapping
 from typing import Any
 
-from sqlalchemy import Select, Table, bindparam, delete, select, update
+from pydantic.alias_generators import to_camel
+from sqlalchemy import (
+    ColumnElement,
+    CompoundSelect,
+    Select,
+    Table,
+    Text,
+    bindparam,
+    cast,
+    delete,
+    func,
+    literal_column,
+    null,
+    select,
+    union_all,
+    update,
+)
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import SQLModel
 
@@ -16,23 +34,12 @@ def get_table(row_class: type[SQLModel]) -> Table:
     return SQLModel.metadata.tables[str(row_class.__tablename__)]
 
 
-def build_changes_query(table: Table) -> Select[Any]:
-    return (
-        select(table)
-        .where(
-            table.c.container_id == bindparam("container_id"),
-            table.c.revision > bindparam("since"),
-            table.c.revision <= bindparam("until"),
-        )
-        .order_by(table.c.revision)
-        .limit(bindparam("limit"))
-    )
-
+# The format of `core.schemas.format_timestamp`.
+TIMESTAMP_FORMAT = 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'
 
 CONTAINERS = get_table(Container)
 TOMBSTONES = get_table(Tombstone)
 
-SELECT_TOMBSTONE_CHANGES = build_changes_query(TOMBSTONES)
 INSERT_TOMBSTONE = insert(TOMBSTONES)
 ADVANCE_CONTAINER = (
     update(CONTAINERS)
@@ -43,6 +50,42 @@ ADVANCE_CONTAINER = (
     )
     .returning(CONTAINERS.c.revision)
 )
+
+
+def build_json_object(values: Mapping[str, ColumnElement[Any]]) -> ColumnElement[Any]:
+    arguments: list[ColumnElement[Any]] = []
+    for name, value in values.items():
+        arguments += [literal_column(f"'{to_camel(name)}'"), value]
+    return func.json_build_object(*arguments)
+
+
+def select_changed_records(table: Table, item: ColumnElement[Any]) -> Select[Any, Any]:
+    record = build_json_object({"id": table.c.id, "revision": table.c.revision, "item": item})
+    return (
+        select(table.c.revision, cast(record, Text))
+        .where(
+            table.c.container_id == bindparam("container_id"),
+            table.c.revision > bindparam("since"),
+            table.c.revision <= bindparam("until"),
+        )
+        .order_by(table.c.revision)
+        .limit(bindparam("limit"))
+    )
+
+
+def build_changes_query(table: Table) -> CompoundSelect[Any, Any]:
+    """Select the revision and the JSON of each changed item and tombstone, oldest first."""
+    fields: dict[str, ColumnElement[Any]] = dict(table.c)
+    del fields["container_id"], fields["revision"]
+    fields["updated_at"] = func.to_char(func.timezone("UTC", table.c.updated_at), TIMESTAMP_FORMAT)
+    return (
+        union_all(
+            select_changed_records(table, build_json_object(fields)),
+            select_changed_records(TOMBSTONES, null()),
+        )
+        .order_by("revision")
+        .limit(bindparam("limit"))
+    )
 
 
 def build_record_query(table: Table) -> Select[Any]:

@@ -1,9 +1,9 @@
 import pytest
 
+from dev.processes import create_redis_process
 from ripely.core.errors import ApiError
 from ripely.core.rate_limits import HOUR, RateLimit
 from ripely.core.resources import create_resources
-from tests.processes import create_redis_process
 
 LIMIT = RateLimit("test", 1, HOUR)
 

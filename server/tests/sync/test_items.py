@@ -56,7 +56,7 @@ def test_put_returns_the_stored_record(api, user, item_id):
 
 
 def test_list_returns_what_put_returned(api, item_id):
-    record = api.put_item(item_id).json()
+    record = api.put_item(item_id, name='"卵" \\ 🥚', quantity=0.1, unit="kg").json()
 
     assert api.list_items().json() == {"records": [record], "cursor": 1, "hasMore": False}
 
