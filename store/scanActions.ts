@@ -164,7 +164,7 @@ export const dismissScan =
 export const restoreScans =
   (): AppThunk<Promise<void>> => async (dispatch, getState) => {
     const earlierScans = selectScans(getState());
-    const earlierDismissedIds = getState().dismissedJobs?.jobIds ?? [];
+    const earlierDismissedIds = getState().dismissedJobs.jobIds;
     const { data: jobs, error } = await dispatch(
       endpoints.listScanJobs.initiate(undefined, UNCACHED),
     );
@@ -180,7 +180,7 @@ export const restoreScans =
     earlierDismissedIds.filter(isListed).forEach(id => dispatch(deleteJob(id)));
 
     const knownJobIds = [
-      ...(getState().dismissedJobs?.jobIds ?? []),
+      ...getState().dismissedJobs.jobIds,
       ...selectScans(getState()).map(scan => scan.job?.id),
     ];
     const restoredScans = jobs

@@ -61,8 +61,8 @@ export function DraftCard({
       >
         <FoodTile foodId={draft.foodId} size={48} />
         <View className="flex-1">
-          <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-            <Typography variant="label" numberOfLines={2} className="shrink">
+          <View className="flex-row items-center gap-2">
+            <Typography variant="label" numberOfLines={3} className="flex-1">
               {draft.name}
             </Typography>
             {certainty && (

@@ -28,6 +28,8 @@ const VISIBLE_TRANSCRIPT_LENGTH = 90;
 
 const SHORT_WINDOW_HEIGHT = 700;
 
+const HOLD_DELAY_MS = 200;
+
 /** How far the finger may drift from the button without releasing it. */
 const PRESS_RETENTION_OFFSET = 300;
 
@@ -80,17 +82,17 @@ function MicrophoneButton({ dictation }: { dictation: Dictation }) {
   const { phase } = dictation;
   const isIdle = phase === 'idle';
   return (
-    <View className="items-center gap-3 pb-4">
+    <View className="items-center gap-3">
       <Pressable
         role="button"
         aria-label={t(isIdle ? 'capture.voice.start' : 'capture.voice.stop')}
-        accessibilityActions={[{ name: 'activate' }]}
-        onAccessibilityAction={dictation.handleActivate}
-        onPressIn={dictation.handlePressIn}
-        onPressOut={dictation.handlePressOut}
+        onPress={dictation.handleTap}
+        onLongPress={dictation.handleHold}
+        onPressOut={dictation.handleRelease}
+        delayLongPress={HOLD_DELAY_MS}
         pressRetentionOffset={PRESS_RETENTION_OFFSET}
         className={clsx(
-          'rounded-full p-6',
+          'rounded-full p-6 active:bg-primary-subtle',
           isIdle ? 'bg-surface-muted' : 'bg-primary-subtle',
         )}
       >
@@ -98,7 +100,7 @@ function MicrophoneButton({ dictation }: { dictation: Dictation }) {
           <Icon icon={Mic} size={38} color="on-primary" />
         </View>
       </Pressable>
-      <Typography color="foreground-muted" className="text-center">
+      <Typography color="foreground-muted" className="min-h-10 text-center">
         {t(`capture.voice.hint.${phase}`)}
       </Typography>
     </View>

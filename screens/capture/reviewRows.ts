@@ -107,18 +107,21 @@ export function createScanRows(
 ): ReviewRow[] {
   const purchaseDate = getPurchaseDate(job);
   const rows = job.draftItems
-    .map(({ confidence, sourceText, ...item }) =>
-      createRow(
-        createDraft(
-          { ...item, source, purchaseDate },
-          getFood(foodsById, item.foodId),
-        ),
+    .map(({ confidence, sourceText, ...item }) => {
+      const food = getFood(foodsById, item.foodId);
+      // Food seen in the fridge stays there, unless it does not keep in one, such as ice cream.
+      const location =
+        source === 'fridge' && food?.shelfLifeDays.fridge
+          ? 'fridge'
+          : undefined;
+      return createRow(
+        createDraft({ ...item, source, location, purchaseDate }, food),
         {
           certainty: confidence >= MIN_SURE_CONFIDENCE ? 'sure' : 'doubtful',
           sourceTexts: sourceText ? [sourceText] : [],
         },
-      ),
-    )
+      );
+    })
     .reduce(addRow, []);
   return [
     ...rows.filter(row => row.certainty === 'doubtful'),

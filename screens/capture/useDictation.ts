@@ -10,9 +10,6 @@ export const MAX_TRANSCRIPT_LENGTH = 2_000;
 /** Leaves room for the words that arrive while the recogniser stops. */
 const AUTO_STOP_LENGTH = MAX_TRANSCRIPT_LENGTH - 200;
 
-/** A shorter press is a tap, which keeps listening until the next one. */
-const MIN_HOLD_MS = 400;
-
 /** `holding` ends when the finger lifts, and `latched` at the next tap. */
 type DictationPhase = 'idle' | 'holding' | 'latched' | 'stopping';
 
@@ -28,7 +25,6 @@ export function useDictation(onComplete: (transcript: string) => void) {
   const [problem, setProblem] = useState<DictationProblem | null>(null);
   // The recogniser's callbacks outlive the render that created them.
   const phaseRef = useRef(phase);
-  const pressTimeRef = useRef(0);
 
   function setPhase(nextPhase: DictationPhase): void {
     phaseRef.current = nextPhase;
@@ -65,7 +61,6 @@ export function useDictation(onComplete: (transcript: string) => void) {
   }
 
   function start(initialPhase: DictationPhase): void {
-    pressTimeRef.current = Date.now();
     setPhase(initialPhase);
     setTranscript('');
     setProblem(null);
@@ -92,18 +87,13 @@ export function useDictation(onComplete: (transcript: string) => void) {
     transcript,
     problem,
     clearProblem: () => setProblem(null),
-    handlePressIn: () => toggle('holding'),
-    handlePressOut(): void {
-      if (phaseRef.current !== 'holding') {
-        return;
-      }
-      if (Date.now() - pressTimeRef.current < MIN_HOLD_MS) {
-        setPhase('latched');
-      } else {
+    /** Starts or stops listening. It is also how a screen reader, which cannot hold, dictates. */
+    handleTap: () => toggle('latched'),
+    handleHold: () => toggle('holding'),
+    handleRelease(): void {
+      if (phaseRef.current === 'holding') {
         void stop();
       }
     },
-    /** A screen reader cannot hold a button, so its activation starts or stops listening. */
-    handleActivate: () => toggle('latched'),
   };
 }

@@ -23,14 +23,18 @@
 /* Shown only at phone width, where the dev panel is hidden. */
 .viewfinder label {
   position: absolute;
-  top: calc(env(safe-area-inset-top) + 82px);
-  padding: 4px 12px;
+  top: calc(env(safe-area-inset-top) + 88px);
+  max-width: 56%;
+  display: flex;
+  align-items: center;
+  padding: 0 12px;
   border-radius: 16px;
   background: rgb(0 0 0 / 70%);
   color: #fff;
   font: 12px monospace;
 }
 .viewfinder select {
+  min-width: 0;
   min-height: 24px;
   margin-left: 6px;
   border: 0;
