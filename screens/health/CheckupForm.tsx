@@ -149,8 +149,16 @@ export function CheckupForm({
     navigation.goBack();
   });
 
+  // The footer repeats the first error, whose field may be scrolled out of view.
+  const { errors } = formState;
+  const invalidMeasure = MEASURES.find(measure => errors[measure]);
   const footerError =
-    formState.errors.root?.message ?? formState.errors.date?.message;
+    errors.root?.message ??
+    errors.date?.message ??
+    (invalidMeasure &&
+      t('health.form.checkField', {
+        name: t(`health.measure.${invalidMeasure}`),
+      }));
 
   return (
     <ScrollScreen

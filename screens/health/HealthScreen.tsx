@@ -47,6 +47,8 @@ export function HealthScreen({ navigation, route }: ScreenProps<'Health'>) {
   const { data: checkups, error, refetch } = useListCheckupsQuery();
   const pendingScans = usePendingScans(['checkup']);
   const [refreshing, setRefreshing] = useState(false);
+  const failure = isOnline ? error : OFFLINE_ERROR;
+  const isEmpty = !failure && checkups?.length === 0;
 
   const openPaywall = () =>
     navigation.navigate('Paywall', { reason: 'health' });
@@ -60,15 +62,13 @@ export function HealthScreen({ navigation, route }: ScreenProps<'Health'>) {
   }
 
   function renderContent() {
-    if (error || !isOnline) {
-      return (
-        <ErrorView error={isOnline ? error : OFFLINE_ERROR} onRetry={refetch} />
-      );
+    if (failure) {
+      return <ErrorView error={failure} onRetry={refetch} />;
     }
     if (!checkups) {
       return <HealthSkeleton />;
     }
-    if (checkups.length > 0) {
+    if (!isEmpty) {
       return (
         <>
           {!hasPremium && (
@@ -94,25 +94,13 @@ export function HealthScreen({ navigation, route }: ScreenProps<'Health'>) {
         tone="info"
         title={t('health.empty.title')}
         message={t('health.empty.message')}
-      >
-        <Button
-          icon={Plus}
-          label={t('health.add.title')}
-          onPress={startAdding}
-        />
-      </EmptyView>
+      />
     ) : (
       <EmptyView
         picture="red_heart"
         title={t('health.locked.title')}
         message={t('health.locked.message')}
-      >
-        <Button
-          icon={Lock}
-          label={t('health.locked.action')}
-          onPress={openPaywall}
-        />
-      </EmptyView>
+      />
     );
   }
 
@@ -132,6 +120,22 @@ export function HealthScreen({ navigation, route }: ScreenProps<'Health'>) {
             )
           }
         />
+      }
+      footer={
+        isEmpty &&
+        (hasPremium ? (
+          <Button
+            icon={Plus}
+            label={t('health.add.title')}
+            onPress={startAdding}
+          />
+        ) : (
+          <Button
+            icon={Lock}
+            label={t('health.locked.action')}
+            onPress={openPaywall}
+          />
+        ))
       }
       refresh={{ refreshing, onRefresh }}
     >

@@ -19,6 +19,9 @@ export function TrendSheet({
 
   return (
     <Sheet title={t(`health.metric.${trend.metric}`)} {...props}>
+      <Typography variant="caption" color="foreground-muted" className="-mt-3">
+        {t('health.disclaimer')}
+      </Typography>
       <Card className="p-4">
         <TrendChart trend={trend} height={110} />
       </Card>
@@ -33,13 +36,6 @@ export function TrendSheet({
           />
         ))}
       </RowGroup>
-      <Typography
-        variant="caption"
-        color="foreground-muted"
-        className="text-center"
-      >
-        {t('health.disclaimer')}
-      </Typography>
     </Sheet>
   );
 }

@@ -1,7 +1,11 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+
 import { useLanguage } from '../../hooks/useLanguage';
 import { useServices } from '../../hooks/useRuntime';
+import type { Language } from '../../services/api/generated';
 import type { CalendarDate } from '../../utils/dates';
-import { formatCalendarDate, formatNumber } from '../../utils/format';
+import { formatCalendarDate } from '../../utils/format';
+import { LANGUAGE_TAGS } from '../../utils/languages';
 import {
   convertToDisplayed,
   getRegionalUnits,
@@ -12,6 +16,12 @@ import { METRIC_MEASURES, type Metric, type TrendPoint } from './trends';
 
 const MISSING_VALUE = '–';
 
+/** Keeps trailing zeros, as a laboratory prints them: 1.40 g/L, 6.0 %. */
+const getFixedFormat = weakMapMemoize(
+  (language: Language, minimumFractionDigits: number) =>
+    new Intl.NumberFormat(LANGUAGE_TAGS[language], { minimumFractionDigits }),
+);
+
 /** Returns formatters for the user's language and the units of the phone's region. */
 export function useLabFormat() {
   const language = useLanguage();
@@ -20,7 +30,9 @@ export function useLabFormat() {
   const formatValue = (measure: Measure, value: number | null) =>
     value === null
       ? MISSING_VALUE
-      : formatNumber(convertToDisplayed(measure, value, units), language);
+      : getFixedFormat(language, getScale(measure, units).decimalCount).format(
+          convertToDisplayed(measure, value, units),
+        );
 
   return {
     units,

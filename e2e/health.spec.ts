@@ -1,0 +1,223 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Page } from '@playwright/test';
+
+import type { Checkup, CheckupInput } from '../services/api/generated';
+import type { ApiClient, TestUser } from './support/api';
+import { expect, test } from './support/fixtures';
+import {
+  getButton,
+  getField,
+  getText,
+  openTab,
+  setPanelSetting,
+} from './support/phone';
+import { addFamilyMember, createFamily } from './support/sharing';
+
+const DISCLAIMER = /^Ripely is not a medical device/;
+const CHECKUP: CheckupInput = {
+  date: '2025-11-12',
+  values: { systolic: 138, diastolic: 88, ldl: 128 },
+};
+
+const setPremiumExpiry = (api: ApiClient, user: TestUser, expiresAt: string) =>
+  api.send(user, 'POST', '/subscription/purchases', {
+    receipt: JSON.stringify({
+      purchaseId: user.uid,
+      tier: 'premium',
+      expiresAt,
+    }),
+  });
+
+async function createPremiumUser(
+  api: ApiClient,
+  checkups: CheckupInput[] = [],
+): Promise<TestUser> {
+  const user = await api.signUp();
+  await setPremiumExpiry(api, user, '2100-01-01T00:00:00Z');
+  for (const checkup of checkups) {
+    await api.send(user, 'PUT', `/checkups/${randomUUID()}`, checkup);
+  }
+  return user;
+}
+
+const listCheckups = (api: ApiClient, user: TestUser) =>
+  api.send<Checkup[]>(user, 'GET', '/checkups');
+
+async function openHealth(page: Page): Promise<Page> {
+  await openTab(page, 'You');
+  await getButton(page, /^Health/).click();
+  return page;
+}
+
+async function startAdding(page: Page, option: RegExp): Promise<void> {
+  await getButton(page, 'Add a checkup').first().click();
+  await getButton(page, option).click();
+}
+
+async function choosePdf(
+  page: Page,
+  file: string | { name: string; mimeType: string; buffer: Buffer },
+): Promise<void> {
+  const fileChooser = page.waitForEvent('filechooser');
+  await startAdding(page, /^Choose a PDF/);
+  await (await fileChooser).setFiles(file);
+}
+
+test("acceptance 10: a member's checkup is not visible to another member", async ({
+  api,
+  openPhone,
+}) => {
+  const owner = await api.signUp();
+  const member = await addFamilyMember(api, await createFamily(api, owner));
+  const memberPage = await openHealth(await openPhone(member));
+
+  await startAdding(memberPage, /^Enter by hand/);
+  await getField(memberPage, 'Systolic').fill('138');
+  await getField(memberPage, 'Diastolic').fill('88');
+  await getButton(memberPage, 'Save').click();
+  await expect(getText(memberPage, '138/88')).toBeVisible();
+  const ownerPage = await openHealth(await openPhone(owner));
+
+  await expect(getText(ownerPage, 'No checkups yet')).toBeVisible();
+});
+
+test('a PDF is read by the worker, corrected and saved', async ({
+  api,
+  openPhone,
+}) => {
+  const user = await createPremiumUser(api);
+  const page = await openHealth(await openPhone(user));
+
+  await choosePdf(page, 'dev/samples/checkup.pdf');
+  await expect(getField(page, 'LDL cholesterol')).toHaveValue('124', {
+    timeout: 60_000,
+  });
+  await getField(page, 'LDL cholesterol').fill('125');
+  await getButton(page, 'Save').click();
+
+  await expect(getText(page, '7 values · PDF')).toBeVisible();
+  await expect(getText(page, 'Ready to review')).toBeHidden();
+  expect(await listCheckups(api, user)).toMatchObject([
+    { date: '2026-12-08', values: { systolic: 134, hba1c: 5.5, ldl: 125 } },
+  ]);
+});
+
+test('a photo waits for review after a restart, and leaves no value on the phone', async ({
+  api,
+  openPhone,
+}) => {
+  const user = await createPremiumUser(api, [CHECKUP]);
+  const page = await openHealth(await openPhone(user));
+  await setPanelSetting(page, 'Camera sees', 'checkup.jpg');
+  await startAdding(page, /^Take a photo/);
+  await getButton(page, 'Take photo').click();
+  await expect(getText(page, '7 values found')).toBeVisible({
+    timeout: 60_000,
+  });
+
+  await page.reload();
+  await getButton(await openHealth(page), /Ready to review/).click();
+
+  await expect(getField(page, 'Systolic')).toHaveValue('142');
+  expect(
+    JSON.stringify(await page.context().storageState({ indexedDB: true })),
+  ).not.toContain('systolic');
+});
+
+test('a damaged PDF is refused by its cause, and another can be chosen', async ({
+  api,
+  openPhone,
+}) => {
+  const page = await openHealth(await openPhone(await createPremiumUser(api)));
+
+  await choosePdf(page, {
+    name: 'report.pdf',
+    mimeType: 'application/pdf',
+    buffer: Buffer.from('%PDF-1.7'),
+  });
+  await expect(getText(page, /^That file is damaged/)).toBeVisible();
+  await getButton(page, 'Try again').click();
+
+  await expect(getButton(page, /^Choose a PDF/)).toBeVisible();
+});
+
+test('a value in the wrong unit is refused until the unit is changed', async ({
+  api,
+  openPhone,
+}) => {
+  const user = await createPremiumUser(api);
+  const page = await openHealth(await openPhone(user));
+  await startAdding(page, /^Enter by hand/);
+
+  await getField(page, 'Fasting glucose').fill('5,4');
+  await getButton(page, 'Save').click();
+  await expect(getText(page, 'Enter 30 to 700 mg/dL.')).toBeVisible();
+  await page.getByRole('radio', { name: 'mmol/L' }).click();
+  await getButton(page, 'Save').click();
+
+  await expect(getButton(page, 'Glucose: 97 mg/dL')).toBeVisible();
+});
+
+test("values are shown in the units of the phone's region", async ({
+  api,
+  openPhone,
+}) => {
+  const user = await createPremiumUser(api, [CHECKUP]);
+
+  const page = await openHealth(await openPhone(user, { locale: 'en-CA' }));
+
+  await expect(getButton(page, 'LDL: 3.31 mmol/L')).toBeVisible();
+});
+
+test('an edit that failed offline is kept and saved later', async ({
+  api,
+  openPhone,
+}) => {
+  const page = await openHealth(
+    await openPhone(await createPremiumUser(api, [CHECKUP])),
+  );
+  await getButton(page, /3 values/).click();
+  await getButton(page, 'Edit').click();
+  await getField(page, 'HDL cholesterol').fill('58');
+
+  await setPanelSetting(page, 'Network', 'offline');
+  await getButton(page, 'Save').click();
+  await expect(getText(page, 'Needs connection')).toBeVisible();
+  await setPanelSetting(page, 'Network', 'online');
+  await getButton(page, 'Save').click();
+
+  await expect(getText(page, '58')).toBeVisible();
+});
+
+test('a checkup can be deleted after the plan has lapsed', async ({
+  api,
+  openPhone,
+}) => {
+  const user = await createPremiumUser(api, [CHECKUP]);
+  await setPremiumExpiry(api, user, '2020-01-01T00:00:00Z');
+  const page = await openHealth(await openPhone(user));
+
+  await getButton(page, /3 values/).click();
+  await getButton(page, 'Delete').click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: 'Delete' })
+    .click();
+
+  await expect(getText(page, 'Recipes that suit your checkup')).toBeVisible();
+  expect(await listCheckups(api, user)).toEqual([]);
+});
+
+test('offline, Health shows "Needs connection" under the disclaimer', async ({
+  api,
+  openPhone,
+}) => {
+  const page = await openPhone(await createPremiumUser(api, [CHECKUP]));
+  await setPanelSetting(page, 'Network', 'offline');
+
+  await openHealth(page);
+
+  await expect(getText(page, 'Needs connection')).toBeVisible();
+  await expect(getText(page, DISCLAIMER)).toBeVisible();
+});
