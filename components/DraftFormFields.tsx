@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
@@ -98,7 +98,13 @@ function ExpiryField({ draftForm }: { draftForm: DraftForm }) {
   );
 }
 
-export function DraftFormFields({ draftForm }: { draftForm: DraftForm }) {
+interface DraftFormFieldsProps {
+  draftForm: DraftForm;
+  /** Replaces the food's picture, so that every field still fits on the screen. */
+  notice?: ReactNode;
+}
+
+export function DraftFormFields({ draftForm, notice }: DraftFormFieldsProps) {
   const { t } = useTranslation();
   const { control } = draftForm.form;
   const [foodId, unit, location] = useWatch({
@@ -107,9 +113,11 @@ export function DraftFormFields({ draftForm }: { draftForm: DraftForm }) {
   });
   return (
     <>
-      <View className="items-center">
-        <FoodTile foodId={foodId} size={80} />
-      </View>
+      {notice ?? (
+        <View className="items-center">
+          <FoodTile foodId={foodId} size={80} />
+        </View>
+      )}
       <NameField draftForm={draftForm} />
       <View className="flex-row gap-3">
         <QuantityField

@@ -58,6 +58,27 @@ export function NewItemForm({
     onAddAnother(draft.name);
   });
 
+  function renderNotice() {
+    if (previousName) {
+      return (
+        <Notice
+          icon={Check}
+          tone="success"
+          message={t('pantry.toast.added', { name: previousName })}
+        />
+      );
+    }
+    if (initialDraft.source === 'barcode') {
+      return (
+        <Notice
+          icon={ScanBarcode}
+          tone="info"
+          message={t('capture.barcode.notFound')}
+        />
+      );
+    }
+  }
+
   return (
     <ScrollScreen
       header={<TopBar title={t('pantry.form.addTitle')} />}
@@ -77,21 +98,7 @@ export function NewItemForm({
         </View>
       }
     >
-      {previousName && (
-        <Notice
-          icon={Check}
-          tone="success"
-          message={t('pantry.toast.added', { name: previousName })}
-        />
-      )}
-      {initialDraft.source === 'barcode' && (
-        <Notice
-          icon={ScanBarcode}
-          tone="info"
-          message={t('capture.barcode.notFound')}
-        />
-      )}
-      <DraftFormFields draftForm={draftForm} />
+      <DraftFormFields draftForm={draftForm} notice={renderNotice()} />
       <SharedBadge containerId={pantryId} />
       <DiscardGuard
         hasUnsavedChanges={draftForm.form.formState.isDirty}
