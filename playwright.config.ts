@@ -20,6 +20,11 @@ const serverOptions = {
 
 export default defineConfig({
   testDir: 'e2e',
+  projects: [
+    { name: 'e2e', testMatch: '*.spec.ts' },
+    { name: 'screenshots', testMatch: '*.capture.ts', timeout: 900_000 },
+    { name: 'benchmark', testMatch: '*.benchmark.ts', timeout: 900_000 },
+  ],
   outputDir: E2E_OUTPUT_DIRECTORY,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
