@@ -32,8 +32,8 @@ interface SwipeRowProps extends Pick<
   /** Revealed by a left swipe and offered to screen readers. Each one removes the row. */
   actions: SwipeAction[];
   onPress(): void;
-  /** A control over the row's right end. It is a sibling of the row, so screen readers reach it. */
-  trailing?: ReactNode;
+  /** A button over the row's right end. It is a sibling of the row, so screen readers reach it. */
+  accessory?: { icon: LucideIcon; label: string; onPress(): void };
   children: ReactNode;
 }
 
@@ -41,7 +41,7 @@ export function SwipeRow({
   itemId,
   actions,
   onPress,
-  trailing,
+  accessory,
   children,
   ...accessibilityProps
 }: SwipeRowProps) {
@@ -113,10 +113,14 @@ export function SwipeRow({
             {children}
           </View>
         </Pressable>
-        {trailing && (
-          <View className="absolute inset-y-0 right-2 justify-center">
-            {trailing}
-          </View>
+        {accessory && (
+          <Touchable
+            aria-label={accessory.label}
+            onPress={() => !isSwipedRef.current && accessory.onPress()}
+            className="absolute inset-y-0 right-2 w-touch items-center justify-center"
+          >
+            <Icon icon={accessory.icon} size={16} color="foreground-muted" />
+          </Touchable>
         )}
       </Swipeable>
     </Animated.View>

@@ -31,7 +31,7 @@ export const submitStoreReceipt =
     }
   };
 
-export type RestoreOutcome = 'restored' | 'nothingToRestore' | 'unavailable';
+type RestoreOutcome = 'restored' | 'nothingToRestore' | 'unavailable';
 
 /** A refused receipt does not block the others. It rejects the call only if none gave a plan. */
 export const restorePurchases =

@@ -1,6 +1,6 @@
 import { z } from 'zod/mini';
 
-export const INVITE_CODE_LENGTH = 6;
+const INVITE_CODE_LENGTH = 6;
 
 /** Accepts a code as typed: case, width, spaces and dashes are ignored. */
 export const inviteCodeSchema = z.string().check(

@@ -3,7 +3,7 @@ import Info from 'lucide-react-native/icons/info';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '../../components/Button';
@@ -23,6 +23,9 @@ import { PurchaseSuccess } from './PurchaseSuccess';
 import { useOffers } from './useOffers';
 import { usePurchases, type PurchaseOutcome } from './usePurchases';
 
+/** Below this height the offers come before the benefits, so that a price is always in view. */
+const SHORT_SCREEN_HEIGHT = 700;
+
 interface FooterLinkProps {
   label: string;
   isDisabled?: boolean;
@@ -34,7 +37,7 @@ function FooterLink({ label, isDisabled, onPress }: FooterLinkProps) {
     <Touchable
       disabled={isDisabled}
       onPress={onPress}
-      className="min-h-touch min-w-touch shrink justify-center"
+      className="min-h-touch min-w-touch justify-center"
     >
       <Typography
         variant="caption"
@@ -50,6 +53,7 @@ function FooterLink({ label, isDisabled, onPress }: FooterLinkProps) {
 export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
   const { t } = useTranslation();
   const { reason } = route.params;
+  const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
   const topInset = useSafeAreaInsets().top;
   const { tier } = useAppSelector(selectProfile);
   const { status, offers, loadOffers } = useOffers();
@@ -97,12 +101,12 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
           onPress={navigation.goBack}
         />
       )}
-      <View className="-my-1 flex-row justify-center gap-4">
+      <View className="-my-1 flex-row flex-wrap justify-center gap-x-4">
         <FooterLink
           label={t(
             pendingAction === 'restore'
               ? 'paywall.restoring'
-              : 'paywall.restore',
+              : 'paywall.restoreLink',
           )}
           isDisabled={pendingAction !== null}
           onPress={() => showOutcome(restore())}
@@ -122,7 +126,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
     <View className="flex-1">
       <ScrollScreen footer={footer}>
         <PaywallHeader reason={reason} />
-        <PlanBenefits />
+        {!isShortScreen && <PlanBenefits />}
         {status === 'loading' && (
           <Skeleton>
             <SkeletonBlock className="h-16" />
@@ -158,6 +162,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
             </Typography>
           </>
         )}
+        {isShortScreen && <PlanBenefits />}
       </ScrollScreen>
       <View className="absolute right-page mt-2" style={{ top: topInset }}>
         <IconButton

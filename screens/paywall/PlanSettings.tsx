@@ -64,7 +64,6 @@ export function PlanSettings() {
           leading={<IconTile icon={Sparkles} tone="primary" />}
           title={t(`paywall.plan.${tier}`)}
           subtitle={summary}
-          value={tier === 'family' ? undefined : t('paywall.plan.upgrade')}
           onPress={tier === 'family' ? undefined : openPaywall}
         />
         <ListRow

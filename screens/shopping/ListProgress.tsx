@@ -48,7 +48,7 @@ export function ListProgress({
           <Badge
             tone="info"
             icon={Users}
-            label={t('shopping.sharedWith', { count: list.members.length - 1 })}
+            label={t('settings.people', { count: list.members.length })}
           />
         )}
         {groups.length > 0 && (

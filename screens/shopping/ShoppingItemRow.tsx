@@ -7,9 +7,8 @@ import { shallowEqual } from 'react-redux';
 
 import { Avatar } from '../../components/Avatar';
 import { FoodPicture } from '../../components/FoodPicture';
-import { Icon } from '../../components/Icon';
+import { Picture } from '../../components/Picture';
 import { SwipeRow, type SwipeAction } from '../../components/SwipeRow';
-import { Touchable } from '../../components/Touchable';
 import { Typography } from '../../components/Typography';
 import { UnsentMark } from '../../components/UnsentMark';
 import { useFormat } from '../../hooks/useFormat';
@@ -94,15 +93,11 @@ function ShoppingItemRowContent({
     backgroundClass: 'bg-danger',
     onPress: () => deleteGroup(group),
   };
-  const editButton = (
-    <Touchable
-      aria-label={t('shopping.editLabel', { name })}
-      onPress={() => onEdit(group)}
-      className="h-touch w-touch items-center justify-center"
-    >
-      <Icon icon={Pencil} size={16} color="foreground-muted" />
-    </Touchable>
-  );
+  const editAction = {
+    label: t('shopping.editLabel', { name }),
+    icon: Pencil,
+    onPress: () => onEdit(group),
+  };
 
   return (
     <SwipeRow
@@ -111,16 +106,20 @@ function ShoppingItemRowContent({
       aria-checked={isChecked}
       aria-label={[name, ...details, authorLabel].filter(Boolean).join(', ')}
       actions={isReadOnly ? [] : [deleteAction]}
-      trailing={!isReadOnly && editButton}
+      accessory={isReadOnly ? undefined : editAction}
       onPress={toggle}
     >
       <Checkmark key={id} isChecked={isChecked} />
-      <FoodPicture foodId={foodId} size={32} />
+      {foodId === null ? (
+        <Picture name="shopping_bags" size={32} />
+      ) : (
+        <FoodPicture foodId={foodId} size={32} />
+      )}
       <View className="flex-1">
         <Typography
           variant="label"
           color={isChecked ? 'foreground-muted' : 'foreground'}
-          numberOfLines={2}
+          numberOfLines={3}
           className={isChecked ? 'line-through' : 'no-underline'}
         >
           {name}

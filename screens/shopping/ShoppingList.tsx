@@ -61,12 +61,13 @@ export function ShoppingList({
 
   const renderHeading = (heading: Heading) =>
     heading === 'basket' ? (
-      <View className="min-h-touch flex-row flex-wrap items-center justify-between gap-x-3 px-page pt-2">
+      <View className="min-h-touch flex-row items-center justify-between gap-3 px-page pt-2">
         <GroupLabel label={t('shopping.basket')} />
         {canEmptyBasket && (
           <TextButton
             label={t('shopping.moveAll', { count: basket.length })}
             onPress={() => moveToPantry(basket.flat())}
+            className="shrink"
           />
         )}
       </View>
