@@ -1,5 +1,5 @@
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, ScrollView, View } from 'react-native';
 
@@ -9,6 +9,7 @@ import { Screen } from '../../components/Screen';
 import { Sheet } from '../../components/Sheet';
 import { TopBar } from '../../components/TopBar';
 import { Typography } from '../../components/Typography';
+import { useServices } from '../../hooks/useRuntime';
 import type { ScreenProps } from '../../navigation/types';
 import { IngredientList } from './IngredientList';
 import { RecipeScene } from './RecipeScene';
@@ -38,9 +39,15 @@ function StepProgress({
 export function CookingScreen({ navigation, route }: ScreenProps<'Cooking'>) {
   const { recipe, servings } = route.params;
   const { t } = useTranslation();
+  const { system } = useServices();
   const [stepIndex, setStepIndex] = useState(0);
   const [isIngredientSheetOpen, setIsIngredientSheetOpen] = useState(false);
   const stepCount = recipe.steps.length;
+
+  useEffect(() => {
+    system.setKeepAwake(true);
+    return () => system.setKeepAwake(false);
+  }, [system]);
 
   function showStep(index: number): void {
     setStepIndex(index);

@@ -119,7 +119,7 @@ export function DeductionRow({ deduction, onChange }: DeductionRowProps) {
           amount: amountText,
         })}
         onPress={() => setIsEditing(true)}
-        className="min-h-touch min-w-16 max-w-28 justify-center rounded-input bg-surface-muted px-3"
+        className="min-h-touch min-w-16 max-w-20 justify-center rounded-input bg-surface-muted px-1.5"
       >
         <Typography
           variant="captionStrong"

@@ -87,7 +87,7 @@ export function RecipeDetailScreen({
     <ScrollScreen isFullBleed header={header} footer={footer}>
       <RecipeScene
         recipe={recipe}
-        height={148}
+        height={160}
         className="-mx-page -mt-4 pb-1"
       />
       <View className="gap-2">

@@ -26,6 +26,7 @@ MIN_MEAL_KCAL = 150
 # Per multiple of a limited nutrient's target, and again per multiple beyond the target.
 NUTRIENT_PENALTY = 0.7
 EXCESS_NUTRIENT_PENALTY = 3.0
+MISSED_TARGET_PENALTY = 0.7
 RECENT_SUGGESTION_PENALTY = 3.0
 SAME_DISH_TYPE_PENALTY = 1.0
 SAME_MAIN_FOOD_PENALTY = 1.0
@@ -115,9 +116,8 @@ def _score_expiry(ingredient: AdaptedIngredient, servings: int) -> float:
 
 def _score_nutrient(note: NutrientNote) -> float:
     target_multiple = note.grams / note.target_grams
-    return NUTRIENT_PENALTY * target_multiple + EXCESS_NUTRIENT_PENALTY * max(
-        0, target_multiple - 1
-    )
+    excess_penalty = MISSED_TARGET_PENALTY + EXCESS_NUTRIENT_PENALTY * (target_multiple - 1)
+    return NUTRIENT_PENALTY * target_multiple + (0 if note.meets_target else excess_penalty)
 
 
 def _score_purchases(recipe: AdaptedRecipe) -> float:
