@@ -6,20 +6,22 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { z } from 'zod/mini';
 
-import { Button } from '../../components/Button';
 import { EmailField } from '../../components/EmailField';
-import { FieldError } from '../../components/Field';
 import { Notice } from '../../components/Notice';
 import { PasswordField } from '../../components/PasswordField';
 import { PictureScene } from '../../components/PictureScene';
 import { ScrollScreen } from '../../components/Screen';
 import { TextButton } from '../../components/TextButton';
 import { Typography } from '../../components/Typography';
+import { useShowFormError } from '../../hooks/useShowFormError';
 import { useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/types';
 import { useLogInMutation } from '../../services/api/generated';
 import { currentPasswordSchema, emailSchema } from '../../utils/validation';
-import { useAuthentication } from './useAuthentication';
+import { LegalLinks } from './LegalLinks';
+import { SocialSignInButtons } from './SocialSignInButtons';
+import { SubmitButton } from './SubmitButton';
+import { useStartSession } from './useStartSession';
 
 const schema = z.object({
   email: emailSchema,
@@ -33,13 +35,15 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
     state => state.session.status === 'expired',
   );
   const [logIn] = useLogInMutation();
-  const { authenticate, errorMessage } = useAuthentication();
-  const { control, handleSubmit, setFocus, formState } = useForm({
-    resolver: zodResolver(schema),
-    defaultValues: { email: '', password: '' },
-  });
+  const startSession = useStartSession();
+  const { control, getValues, handleSubmit, setError, setFocus, formState } =
+    useForm({
+      resolver: zodResolver(schema),
+      defaultValues: { email: '', password: '' },
+    });
+  const showError = useShowFormError(setError);
   const submit = handleSubmit(logInRequest =>
-    authenticate(logIn({ logInRequest }).unwrap()),
+    logIn({ logInRequest }).unwrap().then(startSession).catch(showError),
   );
 
   return (
@@ -48,7 +52,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         picture="tomato"
         sidePictures={['carrot', 'avocado', 'broccoli', 'lemon']}
         tone="primary"
-        height={200}
+        height={148}
         topInset={insets.top}
         className="-mx-page"
       />
@@ -79,19 +83,27 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         returnKeyType="go"
         onSubmitEditing={() => submit()}
       />
-      {errorMessage && <FieldError message={errorMessage} />}
-      <Button
+      <TextButton
+        label={t('auth.forgot.link')}
+        onPress={() =>
+          navigation.navigate('ForgotPassword', { email: getValues('email') })
+        }
+        className="-my-4 self-end"
+      />
+      <SubmitButton
         label={t('auth.signIn')}
-        isLoading={formState.isSubmitting}
+        formState={formState}
         onPress={submit}
       />
-      <View className="flex-row flex-wrap items-center justify-center gap-x-1">
+      <SocialSignInButtons />
+      <View className="-my-3 flex-row flex-wrap items-center justify-center gap-x-1">
         <Typography color="foreground-muted">{t('auth.newHere')}</Typography>
         <TextButton
           label={t('auth.createAccount')}
           onPress={() => navigation.navigate('SignUp')}
         />
       </View>
+      <LegalLinks />
     </ScrollScreen>
   );
 }

@@ -5,9 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { z } from 'zod/mini';
 
-import { Button } from '../../components/Button';
 import { EmailField } from '../../components/EmailField';
-import { FieldError } from '../../components/Field';
 import { PasswordField } from '../../components/PasswordField';
 import { PictureScene } from '../../components/PictureScene';
 import { ScrollScreen } from '../../components/Screen';
@@ -15,13 +13,16 @@ import { TextField } from '../../components/TextField';
 import { TopBar } from '../../components/TopBar';
 import { Typography } from '../../components/Typography';
 import { useLanguage } from '../../hooks/useLanguage';
+import { useShowFormError } from '../../hooks/useShowFormError';
 import { useSignUpMutation } from '../../services/api/generated';
 import {
   emailSchema,
   nameSchema,
   newPasswordSchema,
 } from '../../utils/validation';
-import { useAuthentication } from './useAuthentication';
+import { LegalLinks } from './LegalLinks';
+import { SubmitButton } from './SubmitButton';
+import { useStartSession } from './useStartSession';
 
 const schema = z.object({
   displayName: nameSchema,
@@ -33,13 +34,17 @@ export function SignUpScreen() {
   const { t } = useTranslation();
   const language = useLanguage();
   const [signUp] = useSignUpMutation();
-  const { authenticate, errorMessage } = useAuthentication();
-  const { control, handleSubmit, setFocus, formState } = useForm({
+  const startSession = useStartSession();
+  const { control, handleSubmit, setError, setFocus, formState } = useForm({
     resolver: zodResolver(schema),
     defaultValues: { displayName: '', email: '', password: '' },
   });
+  const showError = useShowFormError(setError, { email_taken: 'email' });
   const submit = handleSubmit(values =>
-    authenticate(signUp({ signUpRequest: { ...values, language } }).unwrap()),
+    signUp({ signUpRequest: { ...values, language } })
+      .unwrap()
+      .then(startSession)
+      .catch(showError),
   );
 
   return (
@@ -90,12 +95,12 @@ export function SignUpScreen() {
         returnKeyType="go"
         onSubmitEditing={() => submit()}
       />
-      {errorMessage && <FieldError message={errorMessage} />}
-      <Button
+      <SubmitButton
         label={t('auth.signUp')}
-        isLoading={formState.isSubmitting}
+        formState={formState}
         onPress={submit}
       />
+      <LegalLinks />
     </ScrollScreen>
   );
 }

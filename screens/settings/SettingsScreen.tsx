@@ -1,6 +1,5 @@
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Users from 'lucide-react-native/icons/users';
-import WheatOff from 'lucide-react-native/icons/wheat-off';
 import { useTranslation } from 'react-i18next';
 
 import { RowGroup } from '../../components/Card';
@@ -14,11 +13,16 @@ import { useServices } from '../../hooks/useRuntime';
 import { useAppSelector } from '../../hooks/useStore';
 import type { TabScreenProps } from '../../navigation/types';
 import { selectContainer, selectPantryId } from '../../store/account';
+import { AboutSettings } from '../account/AboutSettings';
+import { AccountSettings } from '../account/AccountSettings';
+import { ExportDataRow } from '../account/ExportDataRow';
+import { VerifyEmailRow } from '../account/VerifyEmailRow';
 import { PlanSettings } from '../paywall/PlanSettings';
+import { FoodsToAvoidRow } from '../recipes/FoodsToAvoidRow';
+import { FoodSavedRow } from '../savings/FoodSavedRow';
 import { LanguageRow } from './LanguageRow';
 import { ProfileCard } from './ProfileCard';
 import { ReminderSettings } from './ReminderSettings';
-import { SignOutRow } from './SignOutRow';
 
 export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>) {
   const { t } = useTranslation();
@@ -34,6 +38,7 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>) {
   return (
     <ScrollScreen header={<PageHeader title={t('settings.title')} />}>
       <ProfileCard />
+      <VerifyEmailRow />
       <RowGroup>
         <ListRow
           leading={<IconTile icon={Users} tone="info" />}
@@ -46,24 +51,19 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>) {
           title={t('settings.health')}
           onPress={() => navigation.navigate('Health')}
         />
+        <FoodSavedRow />
       </RowGroup>
       <ReminderSettings />
       <LabelledGroup label={t('settings.preferences')}>
         <RowGroup>
           <LanguageRow />
-          <ListRow
-            leading={<IconTile icon={WheatOff} tone="primary" />}
-            title={t('settings.foodsToAvoid')}
-            onPress={() => navigation.navigate('FoodsToAvoid')}
-          />
+          <FoodsToAvoidRow />
+          <ExportDataRow />
         </RowGroup>
       </LabelledGroup>
       <PlanSettings />
-      <LabelledGroup label={t('settings.account')}>
-        <RowGroup>
-          <SignOutRow />
-        </RowGroup>
-      </LabelledGroup>
+      <AboutSettings />
+      <AccountSettings />
       <Typography
         variant="caption"
         color="foreground-muted"

@@ -1,6 +1,45 @@
 import type { SocialSignIn } from '../../../services/types';
+import { network } from './network';
+import { createPanelSetting } from './panelSetting';
 
+export const SIGN_IN_OUTCOMES = [
+  'succeeds',
+  'cancelled',
+  'fails',
+  'invalid token',
+] as const;
+
+export const signInOutcome = createPanelSetting<
+  (typeof SIGN_IN_OUTCOMES)[number]
+>('signInOutcome', 'succeeds');
+export const identityEmail = createPanelSetting<string>(
+  'identityEmail',
+  'social@example.com',
+);
+export const identityName = createPanelSetting<string>('identityName', 'Sam');
+
+/** The dev server signs the tokens with a local key, and verifies them as it does real ones. */
 export const socialSignIn: SocialSignIn = {
-  providers: [],
-  signIn: async () => null,
+  providers: ['apple', 'google'],
+  async signIn(provider) {
+    const outcome = signInOutcome.get();
+    if (outcome === 'cancelled') {
+      return null;
+    }
+    if (outcome === 'fails') {
+      throw new Error(`Simulated sign-in failure: provider=${provider}`);
+    }
+    // As on the phone, only Apple's library uses a nonce.
+    const nonce = provider === 'apple' ? crypto.randomUUID() : null;
+    const displayName = identityName.get() || null;
+    const response = await fetch(`${network.apiUrl}/dev/identity-tokens`, {
+      method: 'POST',
+      headers: { 'Content-Type': 'application/json' },
+      body: JSON.stringify({ provider, email: identityEmail.get(), nonce }),
+    });
+    const { identityToken } = await response.json();
+    const idToken =
+      outcome === 'invalid token' ? identityToken.slice(0, -8) : identityToken;
+    return { idToken, nonce, displayName };
+  },
 };

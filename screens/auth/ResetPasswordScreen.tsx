@@ -1,0 +1,81 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod/mini';
+
+import { PasswordField } from '../../components/PasswordField';
+import { ScrollScreen } from '../../components/Screen';
+import { TopBar } from '../../components/TopBar';
+import { useShowFormError } from '../../hooks/useShowFormError';
+import type { ScreenProps } from '../../navigation/types';
+import {
+  useRequestPasswordResetMutation,
+  useResetPasswordMutation,
+} from '../../services/api/generated';
+import { newPasswordSchema } from '../../utils/validation';
+import { FormIntro } from './FormIntro';
+import { mailedCodeSchema } from './mailedCode';
+import { MailedCodeField } from './MailedCodeField';
+import { ResendCodeButton } from './ResendCodeButton';
+import { SubmitButton } from './SubmitButton';
+import { useStartSession } from './useStartSession';
+
+const schema = z.object({
+  code: mailedCodeSchema,
+  password: newPasswordSchema,
+});
+
+export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>) {
+  const { email } = route.params;
+  const { t } = useTranslation();
+  const [requestReset] = useRequestPasswordResetMutation();
+  const [resetPassword] = useResetPasswordMutation();
+  const startSession = useStartSession();
+  const { control, handleSubmit, setError, setFocus, formState } = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: { code: '', password: '' },
+  });
+  const showError = useShowFormError(setError, { invalid_code: 'code' });
+  const submit = handleSubmit(values =>
+    resetPassword({ passwordResetConfirmation: { email, ...values } })
+      .unwrap()
+      .then(startSession)
+      .catch(showError),
+  );
+
+  return (
+    <ScrollScreen header={<TopBar />}>
+      <FormIntro
+        picture="envelope"
+        title={t('auth.reset.title')}
+        message={t('auth.reset.message', { email })}
+      />
+      <MailedCodeField
+        control={control}
+        name="code"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('password')}
+      />
+      <PasswordField
+        control={control}
+        name="password"
+        label={t('auth.reset.password')}
+        hint={t('auth.reset.passwordHint')}
+        autoComplete="new-password"
+        returnKeyType="go"
+        onSubmitEditing={() => submit()}
+      />
+      <SubmitButton
+        label={t('auth.reset.submit')}
+        formState={formState}
+        onPress={submit}
+      />
+      <ResendCodeButton
+        onSend={() =>
+          requestReset({ passwordResetRequest: { email } }).unwrap()
+        }
+      />
+    </ScrollScreen>
+  );
+}
