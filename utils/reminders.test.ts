@@ -45,6 +45,17 @@ test('a delivered reminder is not scheduled again', () => {
   ).toEqual(previousSchedule);
 });
 
+test('a reminder for the morning after the expiry date survives midnight', () => {
+  const previousSchedule = planFor({ expiryDate: '2027-01-10' });
+
+  const schedule = planFor(
+    { expiryDate: '2027-01-10' },
+    { previousSchedule, now: '2027-01-11T01:00' },
+  );
+
+  expect(schedule.item?.fireAt).toBe(getLocalTime('2027-01-11T09:00'));
+});
+
 test('a new expiry date gets a new reminder after the first was delivered', () => {
   const previousSchedule = planFor({ expiryDate: '2027-01-12' });
 

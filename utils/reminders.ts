@@ -58,18 +58,21 @@ export function planReminders({
   now,
 }: ScheduleInput): ReminderSchedule {
   const today = toCalendarDate(now);
+  const startOfToday = toLocalDate(today).getTime();
   const schedule: ReminderSchedule = {};
   let availableSlotCount = isEnabled ? MAX_PENDING_REMINDERS : 0;
 
   for (const { id, expiryDate, status } of [...items].sort(compareByExpiry)) {
-    if (expiryDate === null || expiryDate < today) {
+    const previous =
+      previousSchedule[id]?.expiryDate === expiryDate
+        ? previousSchedule[id]
+        : undefined;
+    // An item that was added after 09:00 on its expiry date is reminded on the day after it.
+    const isReminderCurrent = previous && previous.fireAt >= startOfToday;
+    if (expiryDate === null || (expiryDate < today && !isReminderCurrent)) {
       continue;
     }
-    const previous = previousSchedule[id];
-    if (
-      previous?.expiryDate === expiryDate &&
-      previous.fireAt <= now.getTime()
-    ) {
+    if (previous && previous.fireAt <= now.getTime()) {
       schedule[id] = previous;
     } else if (status === 'active' && availableSlotCount > 0) {
       schedule[id] = {
