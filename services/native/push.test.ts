@@ -128,3 +128,13 @@ test('delivers the launching tap once when Android reports it in two ways', asyn
 
   expect((await subscribe(push)).mock.calls).toEqual([['item-1']]);
 });
+
+test('does not repeat the launching tap for the listener of a later session', async () => {
+  notifee.getInitialNotification.mockResolvedValue({
+    notification: { id: 'item-1' },
+  });
+  const push = createPush();
+  await subscribe(push);
+
+  expect(await subscribe(push)).not.toHaveBeenCalled();
+});

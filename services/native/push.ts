@@ -67,6 +67,7 @@ async function schedule(
 export function createPush(): Push {
   const listeners = new Set<(itemId: string) => void>();
   let undeliveredItemId: string | undefined;
+  let lastLaunchItemId: string | undefined;
 
   function deliverTap(itemId: string | undefined): void {
     undeliveredItemId = listeners.size === 0 ? itemId : undefined;
@@ -85,7 +86,11 @@ export function createPush(): Push {
     // iOS reports the tap that launched the app as an event.
     const launch =
       Platform.OS === 'android' ? await notifee.getInitialNotification() : null;
-    deliverTap(undeliveredItemId ?? launch?.notification.id);
+    // Android reads it from the activity's intent, so every later call returns it again.
+    const launchItemId = launch?.notification.id;
+    const isNewLaunch = launchItemId !== lastLaunchItemId;
+    lastLaunchItemId = launchItemId;
+    deliverTap(undeliveredItemId ?? (isNewLaunch ? launchItemId : undefined));
   }
 
   notifee.onForegroundEvent(handleEvent);
