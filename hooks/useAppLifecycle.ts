@@ -1,5 +1,6 @@
 import { startOfTomorrow } from 'date-fns/startOfTomorrow';
 import { useEffect } from 'react';
+import { hideMessage } from 'react-native-flash-message';
 
 import { baseApi } from '../services/api/baseApi';
 import { submitStoreReceipt } from '../store/billing';
@@ -13,9 +14,10 @@ import { useAppSelector } from './useStore';
 
 /** Connects the store to the network, the calendar and the app's foreground state. */
 export function useAppLifecycle(): void {
-  const { store, sync, services, flush } = useRuntime();
+  const { store, sync, services, flush, retryRestoration } = useRuntime();
   const isForeground = useIsForeground();
   const token = useAppSelector(state => state.session.credentials?.token);
+  const isExpired = useAppSelector(state => state.session.status === 'expired');
   const isConnected = useAppSelector(state => state.device.isConnected);
   const isOnline = useAppSelector(selectIsOnline);
   const today = useAppSelector(selectToday);
@@ -42,11 +44,19 @@ export function useAppLifecycle(): void {
 
   useEffect(() => {
     if (isForeground) {
+      void retryRestoration();
       store.dispatch(refreshPushPermission());
     } else {
       flush();
     }
-  }, [isForeground, store, flush]);
+  }, [isForeground, store, flush, retryRestoration]);
+
+  useEffect(() => {
+    if (isExpired) {
+      // A toast's actions, such as Undo, throw without an account.
+      hideMessage();
+    }
+  }, [isExpired]);
 
   useEffect(() => {
     const updateToday = () =>

@@ -6,7 +6,8 @@ export async function runBackgroundSync(services: AppServices): Promise<void> {
   const runtime = getRuntime(services);
   await runtime.restoration;
   if (runtime.store.getState().session.status === 'signedIn') {
-    // Reminders are topped up from the cache even when the server is unreachable.
+    // Tops up reminders from the cache first: the system may end the task while a request hangs.
+    await runtime.flush();
     await Promise.allSettled([runtime.sync.synchronize()]);
     await runtime.flush();
   }

@@ -81,6 +81,18 @@ describe('storage', () => {
     expect(runtime.store.getState().device.hasStorageFailed).toBe(true);
   });
 
+  test('a failed write is not repeated until the state changes', async () => {
+    const setItem = jest.fn().mockRejectedValue(new Error('disk full'));
+    phone.services.storage.setItem = setItem;
+    addMilk();
+    await jest.advanceTimersByTimeAsync(5_000);
+    setItem.mockClear();
+
+    await jest.advanceTimersByTimeAsync(10_000);
+
+    expect(setItem).not.toHaveBeenCalled();
+  });
+
   test('signing out removes everything but the queue and the catalog', async () => {
     await runtime.signOut();
 
@@ -121,6 +133,16 @@ describe('a token that expires with an edit queued', () => {
 
     expect([listNames(otherRuntime), phone.server.writes]).toEqual([[], []]);
   });
+});
+
+test('a new session does not inherit the failed sync of an expired one', async () => {
+  phone.server.intercept = () => createErrorResponse(401, 'unauthorized');
+  await runtime.sync.synchronize().catch(() => {});
+  await jest.advanceTimersByTimeAsync(0);
+
+  await runtime.signIn({ uid: 'mika', token: 'new-token' });
+
+  expect(runtime.store.getState().device.hasSyncFailed).toBe(false);
 });
 
 test('a response that arrives after signing out is discarded', async () => {
@@ -185,6 +207,16 @@ describe('reminders', () => {
     await runtime.signOut();
 
     expect(listBodies()).toEqual([]);
+  });
+
+  test('are topped up by a background sync whose request hangs', async () => {
+    await phone.services.push.cancel(getMilk().id);
+    phone.server.intercept = () => new Promise(() => {});
+
+    void runBackgroundSync(phone.services);
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(listBodies()).toHaveLength(1);
   });
 
   test('are updated by a background sync', async () => {

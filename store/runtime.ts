@@ -1,7 +1,8 @@
 import { api } from '../services/api/generated';
 import type { AppServices, Credentials } from '../services/types';
+import { createSerialTask } from '../utils/createSerialTask';
 import { createStore } from './createStore';
-import { selectIsOnline } from './device';
+import { deviceChanged, selectIsOnline } from './device';
 import { openPersistor, type Persistor } from './persistence/persistor';
 import { refreshPushPermission } from './reminders';
 import { startReminderScheduler } from './reminderScheduler';
@@ -16,6 +17,8 @@ export interface Runtime {
   sync: SyncEngine;
   /** Resolves once the keychain's session, if any, is open. */
   restoration: Promise<void>;
+  /** Repeats a failed restoration: iOS can launch the app while the keychain is locked. */
+  retryRestoration(): Promise<void>;
   signIn(credentials: Credentials): Promise<void>;
   /** Unsent edits stay on the phone until the same user signs in again. */
   signOut(): Promise<void>;
@@ -32,11 +35,14 @@ export function createRuntime(services: AppServices): Runtime {
   );
   const reminders = startReminderScheduler(store, services);
   let persistor: Persistor | null = null;
+  let needsRestoration = true;
 
   async function openSession(credentials: Credentials): Promise<void> {
     await store.dispatch(refreshPushPermission());
     persistor = await openPersistor(store, services, credentials.uid);
     crashReporter.setUserId(credentials.uid);
+    needsRestoration = false;
+    store.dispatch(deviceChanged({ hasSyncFailed: false }));
     store.dispatch(sessionStarted(credentials));
   }
 
@@ -61,23 +67,30 @@ export function createRuntime(services: AppServices): Runtime {
     ]);
   }
 
-  async function restoreSession(): Promise<void> {
+  const restoreSession = createSerialTask(async () => {
+    if (!needsRestoration) {
+      return;
+    }
     try {
       const credentials = await credentialStore.load();
       if (credentials) {
         return await openSession(credentials);
       }
+      needsRestoration = false;
     } catch (error) {
       crashReporter.reportError(error);
     }
-    store.dispatch(sessionEnded('signedOut'));
-  }
+    if (store.getState().session.status === 'restoring') {
+      store.dispatch(sessionEnded('signedOut'));
+    }
+  });
 
   return {
     services,
     store,
     sync: createSyncEngine(store),
     restoration: restoreSession(),
+    retryRestoration: restoreSession,
     async signIn(credentials) {
       await credentialStore.save(credentials);
       await openSession(credentials);

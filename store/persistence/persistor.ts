@@ -113,10 +113,11 @@ export async function openPersistor(
     if (state.queue.edits.length > previousState.queue.edits.length) {
       writeQueue();
     }
+    // Not compared with `storedValues`, which would repeat a failing write every second.
+    const previousEntries = getEntries(previousState, uid);
     if (
       [...getEntries(state, uid)].some(
-        ([key, value]) =>
-          storedValues.get(key) !== value && !unreadableKeys.has(key),
+        ([key, value]) => previousEntries.get(key) !== value,
       )
     ) {
       timer ??= setTimeout(() => {
