@@ -51,7 +51,7 @@ _HEADINGS = {
         r"|(?:今[回年]|本[次年]|금[회년번]|이번|현재|올해)" + _CJK_RESULT_SUFFIX
     ),
     ColumnKind.RESULT: (
-        r"results?|resultats?|values?|valeurs?|結果|结果|測定値|検査値|[测检][定测量]值|결과|측정[치값]|수치"
+        r"results?|resultats?|values?|valeurs?|結果|结果|[測测]定[値值]|検[査查][値值]|[测检][定测量]值|결과|측정[치값]|수치"
     ),
 }
 _HEADING = re.compile(

@@ -59,7 +59,7 @@ _OTHER_DATE_CAPTION = re.compile(
 _VISIT_CAPTIONS = [
     re.compile(
         r"collect|drawn|sampl|taken|exam|visit|service|checkup|test date|date of test|prelev"
-        r"|consultation|受診|健診|検診|検査|採[血取]|実施|体检|检查|采[样集血]|검진|검사|채[혈취]|수검"
+        r"|consultation|受診|健診|検診|検[査查]|採[血取]|実施|体检|检查|采[样集血]|검진|검사|채[혈취]|수검"
     ),
     re.compile(r"receiv|regist|order|enregistr|dossier|受付|送检|接收|检验|접수"),
     re.compile(r"date|日|일"),

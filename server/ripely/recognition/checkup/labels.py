@@ -21,9 +21,9 @@ def _match_words(alternatives: str) -> str:
     return rf"(?<![a-z])(?:{alternatives})(?![a-z])"
 
 
-# OCR confuses l, 1 and i in these abbreviations.
-_LDL = r"[l1i]\.?d\.?[l1i]"
-_HDL = r"h\.?d\.?[l1i]"
+# OCR reads the L of these abbreviations as 1 or i, and a full-width one as レ or し.
+_LDL = r"[l1iレし]\.?d\.?[l1iレし]"
+_HDL = r"h\.?d\.?[l1iレし]"
 _CHOLESTEROL = r"(?:[ -]?(?:cholesterol|chol|cho|c))?"
 
 # Earlier entries win where several match at the same index.
@@ -94,7 +94,7 @@ _PATTERNS: list[tuple[tuple[Measure, ...], str]] = [
 ]
 _LABEL = re.compile("|".join(f"({pattern})" for _, pattern in _PATTERNS))
 # "Highest" and "lowest" name a pressure only on their own or after "blood pressure".
-_BARE_PRESSURE = re.compile(r"(?<![^\s(/・圧압])(?:(最高|최고|上)|最低|최저|下)(?![^\s)/・(])")
+_BARE_PRESSURE = re.compile(r"(?<![^\s(/・圧압])(?:(最高|최고|上)|最低|최저|下)(?![^\s\d)/・(:])")
 _STANDALONE_DIGIT = re.compile(r"(?<![a-z])\d(?![a-z回次차小時시])")
 
 

@@ -53,6 +53,8 @@ def parse_table(*rows):
         ("Cholestérol H.D.L.|0,58 g/l|Sup. à 0,40", {"hdl": 58}),
         ("Tension artérielle : 13,5/8", {"systolic": 135, "diastolic": 80}),
         ("HbAlc|5.4|%", {"hba1c": 5.4}),
+        ("レDレコレステロール|141|mg/dl", {"ldl": 141}),
+        ("血圧最高122 最低74", {"systolic": 122, "diastolic": 74}),
     ],
 )
 def test_reads_a_row_in_canonical_units(row, expected):
