@@ -139,6 +139,21 @@ test.describe('photos', () => {
     await expect(getField(page, 'Name')).toBeVisible();
   });
 
+  test('a camera that fails to start can be tried again', async ({
+    api,
+    openPhone,
+  }) => {
+    const page = await openPhone(await api.signUp());
+    await setPanelSetting(page, 'Camera', 'broken');
+    await chooseSource(page, 'Receipt photo');
+    await getText(page, 'The camera didn’t start').waitFor();
+
+    await setPanelSetting(page, 'Camera', 'working');
+    await getButton(page, 'Try again').click();
+
+    await expect(getButton(page, 'Take photo')).toBeVisible();
+  });
+
   test('the camera starts once it is allowed in the settings', async ({
     api,
     openPhone,

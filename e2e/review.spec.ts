@@ -98,6 +98,17 @@ test('edits, removals and additions are what is saved', async ({
   ]);
 });
 
+test('dismissing the editor keeps its changes', async ({ api, openPhone }) => {
+  const page = await openPhone(await api.signUp());
+  await reviewReceipt(page);
+  await getButton(page, /^Milk/).click();
+  await getField(page, 'Name').fill('Goat milk');
+
+  await getButton(page, 'Close').click({ position: { x: 195, y: 4 } });
+
+  await expect(getButton(page, 'Remove Goat milk')).toBeVisible();
+});
+
 test('Undo brings a removed draft back', async ({ api, openPhone }) => {
   const page = await openPhone(await api.signUp());
   await reviewReceipt(page);
@@ -143,7 +154,7 @@ test('a review confirmed offline is saved once after a restart', async ({
   await reviewReceipt(page);
   await setPanelSetting(page, 'Network', 'offline');
   await getButton(page, 'Add 3 items to pantry').click();
-  await getText(page, /3 changes will sync/).waitFor();
+  await page.getByPlaceholder('Search 3 items').waitFor();
 
   await page.reload();
   await setPanelSetting(page, 'Network', 'online');

@@ -5,25 +5,29 @@ import type { PermissionStatus } from '../services/types';
 import { useServices } from './useRuntime';
 
 /** `undetermined` follows a refusal after which the system will prompt again. */
-export type CameraStatus = PermissionStatus | 'checking' | 'failed';
+type CameraStatus = PermissionStatus | 'checking' | 'failed';
 
 export type CameraAccess = ReturnType<typeof useCameraAccess>;
 
 /** Prompts for the camera on mount, and notices a permission granted in the system settings. */
 export function useCameraAccess() {
   const { camera, crashReporter, system } = useServices();
-  const [status, setStatus] = useState<CameraStatus>('checking');
+  const [permission, setPermission] = useState<PermissionStatus>();
+  const [hasFailed, setHasFailed] = useState(false);
+  const status: CameraStatus = hasFailed
+    ? 'failed'
+    : (permission ?? 'checking');
 
   useEffect(() => {
     void camera
       .getPermission()
-      .then(permission =>
-        permission === 'undetermined' ? camera.requestPermission() : permission,
+      .then(value =>
+        value === 'undetermined' ? camera.requestPermission() : value,
       )
-      .then(setStatus);
+      .then(setPermission);
     const subscription = AppState.addEventListener('change', appState => {
       if (appState === 'active') {
-        void camera.getPermission().then(setStatus);
+        void camera.getPermission().then(setPermission);
       }
     });
     return () => subscription.remove();
@@ -33,13 +37,14 @@ export function useCameraAccess() {
     status,
     /** Opens the system settings when `status` is `denied`; otherwise prompts and restarts the camera. */
     requestAccess(): void {
+      setHasFailed(false);
       void (status === 'denied'
         ? system.openSettings()
-        : camera.requestPermission().then(setStatus));
+        : camera.requestPermission().then(setPermission));
     },
     reportError(error: Error): void {
       crashReporter.reportError(error);
-      setStatus('failed');
+      setHasFailed(true);
     },
   };
 }

@@ -10,7 +10,7 @@ import type { AppThunk } from './types';
 
 const UNCACHED = { subscribe: false, forceRefetch: true };
 
-export interface BarcodeLookup {
+interface BarcodeLookup {
   /** Has no name for an unknown code, and holds only what the code itself encodes. */
   draft: PantryDraft;
   /** True when the data needs the Open Food Facts credit. */

@@ -8,8 +8,12 @@ import {
   type ScanKind,
 } from '../services/api/generated';
 import type { LocalFile } from '../services/types';
-import { getScanStatus, isScanRunning } from '../utils/scan';
-import type { Scan, ScanInput } from '../utils/scan';
+import {
+  getScanStatus,
+  isScanRunning,
+  type Scan,
+  type ScanInput,
+} from '../utils/scan';
 import { jobDismissed, jobsDeleted } from './dismissedJobs';
 import {
   scanChanged,
@@ -91,8 +95,9 @@ const pollJob =
 /** `restoreScans` repeats a deletion that fails. */
 const deleteJob =
   (jobId: string): AppThunk =>
-  dispatch =>
+  dispatch => {
     void dispatch(endpoints.dismissScanJob.initiate({ jobId }, UNTRACKED));
+  };
 
 const dismissJob =
   (jobId: string): AppThunk =>

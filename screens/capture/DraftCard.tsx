@@ -61,8 +61,12 @@ export function DraftCard({
       >
         <FoodTile foodId={draft.foodId} size={48} />
         <View className="flex-1">
-          <View className="flex-row items-center gap-2">
-            <Typography variant="label" numberOfLines={3} className="flex-1">
+          <View className="flex-row items-start gap-2">
+            <Typography
+              variant="label"
+              numberOfLines={3}
+              className="flex-1 py-0.5"
+            >
               {draft.name}
             </Typography>
             {certainty && (

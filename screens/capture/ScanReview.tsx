@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { DateField } from '../../components/DateField';
 import { useFormat } from '../../hooks/useFormat';
+import { useRuntime } from '../../hooks/useRuntime';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { ItemSource, ScanJob } from '../../services/api/generated';
 import { selectFoodsById } from '../../store/catalog';
@@ -30,6 +31,7 @@ export function ScanReview({ scanId, job, source }: ScanReviewProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const navigation = useNavigation();
+  const { flush } = useRuntime();
   const dispatch = useAppDispatch();
   const today = useAppSelector(selectToday);
   const foodsById = useAppSelector(selectFoodsById);
@@ -60,6 +62,8 @@ export function ScanReview({ scanId, job, source }: ScanReviewProps) {
       onDiscard={dismiss}
       onConfirmed={() => {
         dismiss();
+        // The new items are stored at once. The dismissal must be too, or a restart offers them again.
+        void flush();
         navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Pantry' }));
       }}
     >

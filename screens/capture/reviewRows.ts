@@ -46,14 +46,14 @@ export function createRow(
 const getFood = (foodsById: FoodsById, foodId: string | null) =>
   foodId === null ? undefined : foodsById.get(foodId);
 
-export function isRepeat(a: PantryDraft, b: PantryDraft): boolean {
+function isRepeat(a: PantryDraft, b: PantryDraft): boolean {
   return (
-    normalizeText(a.name) === normalizeText(b.name) &&
     a.unit === b.unit &&
     a.location === b.location &&
     a.expiryDate === b.expiryDate &&
     a.barcode === b.barcode &&
-    a.quantity + b.quantity <= MAX_QUANTITY
+    a.quantity + b.quantity <= MAX_QUANTITY &&
+    normalizeText(a.name) === normalizeText(b.name)
   );
 }
 

@@ -55,5 +55,7 @@ export const speech: Speech = {
     }, WORD_INTERVAL_MS);
   },
   stop,
-  cancel: async () => void (await stop()),
+  async cancel() {
+    await stop();
+  },
 };
