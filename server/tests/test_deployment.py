@@ -6,6 +6,7 @@ from uuid import uuid4
 
 import httpx
 import pytest
+from redis import Redis
 from sqlalchemy import text
 from websockets import ConnectionClosed
 from websockets.sync.client import connect
@@ -21,6 +22,7 @@ from dev.processes import (
 from dev.stand_ins.smtp import list_mail, run_smtp_server
 from ripely.accounts.auth_router import RESET_ADDRESS_LIMIT
 from ripely.sync.containers import lock_containers
+from ripely.worker import TASKS
 from tests.factories import build_list_item
 from tests.support import get_error, sign_up
 
@@ -194,3 +196,14 @@ def test_worker_sends_mail_through_smtp(http, process_settings, tmp_path):
         (mail,) = wait_until(lambda: list_mail(tmp_path / "mail"))
 
     assert (mail.to, mail.subject) == ("user@example.com", "[Ripely] 이메일 주소 확인")
+
+
+def test_scheduler_enqueues_periodic_tasks(process_settings, tmp_path):
+    redis = Redis.from_url(process_settings.redis_url)
+
+    with create_cli_process(process_settings, ["scheduler"], tmp_path / "scheduler.log"):
+        message = wait_until(
+            lambda: redis.lindex(f"{process_settings.redis_key_prefix}:default", 0)
+        )
+
+    assert json.loads(message)["headers"]["task"] in {t.name for t in TASKS if t.interval_seconds}
