@@ -64,7 +64,7 @@ test('check 7: two missing ingredients appear on the list once', async ({
   await suggestRecipes(page);
   await openRecipe(page);
 
-  await getButton(page, 'Add 2 missing to list').dblclick();
+  await getButton(page, 'Add missing to list (2)').dblclick();
 
   await expect(getText(page, 'Added to your list')).toBeVisible();
   await getButton(page, 'Back').click();

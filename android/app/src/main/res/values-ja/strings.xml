@@ -1,3 +1,3 @@
 <resources>
-    <string name="reminder_channel_name">期限のリマインダー</string>
+    <string name="reminder_channel_name">期限の通知</string>
 </resources>
