@@ -513,13 +513,13 @@
     en: Sweet buns
     ja: 菓子パン
     zh: 甜面包
-    fr: Pain aux raisins
+    fr: Brioche fourrée
     ko: 단팥빵
   aliases:
     en: [cinnamon rolls, hot cross buns, sweet bun]
     ja: [かしパン, あんパン, メロンパン, クリームパン]
     zh: [豆沙面包, 菠萝包]
-    fr: [brioche fourrée]
+    fr: [pain aux raisins]
     ko: [크림빵, 소보로빵]
   picture: bread
   unit: piece
@@ -631,14 +631,14 @@
 - id: fruit_pie
   names:
     en: Fruit pie
-    ja: アップルパイ
-    zh: 苹果派
+    ja: フルーツパイ
+    zh: 水果派
     fr: Tarte aux fruits
     ko: 애플파이
   aliases:
     en: [apple pie, tart]
-    ja: [タルト]
-    zh: [水果派]
+    ja: [タルト, アップルパイ]
+    zh: [苹果派]
     fr: [tarte aux pommes, tarte]
     ko: [타르트]
   picture: pie

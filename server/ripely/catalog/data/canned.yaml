@@ -3,13 +3,13 @@
     en: Canned tomatoes
     ja: トマト缶
     zh: 番茄罐头
-    fr: Tomates pelées
+    fr: Tomates en conserve
     ko: 토마토 통조림
   aliases:
     en: [chopped tomatoes, tinned tomatoes, diced tomatoes, crushed tomatoes, peeled tomatoes, canned tomato]
     ja: [カットトマト, ホールトマト, トマトかん]
     zh: []
-    fr: [tomates concassées, pulpe de tomate, tomates en conserve]
+    fr: [tomates concassées, pulpe de tomate, tomates pelées]
     ko: [홀토마토]
   picture: tomato
   unit: can
@@ -183,13 +183,13 @@
     en: Canned mackerel
     ja: さば缶
     zh: 鲭鱼罐头
-    fr: Filets de maquereau
+    fr: Maquereaux en boîte
     ko: 고등어 통조림
   aliases:
     en: [tinned mackerel]
     ja: [鯖缶, さば水煮, さば味噌煮]
     zh: []
-    fr: [maquereaux en boîte]
+    fr: [filets de maquereau]
     ko: []
   picture: canned_food
   unit: can

@@ -123,13 +123,13 @@
     en: Pressed tofu
     ja: 押し豆腐
     zh: 豆腐干
-    fr: Tofu fumé
+    fr: Tofu pressé
     ko: 건두부
   aliases:
     en: [smoked tofu, tofu skin]
     ja: [豆腐干, 湯葉]
     zh: [豆干, 香干, 千张, 豆腐皮]
-    fr: [tofu pressé]
+    fr: [tofu fumé]
     ko: [포두부]
   picture: flatbread
   unit: pack
@@ -332,13 +332,13 @@
   names:
     en: Umeboshi
     ja: 梅干し
-    zh: 梅干
+    zh: 日式梅干
     fr: Umeboshi
     ko: 우메보시
   aliases:
     en: [pickled plums]
     ja: [うめぼし, 梅干]
-    zh: [咸梅]
+    zh: [咸梅, 梅干]
     fr: []
     ko: [매실장아찌]
   picture: peach
@@ -1443,13 +1443,13 @@
     en: Curry
     ja: カレーライス
     zh: 咖喱饭
-    fr: Poulet au curry
+    fr: Plat au curry
     ko: 카레라이스
   aliases:
     en: [chicken curry, tikka masala, korma, butter chicken, green curry]
     ja: [カレー弁当]
     zh: [咖喱鸡]
-    fr: []
+    fr: [poulet au curry]
     ko: [카레 덮밥]
   picture: curry_rice
   unit: pack
@@ -1504,13 +1504,13 @@
     ja: パエリア
     zh: 西班牙海鲜饭
     fr: Paella
-    ko: 빠에야
+    ko: 파에야
   aliases:
     en: []
     ja: []
     zh: []
     fr: []
-    ko: []
+    ko: [빠에야]
   picture: shallow_pan_of_food
   unit: pack
   location: fridge

@@ -301,13 +301,13 @@
 - id: soup_soy_sauce
   names:
     en: Soup soy sauce
-    ja: 韓国スープ醤油
+    ja: クッカンジャン
     zh: 韩式汤酱油
     fr: Sauce soja pour soupe
     ko: 국간장
   aliases:
     en: []
-    ja: [クッカンジャン]
+    ja: [韓国スープ醤油]
     zh: []
     fr: []
     ko: [조선간장]
@@ -994,13 +994,13 @@
     ja: 米酢
     zh: 米醋
     fr: Vinaigre de riz
-    ko: 현미식초
+    ko: 쌀식초
   aliases:
     en: [rice wine vinegar]
     ja: [こめず, すし酢]
     zh: []
     fr: []
-    ko: [쌀식초]
+    ko: [현미식초]
   picture: yellow_jar
   unit: bottle
   location: pantry
@@ -1201,13 +1201,13 @@
 - id: mustard
   names:
     en: Mustard
-    ja: からし
+    ja: マスタード
     zh: 黄芥末
     fr: Moutarde
     ko: 머스터드
   aliases:
     en: [yellow mustard, English mustard]
-    ja: [マスタード, 練りからし, 辛子]
+    ja: [練りからし, 辛子, からし]
     zh: [芥末酱]
     fr: [moutarde douce]
     ko: [겨자, 연겨자, 머스타드]
@@ -1321,13 +1321,13 @@
 - id: hot_sauce
   names:
     en: Hot sauce
-    ja: タバスコ
+    ja: ホットソース
     zh: 辣椒酱
     fr: Sauce piquante
     ko: 핫소스
   aliases:
     en: [sriracha, Tabasco, harissa, chilli sauce]
-    ja: [ホットソース, シラチャー]
+    ja: [シラチャー, タバスコ]
     zh: [剁椒, 辣酱]
     fr: [harissa, Tabasco, sriracha]
     ko: [스리라차, 타바스코]

@@ -1502,13 +1502,13 @@
   names:
     en: Coffee creamer
     ja: コーヒークリーマー
-    zh: 咖啡伴侣
+    zh: 奶球
     fr: Crème à café
     ko: 커피 크림
   aliases:
     en: [creamer]
     ja: [コーヒーミルク]
-    zh: [奶球]
+    zh: [咖啡伴侣]
     fr: []
     ko: [프림]
   picture: glass_of_milk

@@ -244,13 +244,13 @@
     ja: 野菜ジュース
     zh: 蔬菜汁
     fr: Jus de légumes
-    ko: 야채 주스
+    ko: 채소 주스
   aliases:
     en: [V8]
     ja: [野菜生活]
     zh: []
     fr: []
-    ko: []
+    ko: [야채 주스]
   picture: beverage_box
   unit: bottle
   location: fridge
@@ -331,13 +331,13 @@
 - id: soda
   names:
     en: Soda
-    ja: サイダー
+    ja: 炭酸飲料
     zh: 汽水
     fr: Soda
     ko: 사이다
   aliases:
     en: [soft drink, Sprite, Fanta]
-    ja: [炭酸飲料, 三ツ矢サイダー, ファンタ]
+    ja: [三ツ矢サイダー, ファンタ, サイダー]
     zh: [雪碧, 芬达, 碳酸饮料]
     fr: [Orangina, Schweppes, Sprite]
     ko: [칠성사이다, 탄산음료, 환타, 스프라이트]
@@ -514,13 +514,13 @@
     ja: アイスコーヒー
     zh: 即饮咖啡
     fr: Café glacé
-    ko: 캔커피
+    ko: 커피 음료
   aliases:
     en: [cold brew, latte]
     ja: [缶コーヒー, カフェラテ, カフェオレ]
     zh: [拿铁, 冰咖啡]
     fr: [café latte]
-    ko: [아메리카노, 카페라떼, 콜드브루]
+    ko: [아메리카노, 카페라떼, 콜드브루, 캔커피]
   picture: cup_with_straw
   unit: bottle
   location: fridge

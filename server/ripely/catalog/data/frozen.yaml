@@ -512,13 +512,13 @@
   names:
     en: Chicken nuggets
     ja: チキンナゲット
-    zh: 上校鸡块
+    zh: 炸鸡块
     fr: Nuggets
     ko: 치킨너겟
   aliases:
     en: [nuggets, chicken goujons, chicken nugget]
     ja: [ナゲット]
-    zh: [炸鸡块]
+    zh: [上校鸡块]
     fr: [nugget, nuggets de poulet]
     ko: [너겟]
   picture: poultry_leg

@@ -422,13 +422,13 @@
   names:
     en: Somen
     ja: そうめん
-    zh: 素面
+    zh: 日式素面
     fr: Nouilles somen
     ko: 소면
   aliases:
     en: [somen noodle]
     ja: [素麺, 揖保乃糸]
-    zh: [龙须面]
+    zh: [龙须面, 素面]
     fr: []
     ko: []
   picture: steaming_bowl
@@ -602,13 +602,13 @@
   names:
     en: Bulgur
     ja: ブルグル
-    zh: 碾碎干小麦
+    zh: 布格麦
     fr: Boulgour
     ko: 불구르
   aliases:
     en: [bulgur wheat]
     ja: []
-    zh: []
+    zh: [碾碎干小麦]
     fr: [blé, Ebly]
     ko: []
   picture: sheaf_of_rice

@@ -121,13 +121,13 @@
 - id: chicken_drumstick
   names:
     en: Chicken drumsticks
-    ja: 鶏ドラムスティック
+    ja: 骨付き鶏肉
     zh: 琵琶腿
     fr: Pilons de poulet
     ko: 닭다리
   aliases:
     en: [drumsticks, chicken drumstick]
-    ja: [骨付き鶏肉]
+    ja: [鶏ドラムスティック]
     zh: [鸡小腿]
     fr: [pilon de poulet, pilons]
     ko: [닭북채]
@@ -334,13 +334,13 @@
     ja: ポークチョップ
     zh: 猪排
     fr: Côtes de porc
-    ko: 폭찹용 돼지고기
+    ko: 폭찹용 등심
   aliases:
     en: [pork steaks, pork loin steaks, pork chop]
     ja: [豚ロース厚切り]
     zh: [大排, 猪扒]
     fr: [côte de porc, côtelettes de porc]
-    ko: []
+    ko: [폭찹용 돼지고기]
   picture: cut_of_meat
   unit: piece
   location: fridge
@@ -454,13 +454,13 @@
     ja: 豚こま切れ肉
     zh: 猪肉片
     fr: Émincé de porc
-    ko: 돼지 불고기용
+    ko: 불고기용 돼지고기
   aliases:
     en: [pork strips, sliced pork]
     ja: [豚こま, ぶたこま, 豚小間, 豚小間切れ, 豚こま切れ, 豚切り落とし, 豚切落し, 豚薄切り肉, 豚しゃぶ用]
     zh: [肉片]
     fr: []
-    ko: [제육용 돼지고기]
+    ko: [제육용 돼지고기, 돼지 불고기용]
   picture: bacon
   unit: pack
   location: fridge
@@ -574,13 +574,13 @@
     ja: 牛こま切れ肉
     zh: 肥牛
     fr: Émincé de bœuf
-    ko: 소 불고기용
+    ko: 불고기용 소고기
   aliases:
     en: [beef strips, stir-fry beef, shaved beef, sliced beef]
     ja: [牛こま, ぎゅうこま, 牛小間, 牛切り落とし, 牛切落し, 牛薄切り肉, 牛バラ, すき焼き用牛肉]
     zh: [肥牛卷, 牛肉片, 牛肉卷]
     fr: [carpaccio]
-    ko: [불고기, 소불고기, 차돌박이, 우삼겹, 샤브샤브용 소고기]
+    ko: [불고기, 소불고기, 차돌박이, 우삼겹, 샤브샤브용 소고기, 소 불고기용]
   picture: bacon
   unit: pack
   location: fridge
@@ -602,15 +602,15 @@
   names:
     en: Stewing beef
     ja: 牛角切り肉
-    zh: 牛腱
+    zh: 牛肉块
     fr: Bœuf à braiser
-    ko: 소 국거리
+    ko: 국거리용 소고기
   aliases:
     en: [beef stew meat, diced beef, chuck roast, braising steak, beef chuck]
     ja: [カレー用牛肉, 牛すね肉, 牛すじ]
-    zh: [牛腱子, 牛肉块]
+    zh: [牛腱子, 牛腱]
     fr: [bœuf bourguignon, paleron, macreuse, gîte, pot-au-feu]
-    ko: [국거리, 사태, 장조림용 소고기]
+    ko: [국거리, 사태, 장조림용 소고기, 소 국거리]
   picture: cut_of_meat
   unit: pack
   location: fridge
@@ -631,13 +631,13 @@
 - id: beef_brisket
   names:
     en: Beef brisket
-    ja: 牛ブリスケ
+    ja: 牛肩バラ肉
     zh: 牛腩
     fr: Poitrine de bœuf
     ko: 양지
   aliases:
     en: [brisket]
-    ja: [牛肩バラ肉]
+    ja: [牛ブリスケ]
     zh: []
     fr: []
     ko: [양지머리]
@@ -723,13 +723,13 @@
     en: Ground beef and pork
     ja: 合いびき肉
     zh: 肉馅
-    fr: Farce
+    fr: Haché porc et bœuf
     ko: 다짐육
   aliases:
     en: [minced meat, ground meat]
     ja: [あいびきにく, 合挽肉, 合い挽き肉, 合挽, ひき肉, 挽肉, ひきにく, ミンチ, 牛豚ひき肉]
     zh: [肉末, 绞肉]
-    fr: [farce à légumes, haché porc et bœuf]
+    fr: [farce à légumes, farce]
     ko: [다진 고기, 간 고기]
   picture: cut_of_meat
   unit: pack

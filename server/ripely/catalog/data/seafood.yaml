@@ -32,13 +32,13 @@
   names:
     en: White fish
     ja: 白身魚
-    zh: 巴沙鱼
+    zh: 白肉鱼
     fr: Poisson blanc
     ko: 흰살생선
   aliases:
     en: [hake, whiting, basa, catfish, halibut]
     ja: [しろみざかな]
-    zh: [龙利鱼, 白肉鱼]
+    zh: [龙利鱼, 巴沙鱼]
     fr: [merlu, merlan, lotte]
     ko: []
   picture: fish
@@ -422,13 +422,13 @@
   names:
     en: Mackerel
     ja: さば
-    zh: 青花鱼
+    zh: 鲭鱼
     fr: Maquereaux
     ko: 고등어
   aliases:
     en: []
     ja: [鯖, 塩さば, 真さば]
-    zh: [鲭鱼, 鲅鱼]
+    zh: [鲅鱼, 青花鱼]
     fr: [maquereau]
     ko: [자반고등어, 간고등어, 삼치]
   picture: fish

@@ -844,13 +844,13 @@
     ja: チアシード
     zh: 奇亚籽
     fr: Graines de chia
-    ko: 치아씨드
+    ko: 치아시드
   aliases:
     en: [flaxseed, chia seed]
     ja: []
     zh: []
     fr: [graines de lin]
-    ko: []
+    ko: [치아씨드]
   picture: seedling
   unit: bag
   location: pantry

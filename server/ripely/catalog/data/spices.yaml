@@ -634,13 +634,13 @@
     ja: バニラエッセンス
     zh: 香草精
     fr: Extrait de vanille
-    ko: 바닐라 익스트랙
+    ko: 바닐라 익스트랙트
   aliases:
     en: [vanilla, vanilla essence]
     ja: []
     zh: []
     fr: [vanille, sucre vanillé]
-    ko: [바닐라]
+    ko: [바닐라, 바닐라 익스트랙]
   picture: brown_jar
   unit: bottle
   location: pantry
@@ -814,13 +814,13 @@
     ja: 和風だし
     zh: 日式高汤粉
     fr: Dashi
-    ko: 혼다시
+    ko: 가쓰오 다시
   aliases:
     en: [dashi stock, Hondashi, dashi]
     ja: [だし, ほんだし, だしの素, 顆粒だし, 出汁, だしパック]
     zh: [鲣鱼精]
     fr: []
-    ko: [가쓰오 다시, 멸치 다시팩]
+    ko: [멸치 다시팩, 혼다시]
   picture: fish
   unit: box
   location: pantry
@@ -872,13 +872,13 @@
   names:
     en: Stock cubes
     ja: コンソメ
-    zh: 浓汤宝
+    zh: 汤块
     fr: Bouillon cube
     ko: 고형 육수
   aliases:
     en: [bouillon cubes, bouillon, Oxo, stock cube]
     ja: [固形コンソメ, ブイヨン]
-    zh: [汤块]
+    zh: [浓汤宝]
     fr: [cubes de bouillon, Kub Or]
     ko: [코인육수, 콘소메]
   picture: pot_of_food
@@ -1234,13 +1234,13 @@
     ja: クミン
     zh: 孜然
     fr: Cumin
-    ko: 쿠민
+    ko: 커민
   aliases:
     en: [ground cumin, cumin seeds]
     ja: []
     zh: [孜然粉]
     fr: []
-    ko: [큐민]
+    ko: [큐민, 쿠민]
   picture: brown_jar
   unit: jar
   location: pantry

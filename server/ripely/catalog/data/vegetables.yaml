@@ -1414,13 +1414,13 @@
     ja: マーシュ
     zh: 野苣
     fr: Mâche
-    ko: 콘샐러드 잎
+    ko: 마타리상추
   aliases:
     en: [mâche, corn salad]
     ja: []
     zh: []
     fr: []
-    ko: [마셰]
+    ko: [마셰, 콘샐러드 잎]
   picture: leafy_green
   unit: bag
   location: fridge

@@ -48,7 +48,7 @@ garnishes:
   cabbage:
     en: shredded cabbage
     ja: せん切りキャベツ
-    zh: 包菜丝
+    zh: 卷心菜丝
     fr: du chou émincé
     ko: 채 썬 양배추
   chili_flake:
@@ -107,9 +107,9 @@ garnishes:
     ko: 고춧가루
   green_onion:
     en: sliced green onion
-    ja: 小口切りの青ねぎ
+    ja: 小口切りの小ねぎ
     zh: 葱花
-    fr: de la ciboule émincée
+    fr: de l’oignon nouveau émincé
     ko: 송송 썬 파
   honey:
     en: a drizzle of honey
@@ -350,7 +350,7 @@ foods:
     en: bean sprouts
     ja: もやし
     zh: 绿豆芽
-    fr: les pousses de haricot mungo
+    fr: les pousses de soja
     ko: 숙주
   beef:
     en: beef
@@ -384,10 +384,10 @@ foods:
     ko: 파프리카
   black_bean:
     en: black beans
-    ja: 黒いんげん豆
+    ja: ブラックビーンズ
     zh: 黑豆
     fr: les haricots noirs
-    ko: 검은 강낭콩
+    ko: 블랙빈
   black_vinegar:
     en: vinegar
     ja: 酢
@@ -469,7 +469,7 @@ foods:
   cabbage:
     en: cabbage
     ja: キャベツ
-    zh: 包菜
+    zh: 卷心菜
     fr: le chou
     ko: 양배추
   canned_corn:
@@ -513,16 +513,16 @@ foods:
     ja: カシューナッツ
     zh: 腰果
     fr: les noix de cajou
-    ko: 캐슈너트
+    ko: 캐슈넛
   cauliflower:
     en: cauliflower
     ja: カリフラワー
-    zh: 菜花
+    zh: 花菜
     fr: le chou-fleur
     ko: 콜리플라워
   celeriac:
     en: celeriac
-    ja: 根セロリ
+    ja: セロリアック
     zh: 根芹
     fr: le céleri-rave
     ko: 셀러리악
@@ -630,16 +630,16 @@ foods:
     ko: 카이란
   chinese_yam:
     en: Chinese yam
-    ja: 長いも
+    ja: 長芋
     zh: 山药
     fr: l’igname
     ko: 마
   choy_sum:
     en: choy sum
-    ja: 菜心
+    ja: 菜の花
     zh: 菜心
     fr: le choy sum
-    ko: 채심
+    ko: 유채나물
   cod:
     en: cod
     ja: たら
@@ -655,8 +655,8 @@ foods:
   corn_syrup:
     en: corn syrup
     ja: 水あめ
-    zh: 糖稀
-    fr: le sirop de maïs
+    zh: 麦芽糖
+    fr: le sirop de glucose
     ko: 물엿
   cornstarch:
     en: cornstarch
@@ -793,8 +793,8 @@ foods:
   fried_tofu:
     en: thin fried tofu
     ja: 油揚げ
-    zh: 油豆皮
-    fr: l’aburaage
+    zh: 油豆腐
+    fr: le tofu frit
     ko: 유부
   frozen_broccoli:
     en: broccoli
@@ -836,7 +836,7 @@ foods:
     en: garlic chives
     ja: にら
     zh: 韭菜
-    fr: la ciboulette chinoise
+    fr: la ciboule de Chine
     ko: 부추
   garlic_scape:
     en: garlic scapes
@@ -882,9 +882,9 @@ foods:
     ko: 그린빈
   green_onion:
     en: green onion
-    ja: 青ねぎ
+    ja: 小ねぎ
     zh: 葱
-    fr: la ciboule
+    fr: l’oignon nouveau
     ko: 파
   green_pea:
     en: peas
@@ -1009,7 +1009,7 @@ foods:
   lambs_lettuce:
     en: lamb’s lettuce
     ja: マーシュ
-    zh: 羊莴苣
+    zh: 野苣
     fr: la mâche
     ko: 마타리상추
   lardon:
@@ -1017,10 +1017,10 @@ foods:
     ja: 角切りベーコン
     zh: 培根丁
     fr: les lardons
-    ko: 라르동
+    ko: 베이컨 큐브
   leek:
     en: leek
-    ja: ポロねぎ
+    ja: リーキ
     zh: 韭葱
     fr: le poireau
     ko: 리크
@@ -1135,7 +1135,7 @@ foods:
   mushroom:
     en: mushrooms
     ja: マッシュルーム
-    zh: 口蘑
+    zh: 蘑菇
     fr: les champignons
     ko: 양송이버섯
   mustard:
@@ -1161,7 +1161,7 @@ foods:
     ja: オーツミルク
     zh: 燕麦奶
     fr: la boisson à l’avoine
-    ko: 귀리 음료
+    ko: 귀리 우유
   okra:
     en: okra
     ja: オクラ
@@ -1242,7 +1242,7 @@ foods:
     ko: 땅콩
   pear:
     en: pears
-    ja: 洋なし
+    ja: 洋梨
     zh: 梨
     fr: les poires
     ko: 서양배
@@ -1254,7 +1254,7 @@ foods:
     ko: 들기름
   plum:
     en: plums
-    ja: プラム
+    ja: すもも
     zh: 李子
     fr: les prunes
     ko: 자두
@@ -1442,7 +1442,7 @@ foods:
     en: sea bream
     ja: 鯛
     zh: 鲷鱼
-    fr: la dorade
+    fr: la daurade
     ko: 도미
   sesame_oil:
     en: sesame oil
@@ -1471,7 +1471,7 @@ foods:
   shishito_pepper:
     en: shishito peppers
     ja: ししとう
-    zh: 小甜椒
+    zh: 狮子椒
     fr: les piments doux
     ko: 꽈리고추
   shortcrust_pastry:
@@ -1527,13 +1527,13 @@ foods:
     ja: 絹さや
     zh: 荷兰豆
     fr: les pois gourmands
-    ko: 깍지완두
+    ko: 스노우피
   sole:
     en: sole
-    ja: 舌びらめ
-    zh: 龙利鱼
+    ja: かれい
+    zh: 比目鱼
     fr: la sole
-    ko: 서대
+    ko: 가자미
   somen_noodle:
     en: noodles
     ja: 麺
@@ -1555,7 +1555,7 @@ foods:
   soy_milk:
     en: soy milk
     ja: 豆乳
-    zh: 豆奶
+    zh: 豆浆
     fr: la boisson au soja
     ko: 두유
   soy_sauce:
@@ -1568,7 +1568,7 @@ foods:
     en: soybean sprouts
     ja: 豆もやし
     zh: 黄豆芽
-    fr: les pousses de soja
+    fr: les germes de soja jaune
     ko: 콩나물
   spaghetti:
     en: pasta
@@ -1621,20 +1621,20 @@ foods:
   swiss_chard:
     en: chard
     ja: スイスチャード
-    zh: 莙荙菜
+    zh: 牛皮菜
     fr: les blettes
     ko: 근대
   taro:
     en: taro
-    ja: 里いも
+    ja: 里芋
     zh: 芋头
     fr: le taro
     ko: 토란
   thick_fried_tofu:
     en: fried tofu
     ja: 厚揚げ
-    zh: 油豆腐
-    fr: le tofu frit
+    zh: 厚炸豆腐
+    fr: le tofu frit épais
     ko: 튀긴 두부
   tilapia:
     en: tilapia
@@ -1709,10 +1709,10 @@ foods:
     fr: le vinaigre
     ko: 식초
   water_dropwort:
-    en: minari
+    en: water dropwort
     ja: せり
     zh: 水芹
-    fr: le minari
+    fr: le céleri d’eau
     ko: 미나리
   water_spinach:
     en: water spinach
@@ -1782,7 +1782,7 @@ foods:
     ko: 면
   yellow_croaker:
     en: yellow croaker
-    ja: キグチ
+    ja: いしもち
     zh: 黄花鱼
     fr: la courbine jaune
     ko: 조기

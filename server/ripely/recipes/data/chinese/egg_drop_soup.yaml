@@ -39,7 +39,7 @@ ingredients:
     alternatives: [cilantro]
 steps:
   en:
-    - Cut the {tomato} small where needed. Fry in the oil in a pot over medium heat for 2 minutes.
+    - Chop any large pieces of the {tomato}. Fry in the oil in a pot over medium heat for 2 minutes.
     - Add the water and salt and simmer for 3 minutes.
     - Beat the eggs and pour into the bubbling soup in a thin stream. Wait 30 seconds, until set, then stir once and add the black pepper.
   ja:

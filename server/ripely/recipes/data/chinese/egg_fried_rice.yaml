@@ -35,7 +35,7 @@ ingredients:
     optional: true
 steps:
   en:
-    - Cook the rice a little firm and spread out for 10 minutes to let the steam escape. Cut the {carrot} to the size of a grain or two of rice where needed.
+    - Cook the rice a little firm and spread out for 10 minutes to let the steam escape. Finely dice any large pieces of the {carrot}.
     - Heat the oil over high heat. Stir-fry the {carrot} for 2 minutes, then add the beaten eggs and stir for 20 seconds.
     - Add the rice and salt and stir-fry for 3 minutes, until the grains separate. Pour the soy sauce around the edge and toss.
   ja:

@@ -5,7 +5,7 @@ servings: 2
 titles:
   en: Kung pao chicken with {peanut}
   ja: 鶏肉と{peanut}のピリ辛炒め
-  zh: '{peanut}宫保鸡丁'
+  zh: 宫保鸡丁
   fr: Poulet kung pao à {peanut}
   ko: '{peanut} 궁바오지딩'
 ingredients:

@@ -6,7 +6,7 @@ titles:
   en: Red-braised {pork_belly}
   ja: '{pork_belly}の中華風しょうゆ煮込み'
   zh: 红烧{pork_belly}
-  fr: Braisé de {pork_belly} au caramel de soja
+  fr: '{pork_belly} au caramel de soja'
   ko: 중국식 {pork_belly} 간장조림
 ingredients:
   - food_id: pork_belly

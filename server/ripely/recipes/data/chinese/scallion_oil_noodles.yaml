@@ -4,10 +4,10 @@ minutes: 20
 servings: 2
 titles:
   en: Noodles with {green_onion} oil
-  ja: '{green_onion}油のあえ麺'
+  ja: '{green_onion}の香味油あえ麺'
   zh: '{green_onion}油拌面'
-  fr: Nouilles à l’huile parfumée à {green_onion}
-  ko: '{green_onion}기름 비빔면'
+  fr: Nouilles à l’huile de {green_onion}
+  ko: 중국식 {green_onion}기름 비빔면
 ingredients:
   - food_id: wheat_noodle
     quantity: 180

@@ -3,7 +3,7 @@ picture: flatbread
 minutes: 50
 servings: 2
 titles:
-  en: Flaky {green_onion} pancakes
+  en: Flaky pancakes with {green_onion}
   ja: '{green_onion}の中華おやき'
   zh: '{green_onion}油饼'
   fr: Galettes feuilletées à {green_onion}

@@ -3,7 +3,7 @@ picture: brown_mushroom
 minutes: 25
 servings: 2
 titles:
-  en: Fricassee of {chicken_thigh} and mushrooms
+  en: '{chicken_thigh} and mushroom fricassee'
   ja: '{chicken_thigh}ときのこのフリカッセ'
   zh: 法式蘑菇烩{chicken_thigh}
   fr: Fricassée de {chicken_thigh} aux champignons

@@ -5,7 +5,7 @@ servings: 2
 titles:
   en: Normandy-style {pork_chop} with {apple}
   ja: '{pork_chop}と{apple}のノルマンディー風'
-  zh: 诺曼底{apple}煎{pork_chop}
+  zh: 诺曼底风味{apple}煎{pork_chop}
   fr: '{pork_chop} à {apple}, façon normande'
   ko: 노르망디식 {pork_chop} {apple} 구이
 ingredients:

@@ -3,7 +3,7 @@ picture: cut_of_meat
 minutes: 20
 servings: 2
 titles:
-  en: Steak with {shallot}
+  en: Steak with {shallot} sauce
   ja: ステーキ {shallot}ソース
   zh: 法式{shallot}牛排
   fr: Steak à {shallot}

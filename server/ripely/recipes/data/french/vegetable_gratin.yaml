@@ -3,7 +3,7 @@ picture: cheese_wedge
 minutes: 45
 servings: 3
 titles:
-  en: Gratin of {cauliflower}
+  en: Creamy gratin with {cauliflower}
   ja: '{cauliflower}のグラタン'
   zh: 法式焗{cauliflower}
   fr: Gratin de {cauliflower}

@@ -3,7 +3,7 @@ picture: bowl_with_spoon
 minutes: 35
 servings: 3
 titles:
-  en: Velvety soup of {leek}
+  en: Velouté with {leek}
   ja: '{leek}のポタージュ'
   zh: '{leek}浓汤'
   fr: Velouté de {leek}

@@ -6,8 +6,8 @@ titles:
   en: Chicken simmered in grated {daikon}
   ja: 鶏肉と{daikon}のみぞれ煮
   zh: '{daikon}泥煮鸡肉'
-  fr: Poulet mijoté au râpé de {daikon}
-  ko: 간 {daikon} 닭조림
+  fr: Poulet mijoté à {daikon}
+  ko: 일본식 {daikon}즙 닭조림
 ingredients:
   - food_id: chicken_breast
     quantity: 260

@@ -4,7 +4,7 @@ minutes: 35
 servings: 2
 titles:
   en: Nikujaga ({sliced_beef} and potato stew)
-  ja: '{sliced_beef}の肉じゃが'
+  ja: 肉じゃが
   zh: 日式土豆炖{sliced_beef}
   fr: Nikujaga à {sliced_beef}
   ko: '{sliced_beef} 니쿠자가'

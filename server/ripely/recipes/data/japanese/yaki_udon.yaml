@@ -7,7 +7,7 @@ titles:
   ja: '{sliced_pork}の焼き{udon_noodle}'
   zh: 日式{sliced_pork}炒{udon_noodle}
   fr: Poêlée de {udon_noodle} à {sliced_pork}
-  ko: '{sliced_pork} {udon_noodle}볶음'
+  ko: '{sliced_pork} 볶음{udon_noodle}'
 ingredients:
   - food_id: udon_noodle
     quantity: 400

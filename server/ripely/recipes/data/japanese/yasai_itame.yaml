@@ -33,7 +33,7 @@ ingredients:
     unit: tsp
 steps:
   en:
-    - Slice the {sliced_pork} thinly. Cut the {cabbage} into large pieces and the {bean_sprout} into thin strips where needed.
+    - Slice the {sliced_pork} thinly. Cut the {cabbage} into large pieces, and thinly slice any thick pieces of the {bean_sprout}.
     - Heat the oil over high heat and stir-fry the {sliced_pork} for 4 minutes, until cooked through.
     - Add the {cabbage} and {bean_sprout} and stir-fry for 3 minutes. Pour the {soy_sauce} around the edge of the pan, add the black pepper and toss.
   ja:
@@ -41,7 +41,7 @@ steps:
     - 油を強火で熱し、{sliced_pork}を4分、火が通るまで炒める。
     - '{cabbage}と{bean_sprout}を加えて3分炒める。鍋肌から{soy_sauce}を回し入れ、こしょうをふって混ぜる。'
   zh:
-    - '{sliced_pork}切薄片，{cabbage}切大片，{bean_sprout}处理成细条。'
+    - '{sliced_pork}切薄片，{cabbage}切大片，{bean_sprout}较粗的切成细条。'
     - 大火热油，将{sliced_pork}炒4分钟至熟透。
     - 加入{cabbage}和{bean_sprout}炒3分钟，沿锅边淋入{soy_sauce}，撒黑胡椒炒匀。
   fr:
@@ -49,6 +49,6 @@ steps:
     - Chauffez l’huile à feu vif et faites sauter {sliced_pork} 4 minutes, jusqu’à cuisson complète.
     - Ajoutez {cabbage} et {bean_sprout} et faites sauter 3 minutes. Versez {soy_sauce}, poivrez et mélangez.
   ko:
-    - '{sliced_pork}은 얇게, {cabbage}은 큼직하게 썰고 {bean_sprout}은 가늘게 손질해요.'
+    - '{sliced_pork}은 얇게, {cabbage}은 큼직하게 썰고 {bean_sprout}은 굵으면 채 썰어요.'
     - 센불에 기름을 달구고 {sliced_pork}을 속까지 익도록 4분 볶아요.
     - '{cabbage}과 {bean_sprout}을 넣고 3분 볶아요. 팬 가장자리에 {soy_sauce}을 두르고 후추를 뿌려 섞어요.'

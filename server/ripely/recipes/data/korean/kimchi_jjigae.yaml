@@ -36,7 +36,7 @@ ingredients:
     optional: true
 steps:
   en:
-    - Cut the kimchi, tofu and {onion} into bite-size pieces, and the {pork_belly} too where needed.
+    - Cut the kimchi, tofu, {onion} and any large pieces of the {pork_belly} to bite size.
     - Heat the oil in a pot over medium heat and fry the {pork_belly} and kimchi for 5 minutes.
     - Add the water and {onion} and simmer on medium-low for 15 minutes. Add the tofu and simmer for 4 more.
   ja:
