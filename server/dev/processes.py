@@ -1,6 +1,5 @@
 """Production processes on loopback ports, for tests and benchmarks."""
 
-import json
 import os
 import socket
 import subprocess
@@ -46,11 +45,9 @@ def create_environment(settings: Settings) -> dict[str, str]:
     for name, value in settings:
         if isinstance(value, SecretStr):
             value = value.get_secret_value()
-        elif isinstance(value, list):
-            value = json.dumps(value)
         environment[name.upper()] = str(value or "")
     # Without client IDs the production entry point never contacts Apple or Google.
-    return environment | {"APPLE_CLIENT_IDS": "[]", "GOOGLE_CLIENT_IDS": "[]"}
+    return environment | {"APPLE_CLIENT_IDS": "", "GOOGLE_CLIENT_IDS": ""}
 
 
 class Process:

@@ -3,15 +3,14 @@
 import json
 import sys
 from datetime import timedelta
-from typing import TYPE_CHECKING, Annotated, TypeVar
+from typing import TYPE_CHECKING, Annotated
 
 import typer
-from pydantic import ValidationError
 from sqlmodel import Session
 
 from ripely.core.database import create_database_engine
 from ripely.core.logs import configure_logging
-from ripely.core.settings import DatabaseSettings, Settings
+from ripely.core.settings import DatabaseSettings, Settings, load_settings
 from ripely.core.task_queue import AI_QUEUE, DEFAULT_QUEUE
 from ripely.products.commands import commands as product_commands
 from ripely.recognition.commands import recognize_files
@@ -20,7 +19,6 @@ from ripely.subscriptions.models import Tier
 if TYPE_CHECKING:
     from celery import Celery
 
-SettingsType = TypeVar("SettingsType", bound=DatabaseSettings)
 
 SHUTDOWN_TIMEOUT_SECONDS = 20
 # Longer than a proxy's usual 60 s, so that the proxy is the side that closes an idle connection.
@@ -31,14 +29,6 @@ MAX_SOCKET_MESSAGE_BYTES = 1024
 app = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
 app.add_typer(product_commands)
 app.command()(recognize_files)
-
-
-def load_settings(settings_class: type[SettingsType]) -> SettingsType:
-    """Read the environment, or exit with one line per invalid variable."""
-    try:
-        return settings_class()
-    except ValidationError as error:
-        sys.exit("\n".join(f"{str(e['loc'][0]).upper()}: {e['msg']}" for e in error.errors()))
 
 
 def create_production_worker() -> "Celery":

@@ -59,3 +59,11 @@ def test_example_file_lists_every_setting():
     lines = (SERVER_DIRECTORY / ".env.example").read_text().splitlines()
 
     assert set(Settings.model_fields) <= {line.partition("=")[0].lower() for line in lines}
+
+
+def test_client_ids_are_read_as_a_comma_separated_list(settings, monkeypatch):
+    monkeypatch.setenv("GOOGLE_CLIENT_IDS", "web, ios")
+
+    loaded = Settings(**settings.model_dump(exclude={"google_client_ids"}))
+
+    assert loaded.google_client_ids == ["web", "ios"]

@@ -5,7 +5,7 @@ from contextlib import asynccontextmanager
 from typing import Annotated
 
 from anyio import CancelScope, to_thread
-from fastapi import Depends
+from fastapi import Depends, Response
 from fastapi.requests import HTTPConnection
 from sqlmodel import Session
 
@@ -39,6 +39,15 @@ async def open_request_transaction(connection: HTTPConnection) -> AsyncIterator[
 async def get_session(connection: HTTPConnection) -> AsyncIterator[Session]:
     async with open_request_transaction(connection) as session:
         yield session
+
+
+def commit_and_respond(session: Session, body_json: str) -> Response:
+    """End a frequent route in its own thread.
+
+    Returning a model costs two more thread hops, to validate and to commit, with row locks held.
+    """
+    session.commit()
+    return Response(body_json, media_type="application/json")
 
 
 async def get_client_address(connection: HTTPConnection) -> str:

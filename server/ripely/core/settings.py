@@ -1,10 +1,17 @@
 """Configuration from environment variables. `.env.example` describes each one."""
 
-from typing import Annotated, Literal
+import sys
+from typing import Annotated, Literal, TypeVar
 
-from pydantic import EmailStr, Field, SecretStr, StringConstraints
-from pydantic_settings import BaseSettings, SettingsConfigDict
+from pydantic import BeforeValidator, EmailStr, Field, SecretStr, StringConstraints, ValidationError
+from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
+
+def split_on_commas(value: object) -> object:
+    return value.replace(",", " ").split() if isinstance(value, str) else value
+
+
+CommaSeparatedList = Annotated[list[str], NoDecode, BeforeValidator(split_on_commas)]
 HttpUrlText = Annotated[str, StringConstraints(pattern=r"^https?://")]
 
 
@@ -36,8 +43,19 @@ class Settings(DatabaseSettings):
     smtp_username: str = ""
     smtp_password: SecretStr = SecretStr("")
 
-    apple_client_ids: list[str] = []
-    google_client_ids: list[str] = []
+    apple_client_ids: CommaSeparatedList = []
+    google_client_ids: CommaSeparatedList = []
 
     model_server_url: HttpUrlText | None = None
     model_server_model: str = ""
+
+
+SettingsType = TypeVar("SettingsType", bound=DatabaseSettings)
+
+
+def load_settings(settings_class: type[SettingsType]) -> SettingsType:
+    """Read the environment, or exit with one line per invalid variable."""
+    try:
+        return settings_class()
+    except ValidationError as error:
+        sys.exit("\n".join(f"{str(e['loc'][0]).upper()}: {e['msg']}" for e in error.errors()))

@@ -1,7 +1,7 @@
 from fastapi import APIRouter, Response
 
 from ripely.accounts.dependencies import CurrentUser
-from ripely.core.dependencies import DatabaseSession
+from ripely.core.dependencies import DatabaseSession, commit_and_respond
 from ripely.pantries.schemas import PantryItemInput, PantryItemPage, PantryItemRecord
 from ripely.pantries.service import PANTRY_ITEMS
 from ripely.sync import items
@@ -17,7 +17,7 @@ def list_pantry_items(
     page = items.read_page_json(
         session, PANTRY_ITEMS, container_id=container_id, user_id=user.id, since=since
     )
-    return Response(page, media_type="application/json")
+    return commit_and_respond(session, page)
 
 
 @router.put("/{itemId}", response_model=PantryItemRecord)
@@ -27,8 +27,8 @@ def put_pantry_item(
     body: PantryItemInput,
     user: CurrentUser,
     session: DatabaseSession,
-) -> items.Record:
-    return items.put_item(
+) -> Response:
+    record = items.put_item(
         session,
         PANTRY_ITEMS,
         container_id=container_id,
@@ -36,6 +36,7 @@ def put_pantry_item(
         user_id=user.id,
         item=body,
     )
+    return commit_and_respond(session, PantryItemRecord.model_validate(record).model_dump_json())
 
 
 @router.delete("/{itemId}", response_model=PantryItemRecord)
@@ -45,8 +46,8 @@ def delete_pantry_item(
     user: CurrentUser,
     session: DatabaseSession,
     deleted_at: DeletionTime = None,
-) -> items.Record:
-    return items.delete_item(
+) -> Response:
+    record = items.delete_item(
         session,
         PANTRY_ITEMS,
         container_id=container_id,
@@ -54,3 +55,4 @@ def delete_pantry_item(
         user_id=user.id,
         deleted_at=deleted_at,
     )
+    return commit_and_respond(session, PantryItemRecord.model_validate(record).model_dump_json())

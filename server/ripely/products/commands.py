@@ -8,7 +8,7 @@ from rich import progress
 from rich.console import Console
 
 from ripely.core.database import create_database_engine
-from ripely.core.settings import DatabaseSettings
+from ripely.core.settings import DatabaseSettings, load_settings
 
 commands = typer.Typer()
 
@@ -23,7 +23,7 @@ def import_products(
     """
     from ripely.products.open_food_facts import import_lines, read_lines
 
-    engine = create_database_engine(DatabaseSettings())
+    engine = create_database_engine(load_settings(DatabaseSettings))
     try:
         with progress.open(
             path, "rb", description="Importing", console=Console(stderr=True)

@@ -1,7 +1,7 @@
 from fastapi import APIRouter, Response
 
 from ripely.accounts.dependencies import CurrentUser
-from ripely.core.dependencies import DatabaseSession
+from ripely.core.dependencies import DatabaseSession, commit_and_respond
 from ripely.shopping_lists.schemas import ListItemInput, ListItemPage, ListItemRecord
 from ripely.shopping_lists.service import LIST_ITEMS
 from ripely.sync import items
@@ -17,7 +17,7 @@ def list_list_items(
     page = items.read_page_json(
         session, LIST_ITEMS, container_id=container_id, user_id=user.id, since=since
     )
-    return Response(page, media_type="application/json")
+    return commit_and_respond(session, page)
 
 
 @router.put("/{itemId}", response_model=ListItemRecord)
@@ -27,10 +27,11 @@ def put_list_item(
     body: ListItemInput,
     user: CurrentUser,
     session: DatabaseSession,
-) -> items.Record:
-    return items.put_item(
+) -> Response:
+    record = items.put_item(
         session, LIST_ITEMS, container_id=container_id, item_id=item_id, user_id=user.id, item=body
     )
+    return commit_and_respond(session, ListItemRecord.model_validate(record).model_dump_json())
 
 
 @router.delete("/{itemId}", response_model=ListItemRecord)
@@ -40,8 +41,8 @@ def delete_list_item(
     user: CurrentUser,
     session: DatabaseSession,
     deleted_at: DeletionTime = None,
-) -> items.Record:
-    return items.delete_item(
+) -> Response:
+    record = items.delete_item(
         session,
         LIST_ITEMS,
         container_id=container_id,
@@ -49,3 +50,4 @@ def delete_list_item(
         user_id=user.id,
         deleted_at=deleted_at,
     )
+    return commit_and_respond(session, ListItemRecord.model_validate(record).model_dump_json())
