@@ -5,6 +5,7 @@ import re
 from ripely.catalog.foods import Food
 from ripely.catalog.units import GRAMS_PER_MASS_UNIT, MILLILITERS_PER_VOLUME_UNIT
 from ripely.catalog.vocabulary import Unit
+from ripely.recognition.receipt.quantities import parse_measure
 
 # A receipt line of a food lighter than this is a package of them, not a single piece.
 MIN_GRAMS_SOLD_SINGLY = 60
@@ -49,7 +50,7 @@ def _read_size(name: str) -> tuple[float, Unit] | None:
         return None
     unit, factor = _SIZE_UNITS[match["unit"]]
     multiplier = int(match["before"] or match["after"] or 1)
-    size = float(re.sub(r",(?=\d{3})", "", match["size"]).replace(",", ".")) * factor * multiplier
+    size = parse_measure(match["size"], unit) * factor * multiplier
     return (size, unit) if size else None
 
 

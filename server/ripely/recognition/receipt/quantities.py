@@ -62,6 +62,11 @@ def parse_number(text: str, has_decimal_prices: bool) -> float:
     return float("".join(groups) + separator + last_group)
 
 
+def parse_measure(text: str, unit: Unit) -> float:
+    """Parse a weight or a volume: "1,500 g" is 1500 grams, and "1,500 kg" is 1.5 kilograms."""
+    return parse_number(text, has_decimal_prices=unit not in (Unit.G, Unit.ML))
+
+
 def is_same_amount(first: float | None, second: float | None, tolerance: float = 0.009) -> bool:
     if first is None or second is None:
         return False
@@ -115,11 +120,12 @@ def _extract_weight(text: str, has_decimal_prices: bool) -> tuple[Quantity, str]
         return None
     weight = next((weight for weight in weights if weight["rate"]), weights[-1])
     unit_text = weight["unit"].lower()
-    value = parse_number(weight["value"], has_decimal_prices=True)
     unit = {"g": Unit.G, "oz": Unit.OZ}.get(unit_text, Unit.LB if "b" in unit_text else Unit.KG)
+    value = parse_measure(weight["value"], unit)
+    is_scale_reading = unit is not Unit.G and _is_weight(weight["value"])
     is_alone = not remainder[: weight.start()].strip() and unit in (Unit.KG, Unit.LB)
     # Anything else is a package size in a product's name.
-    if not value or not (rate or weight["rate"] or is_alone or _is_weight(weight["value"])):
+    if not value or not (rate or weight["rate"] or is_alone or is_scale_reading):
         return None
     prices = re.findall(r"\d*[.,]\d\d", rate[0] if rate else weight["rate"] or "")
     expected_amount = value * parse_number(prices[0], has_decimal_prices) if prices else None

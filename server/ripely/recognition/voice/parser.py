@@ -53,6 +53,8 @@ def is_item_without_amount(
 
 
 def normalize_transcript(text: str) -> str:
+    # French groups thousands with a no-break space, which NFKC would turn into a word boundary.
+    text = re.sub(r"(?<=\d)[\u00a0\u202f](?=\d{3}(?!\d))", "", text)
     # NFKC would turn 1½ into 11⁄2.
     text = unicodedata.normalize("NFKC", re.sub("(?=[¼-¾⅓⅔])", " ", text))
     return " ".join(text.replace("\n", ", ").split())

@@ -83,6 +83,7 @@ def test_separates_the_name_from_codes_prices_and_tax_marks(line):
         ("1.52 lb @ 0.99 /lb\nWT BANANAS|1.50 F", (1.52, "lb")),
         ("BANANAS|5.32\n1.78 lb @ $2.99/lb\nTare Weight 0.01 lb", (1.78, "lb")),
         ("BANANE|1,86€\n0,936kg x 1,99€/kg", (0.936, "kg")),
+        ("LYCHEES\n1,250g @ 1.20/100g|15.00", (1250, "g")),
         ("品名 数量 单价 金额\n香蕉|7.96  0.52  4.14", (0.52, "kg")),
         ("品名 数量 单价 金额\n香蕉  5.98*1.204|7.20", (1.204, "kg")),
     ],
@@ -142,6 +143,8 @@ def test_a_package_size_is_not_a_multi_buy(name):
         ("EGGS|3.00", (1, "pack")),
         ("CABBAGE|1.20", (1, "piece")),
         ("MILK|1.20", (1, "bottle")),
+        ("MUSSELS 1,000G|6.50", (1000, "g")),
+        ("WATER 1,500L|0.60", (1.5, "l")),
     ],
 )
 def test_counts_packages_in_the_unit_of_the_food(text, expected_quantity):

@@ -29,6 +29,7 @@ def summarize_drafts(text, language):
         ("fr", "vingt et un oeufs", "21 piece egg"),
         ("fr", "1,5 l de lait", "1.5 l milk"),
         ("fr", "1,250 kg de carottes", "1.25 kg carrot"),
+        ("fr", "1\u202f500 grammes de farine", "1500 g flour"),
         ("fr", "un kilo cinq de tomates", "1.5 kg tomato"),
         ("fr", "un virgule cinq kilo de tomates", "1.5 kg tomato"),
         ("ja", "豚バラ肉二百五十グラム", "250 g pork_belly"),
