@@ -4,7 +4,7 @@ from collections.abc import Collection
 
 from ripely.catalog.foods import load_foods
 from ripely.catalog.vocabulary import Allergen
-from ripely.recipes.food_relations import DERIVED_FOOD_IDS
+from ripely.recipes.food_relations import ALLERGENS_BY_FOOD_ID, DERIVED_FOOD_IDS
 
 
 def find_avoided_food_ids(
@@ -14,7 +14,10 @@ def find_avoided_food_ids(
     food_ids: Collection[str] = (),
 ) -> frozenset[str]:
     """Return the ID of every food that a suggestion must not contain."""
-    all_allergens = {*allergens, *(allergen for allergen in Allergen if allergen in food_ids)}
+    all_allergens = {
+        *allergens,
+        *(allergen for food_id, allergen in ALLERGENS_BY_FOOD_ID.items() if food_id in food_ids),
+    }
     derived_food_ids = {
         derived_id for food_id in food_ids for derived_id in DERIVED_FOOD_IDS.get(food_id, ())
     }

@@ -1,5 +1,7 @@
 """Relations between catalog foods that recipe matching and filtering depend on."""
 
+from ripely.catalog.vocabulary import Allergen
+
 # The only foods that are counted on without being in the pantry.
 ASSUMED_FOOD_IDS = frozenset({"water", "salt", "black_pepper", "vegetable_oil"})
 
@@ -60,8 +62,16 @@ EQUIVALENT_FOOD_IDS: dict[str, tuple[str, ...]] = {
     "breadcrumb": ("panko",),
 }
 
+# Avoiding the key avoids every food with that tag.
+ALLERGENS_BY_FOOD_ID: dict[str, Allergen] = {
+    **{allergen.value: allergen for allergen in Allergen},
+    "soybean": Allergen.SOY,
+    "sesame_seed": Allergen.SESAME,
+    "chinese_yam": Allergen.YAM,
+}
+
 # Varieties of the key, and products made from it, which are avoided together with it.
-# A food whose ID is an allergen (egg, milk, pork) needs no entry: the catalog's tags cover it.
+# A food in ALLERGENS_BY_FOOD_ID (egg, milk, pork) needs no entry: the catalog's tags cover it.
 DERIVED_FOOD_IDS: dict[str, tuple[str, ...]] = {
     "onion": ("red_onion", "shallot", "curry_roux", "stew_roux", "pasta_sauce", "salsa"),
     "green_onion": ("japanese_leek", "kimchi"),
@@ -109,6 +119,9 @@ DERIVED_FOOD_IDS: dict[str, tuple[str, ...]] = {
         "dried_shiitake",
     ),
     "shiitake_mushroom": ("dried_shiitake",),
+    "leek": ("japanese_leek",),
+    "lettuce": ("romaine_lettuce", "salad_green"),
+    "bean_sprout": ("soybean_sprout",),
     "spinach": ("frozen_spinach",),
     "broccoli": ("frozen_broccoli",),
     "corn": ("canned_corn", "frozen_corn", "cornstarch", "corn_syrup", "polenta"),
@@ -118,6 +131,9 @@ DERIVED_FOOD_IDS: dict[str, tuple[str, ...]] = {
     "coconut": ("coconut_milk", "coconut_oil", "desiccated_coconut"),
     "bacon": ("lardon",),
     "lamb": ("lamb_chop", "ground_lamb", "merguez"),
+    "turkey": ("ground_turkey", "deli_turkey"),
+    "duck": ("duck_breast",),
+    "sardine": ("canned_sardine",),
     "salmon": ("salted_salmon", "smoked_salmon", "salmon_roe"),
     "tuna": ("canned_tuna",),
     "mackerel": ("canned_mackerel",),
@@ -125,6 +141,7 @@ DERIVED_FOOD_IDS: dict[str, tuple[str, ...]] = {
     "shrimp": ("dried_shrimp", "salted_shrimp", "frozen_seafood", "kimchi", "curry_paste"),
     "oyster": ("oyster_sauce",),
     "butter": ("unsalted_butter",),
+    "yogurt": ("greek_yogurt", "fruit_yogurt", "yogurt_drink"),
     "cheese": (
         "sliced_cheese",
         "shredded_cheese",
@@ -150,10 +167,29 @@ DERIVED_FOOD_IDS: dict[str, tuple[str, ...]] = {
         "pesto",
     ),
     "tofu": ("silken_tofu", "fried_tofu", "thick_fried_tofu", "pressed_tofu"),
+    "lentil": ("red_lentil",),
+    "oat": ("oat_milk",),
+    "almond": ("almond_milk", "almond_flour"),
+    "flour": ("bread_flour", "whole_wheat_flour"),
+    "bread": (
+        "white_bread",
+        "whole_wheat_bread",
+        "sourdough_bread",
+        "rye_bread",
+        "bread_roll",
+        "pita_bread",
+        "baguette",
+    ),
     "rice": ("brown_rice", "basmati_rice", "risotto_rice", "cooked_rice", "rice_cake"),
     "pasta": ("spaghetti", "macaroni", "lasagna_sheet", "fresh_pasta"),
     "soy_sauce": ("dark_soy_sauce", "soup_soy_sauce", "mentsuyu", "ponzu", "teriyaki_sauce"),
-    "sesame_seed": ("sesame_oil", "sesame_paste", "sesame_dressing", "shichimi", "hummus"),
+    "vinegar": (
+        "rice_vinegar",
+        "black_vinegar",
+        "wine_vinegar",
+        "balsamic_vinegar",
+        "apple_cider_vinegar",
+    ),
     "sugar": ("brown_sugar", "powdered_sugar", "rock_sugar"),
     "wine": ("red_wine", "white_wine", "rose_wine", "shaoxing_wine"),
 }

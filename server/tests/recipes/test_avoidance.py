@@ -18,6 +18,12 @@ from ripely.recipes.food_relations import ASSUMED_FOOD_IDS, DERIVED_FOOD_IDS, EQ
         ({"food_ids": ["pork"]}, "bacon"),
         ({"food_ids": ["tomato"]}, "ketchup"),
         ({"food_ids": ["mushroom"]}, "shiitake_mushroom"),
+        ({"food_ids": ["turkey"]}, "ground_turkey"),
+        ({"food_ids": ["sardine"]}, "canned_sardine"),
+        ({"food_ids": ["lentil"]}, "red_lentil"),
+        ({"food_ids": ["oat"]}, "oat_milk"),
+        ({"food_ids": ["soybean"]}, "tofu"),
+        ({"food_ids": ["sesame_seed"]}, "chili_oil"),
     ],
 )
 def test_avoidance_covers_varieties_and_compound_foods(avoidance, food_id):
