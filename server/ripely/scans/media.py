@@ -31,6 +31,9 @@ def store_file(session: Session, storage: FileStorage, *, user_id: UUID, content
     session.add(file)
     # With the row committed first, a crash cannot leave an object that nothing deletes.
     session.commit()
+    # Account deletion waits for this lock, and then finds the object.
+    if session.get(MediaFile, file.id, with_for_update=True) is None:
+        raise ApiError(ErrorCode.NOT_FOUND, f"User {user_id} was deleted during the upload.")
     storage.write_file(file.key, content, content_type)
     return file.id
 

@@ -1,10 +1,13 @@
+from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 from io import BytesIO
 
 import pypdfium2
 import pytest
 import time_machine
+from sqlalchemy import text
 
+from dev.processes import wait_until
 from ripely.core.clock import get_current_time
 from ripely.core.middleware import MAX_UPLOAD_BYTES
 from ripely.recognition.documents import MAX_PAGE_COUNT
@@ -56,6 +59,33 @@ def test_bad_upload_is_refused_by_cause(client, user, resources, create_content,
     response = post_media(client, user, create_content())
 
     assert get_error(response) == expected
+    assert resources.storage.list_user_files(user.id) == []
+
+
+def test_account_deletion_during_an_upload_leaves_no_file(
+    client, user, resources, session, monkeypatch
+):
+    write_file = resources.storage.write_file
+    blocked_query = text(
+        "SELECT count(*) FROM pg_locks JOIN pg_stat_activity USING (pid)"
+        " WHERE NOT granted AND datname = current_database()"
+    )
+
+    def is_deletion_blocked():
+        # A transaction sees one snapshot of pg_stat_activity.
+        session.rollback()
+        return session.scalar(blocked_query)
+
+    def write_during_deletion(*arguments):
+        deletion = executor.submit(client.delete, "/account", headers=user.headers)
+        wait_until(lambda: deletion.done() or is_deletion_blocked())
+        write_file(*arguments)
+
+    monkeypatch.setattr(resources.storage, "write_file", write_during_deletion)
+
+    with ThreadPoolExecutor(1) as executor:
+        upload_file(client, user)
+
     assert resources.storage.list_user_files(user.id) == []
 
 
