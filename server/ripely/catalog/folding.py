@@ -30,7 +30,7 @@ _KATAKANA_LOOKALIKE = re.compile(
 _DIGITS_TO_LETTERS = str.maketrans("015", "OIS")
 _LIGATURES = str.maketrans({"œ": "oe", "æ": "ae"})
 _LOOKALIKES_TO_KATAKANA = str.maketrans("-一力口二卜夕工才八千比", "ーーカロニトタエオハチヒ")
-_KATAKANA_TO_HIRAGANA = {code: code - 0x60 for code in range(ord("ァ"), ord("ヶ") + 1)}
+KATAKANA_TO_HIRAGANA = {code: code - 0x60 for code in range(ord("ァ"), ord("ヶ") + 1)}
 _SIMILAR_KANA = str.maketrans(
     "がぎぐげござじずぜぞだぢづでどばびぶべぼぱぴぷぺぽゔぁぃぅぇぉっゃゅょ",
     "かきくけこさしすせそたちつてとはひふへほはひふへほうあいうえおつやゆよ",
@@ -75,7 +75,7 @@ def fold_similar_kana(text: str) -> str:
 
 def _fold_word(word: str) -> str:
     if not word.isascii():
-        return word.translate(_KATAKANA_TO_HIRAGANA).translate(_load_han_variants())
+        return word.translate(KATAKANA_TO_HIRAGANA).translate(_load_han_variants())
     if len(word) <= 3:
         return word
     word = re.sub(r"(?<=..)ies?$", "y", word)

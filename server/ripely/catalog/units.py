@@ -5,6 +5,7 @@ from ripely.catalog.vocabulary import Unit
 
 GRAMS_PER_MASS_UNIT = {Unit.G: 1.0, Unit.KG: 1000.0, Unit.OZ: 28.349523125, Unit.LB: 453.59237}
 MILLILITERS_PER_VOLUME_UNIT = {Unit.ML: 1.0, Unit.L: 1000.0}
+MEASURE_UNITS = frozenset({*GRAMS_PER_MASS_UNIT, *MILLILITERS_PER_VOLUME_UNIT})
 
 
 def convert_quantity(

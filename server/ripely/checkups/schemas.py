@@ -7,8 +7,9 @@ from pydantic.fields import FieldInfo
 
 from ripely.checkups.models import CheckupRow, CheckupSource
 from ripely.core.schemas import RequestModel, ResponseModel, Timestamp
-from ripely.recognition.checkup.dates import MIN_YEAR, get_latest_local_date
+from ripely.recognition.checkup.dates import MIN_YEAR
 from ripely.recognition.checkup.measures import PLAUSIBLE_RANGES, Measure
+from ripely.recognition.local_date import get_latest_local_date
 
 
 def _limit_to_range(measure: Measure) -> FieldInfo:

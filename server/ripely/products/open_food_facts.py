@@ -13,10 +13,9 @@ from sqlalchemy import Engine
 from sqlalchemy.dialects.postgresql import insert
 
 from ripely.catalog.vocabulary import Language, Unit
-from ripely.core.schemas import MAX_QUANTITY, UNSTORABLE_CHARACTER
+from ripely.core.schemas import MAX_NAME_LENGTH, MAX_QUANTITY, UNSTORABLE_CHARACTER
 from ripely.products.barcodes import normalize_gtin
 from ripely.products.models import ProductRow
-from ripely.recognition.drafts import MAX_NAME_LENGTH
 
 BATCH_SIZE = 2000
 MAX_LINE_BYTES = 8 * 1024 * 1024

@@ -5,7 +5,7 @@ from sqlmodel import Session, col, select
 from ripely.accounts.models import User
 from ripely.catalog.foods import Food
 from ripely.catalog.matching import match_food
-from ripely.catalog.units import GRAMS_PER_MASS_UNIT, MILLILITERS_PER_VOLUME_UNIT
+from ripely.catalog.units import MEASURE_UNITS
 from ripely.catalog.vocabulary import Language, Unit
 from ripely.core.errors import ApiError, ErrorCode
 from ripely.pantries.models import PantryItemRow
@@ -45,12 +45,11 @@ def _find_latest_item(session: Session, *, user_id: UUID, codes: list[str]) -> P
 
 
 def _describe_item(item: PantryItemRow, row: ProductRow | None, *, barcode: str) -> Product:
-    is_measured = item.unit in GRAMS_PER_MASS_UNIT or item.unit in MILLILITERS_PER_VOLUME_UNIT
     # The item's quantity is what is left of it, and says nothing about one package.
     if row is not None and row.unit is item.unit:
         quantity, unit = row.quantity, row.unit
     else:
-        quantity, unit = 1, Unit.PACK if is_measured else item.unit
+        quantity, unit = 1, Unit.PACK if item.unit in MEASURE_UNITS else item.unit
     return Product(
         barcode=barcode,
         name=item.name,

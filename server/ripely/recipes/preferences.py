@@ -14,7 +14,7 @@ from ripely.recipes.avoidance import find_avoided_food_ids
 from ripely.recipes.models import FoodsToAvoidRow
 from ripely.recipes.schemas import FoodsToAvoid, FoodsToAvoidInput
 from ripely.recipes.steering import SteeringRule, select_steering_rules
-from ripely.recipes.stock import StockItem, build_stock
+from ripely.recipes.stock import build_stock
 from ripely.subscriptions.entitlements import get_plan
 
 
@@ -37,10 +37,7 @@ def set_foods_to_avoid(
 
 
 def load_cooking_context(session: Session, *, user: User, today: date) -> CookingContext:
-    items = (
-        StockItem(row.id, row.name, row.food_id, row.quantity, row.unit, row.expiry_date)
-        for row in list_active_items(session, user_id=user.id)
-    )
+    items = list_active_items(session, user_id=user.id)
     foods = get_foods_to_avoid(session, user_id=user.id)
     return CookingContext(
         stock=build_stock(items, today=today, language=user.language),

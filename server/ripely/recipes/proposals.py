@@ -5,9 +5,10 @@ from dataclasses import dataclass
 
 from ripely.catalog.foods import Food
 from ripely.catalog.vocabulary import Unit
+from ripely.pantries.service import ActiveItem
 from ripely.recipes.adaptation import AdaptedIngredient, AdaptedRecipe
 from ripely.recipes.portions import COUNT_UNITS
-from ripely.recipes.stock import Lot, StockItem
+from ripely.recipes.stock import Lot
 
 DEDUCTION_STEPS = {
     Unit.PIECE: 0.25,
@@ -27,7 +28,7 @@ QUANTITY_DIGITS = 6
 class Deduction:
     """`quantity` is in the item's unit, or None when that unit has no known weight."""
 
-    item: StockItem
+    item: ActiveItem
     quantity: float | None
 
 

@@ -6,27 +6,15 @@ from collections.abc import Iterable, Mapping, Sequence
 from dataclasses import dataclass
 from datetime import date
 from functools import lru_cache
-from uuid import UUID
 
 from ripely.catalog.foods import Food, load_foods
 from ripely.catalog.matching import match_food
 from ripely.catalog.units import convert_quantity
 from ripely.catalog.vocabulary import Language, Unit
+from ripely.pantries.service import ActiveItem
 
 # Lower scores include names that only contain a food, such as "garlic bread".
 MIN_NAME_MATCH_SCORE = 0.85
-
-
-@dataclass(frozen=True)
-class StockItem:
-    """The fields of an active pantry item that recipes read."""
-
-    id: UUID
-    name: str
-    food_id: str | None
-    quantity: float
-    unit: Unit
-    expiry_date: date | None
 
 
 @dataclass(frozen=True)
@@ -37,7 +25,7 @@ class Lot:
     infinite when the item has no expiry date.
     """
 
-    item: StockItem
+    item: ActiveItem
     grams: float
     days_left: float
 
@@ -56,7 +44,7 @@ Stock = Mapping[str, FoodStock]
 EMPTY_FOOD_STOCK = FoodStock(lots=(), grams=0, days_left=math.inf)
 
 
-def build_stock(items: Iterable[StockItem], *, today: date, language: Language) -> Stock:
+def build_stock(items: Iterable[ActiveItem], *, today: date, language: Language) -> Stock:
     """Group `items` by food ID, without those that are expired or name no catalog food."""
     lots_by_food_id: defaultdict[str, list[Lot]] = defaultdict(list)
     for item in items:

@@ -12,7 +12,7 @@ from PIL import Image, ImageFile, ImageOps
 from ripely.recognition.errors import FileErrorCode, UnreadableFileError
 from ripely.recognition.layout import TextBox
 
-MAX_FILE_BYTES = 50 * 1024 * 1024
+MAX_FILE_BYTES = 25 * 1024 * 1024
 MAX_PAGE_COUNT = 30
 # A baseline JPEG is scaled down while it is decoded, so a 200-megapixel photo is affordable.
 MAX_BASELINE_JPEG_PIXELS = 250_000_000

@@ -2,24 +2,13 @@
 
 from datetime import date
 
-from pydantic import BaseModel, ConfigDict, Field
-from pydantic.alias_generators import to_camel
+from pydantic import Field
 
 from ripely.catalog.vocabulary import Unit
-
-MAX_NAME_LENGTH = 80
-
-_MODEL_CONFIG = ConfigDict(
-    alias_generator=to_camel,
-    validate_by_name=True,
-    serialize_by_alias=True,
-    json_schema_serialization_defaults_required=True,
-)
+from ripely.core.schemas import MAX_NAME_LENGTH, ResponseModel
 
 
-class DraftItem(BaseModel):
-    model_config = _MODEL_CONFIG
-
+class DraftItem(ResponseModel):
     name: str = Field(min_length=1, max_length=MAX_NAME_LENGTH)
     food_id: str | None
     source_text: str
@@ -28,9 +17,7 @@ class DraftItem(BaseModel):
     confidence: float = Field(ge=0, le=1)
 
 
-class RecognitionResult(BaseModel):
-    model_config = _MODEL_CONFIG
-
+class RecognitionResult(ResponseModel):
     draft_items: list[DraftItem]
     skipped_lines: list[str] = Field(
         default_factory=list, description="Lines that were left out and that the user may add back."

@@ -4,10 +4,11 @@ from datetime import date, timedelta
 from uuid import uuid4
 
 from ripely.catalog.vocabulary import Language, Unit
+from ripely.pantries.service import ActiveItem
 from ripely.recipes.adaptation import CookingContext
 from ripely.recipes.avoidance import find_avoided_food_ids
 from ripely.recipes.library import LibraryIngredient, LibraryRecipe
-from ripely.recipes.stock import StockItem, build_stock
+from ripely.recipes.stock import build_stock
 
 TODAY = date(2027, 1, 10)
 
@@ -32,7 +33,7 @@ def build_recipe(*ingredients, id="test_recipe", dish_type="stir_fry", servings=
 
 def build_item(food_id, quantity=1000, unit="g", *, days_left=None, name="Item"):
     expiry_date = None if days_left is None else TODAY + timedelta(days=days_left)
-    return StockItem(uuid4(), name, food_id, quantity, Unit(unit), expiry_date)
+    return ActiveItem(uuid4(), name, food_id, quantity, Unit(unit), expiry_date)
 
 
 def build_context(*items, **avoidance):

@@ -3,12 +3,11 @@
 import re
 from collections.abc import Sequence
 from dataclasses import dataclass
-from datetime import UTC, date, datetime, timedelta
+from datetime import date
 
 from ripely.recognition.checkup.lines import CELL_SEPARATOR, Line
 
 MIN_YEAR = 1990
-MAX_UTC_OFFSET = timedelta(hours=14)
 
 _MONTH_NAMES = [
     "jan(?:uary|v|vier)?",
@@ -71,11 +70,6 @@ class PrintedDate:
     value: date
     start: int
     end: int
-
-
-def get_latest_local_date() -> date:
-    """Return today's date in the time zone that is furthest ahead."""
-    return (datetime.now(UTC) + MAX_UTC_OFFSET).date()
 
 
 def is_day_first(text: str, *, default: bool) -> bool:

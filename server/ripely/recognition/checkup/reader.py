@@ -1,10 +1,10 @@
 """Reads a health checkup report from a photo or a PDF."""
 
 from ripely.catalog.vocabulary import Language
-from ripely.recognition.checkup.dates import get_latest_local_date
 from ripely.recognition.checkup.lines import build_line
 from ripely.recognition.checkup.measures import CheckupReading
 from ripely.recognition.checkup.report import parse_report
+from ripely.recognition.local_date import get_latest_local_date
 from ripely.recognition.ocr import read_document
 
 

@@ -61,9 +61,10 @@ def find_results(lines: Sequence[Line], *, day_first: bool) -> Iterator[Result]:
         header = read_header(line, header, day_first=day_first)
         labels = find_labels(line.text)
         lines_below = lines[index + 1 : index + 1 + _MAX_ROWS_BELOW]
-        for position, label in enumerate(labels):
+        for label_index, label in enumerate(labels):
             start = line.text.rfind(CELL_SEPARATOR, 0, label.start) + 1
-            end = labels[position + 1].start if position + 1 < len(labels) else len(line.text)
+            is_last_label = label_index + 1 == len(labels)
+            end = len(line.text) if is_last_label else labels[label_index + 1].start
             if not label.measures or _NOT_A_RESULT.search(line.text, start, label.start):
                 continue
             if _URINE_REFERENCE.search(line.text, label.end, end):

@@ -8,7 +8,8 @@ from pydantic import BaseModel, Field, StringConstraints
 
 from ripely.catalog.matching import match_food
 from ripely.catalog.vocabulary import Language, Unit
-from ripely.recognition.drafts import MAX_NAME_LENGTH, DraftItem
+from ripely.core.schemas import MAX_NAME_LENGTH
+from ripely.recognition.drafts import DraftItem
 from ripely.recognition.model_server import ModelServer
 
 MAX_IMAGE_SIDE = 1536

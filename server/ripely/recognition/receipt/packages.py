@@ -3,7 +3,7 @@
 import re
 
 from ripely.catalog.foods import Food
-from ripely.catalog.units import GRAMS_PER_MASS_UNIT, MILLILITERS_PER_VOLUME_UNIT
+from ripely.catalog.units import MEASURE_UNITS
 from ripely.catalog.vocabulary import Unit
 from ripely.recognition.receipt.quantities import parse_measure
 
@@ -33,7 +33,7 @@ def measure_packages(count: float, name: str, food: Food | None) -> tuple[float,
     if food is None:
         return count, Unit.PIECE
     name = name.casefold()
-    if food.unit in GRAMS_PER_MASS_UNIT or food.unit in MILLILITERS_PER_VOLUME_UNIT:
+    if food.unit in MEASURE_UNITS:
         size, unit = _read_size(name) or (1, Unit.PACK)
         return count * size, unit
     if food.unit is not Unit.PIECE:

@@ -5,7 +5,8 @@ from collections.abc import Sequence
 from datetime import date
 
 from ripely.catalog.vocabulary import Language
-from ripely.recognition.drafts import MAX_NAME_LENGTH, DraftItem, RecognitionResult
+from ripely.core.schemas import MAX_NAME_LENGTH
+from ripely.recognition.drafts import DraftItem, RecognitionResult
 from ripely.recognition.layout import TextRow
 from ripely.recognition.receipt.conventions import detect_conventions
 from ripely.recognition.receipt.dates import find_purchase_date

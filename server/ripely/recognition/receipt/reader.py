@@ -1,17 +1,15 @@
 """The entry point of receipt recognition."""
 
-from datetime import UTC, datetime, timedelta
 from itertools import chain, islice
 
 from ripely.catalog.vocabulary import Language
 from ripely.recognition.drafts import RecognitionResult
+from ripely.recognition.local_date import get_latest_local_date
 from ripely.recognition.ocr import read_document
 from ripely.recognition.receipt.parser import parse_receipt
 
 MAX_RECEIPT_PAGE_COUNT = 5
 MAX_ROW_COUNT = 600
-# The time zone furthest ahead of UTC.
-MAX_UTC_OFFSET = timedelta(hours=14)
 
 
 def recognize_receipt(content: bytes, language: Language) -> RecognitionResult:
@@ -21,4 +19,4 @@ def recognize_receipt(content: bytes, language: Language) -> RecognitionResult:
     """
     pages = islice(read_document(content, language), MAX_RECEIPT_PAGE_COUNT)
     rows = list(islice(chain.from_iterable(pages), MAX_ROW_COUNT))
-    return parse_receipt(rows, language, (datetime.now(UTC) + MAX_UTC_OFFSET).date())
+    return parse_receipt(rows, language, get_latest_local_date())

@@ -5,12 +5,10 @@ import re
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass, replace
 
-from ripely.catalog.units import GRAMS_PER_MASS_UNIT, MILLILITERS_PER_VOLUME_UNIT, convert_quantity
+from ripely.catalog.units import MEASURE_UNITS, convert_quantity
 from ripely.catalog.vocabulary import Unit
 from ripely.recognition.voice.lexicon import Role
 from ripely.recognition.voice.tokenizer import Token
-
-MEASURE_UNITS = GRAMS_PER_MASS_UNIT.keys() | MILLILITERS_PER_VOLUME_UNIT.keys()
 
 # AMOUNT_PATTERN matches a string with one of these symbols for each token.
 SYMBOLS_BY_ROLE = {

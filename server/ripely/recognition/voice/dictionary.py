@@ -5,13 +5,13 @@ from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 from functools import cache
 
+from ripely.catalog.folding import KATAKANA_TO_HIRAGANA
 from ripely.catalog.foods import load_foods
 from ripely.catalog.vocabulary import Language, Unit
 from ripely.recognition.voice.lexicon import Meaning, Role, load_lexicon
 
 # A Latin word, a run of digits, or any other single character except a space or joiner.
 ATOM_PATTERN = re.compile(r"[A-Za-zÀ-ÖØ-öø-ſ]+|[0-9]+|[^\s'’・·-]")
-KATAKANA_TO_HIRAGANA = {code: code - 0x60 for code in range(ord("ァ"), ord("ヶ") + 1)}
 INFLECTION_PATTERNS = {
     Language.EN: re.compile(r"(?<=..)(ies|ie|y|es|e|s)$"),
     Language.FR: re.compile(r"(?<=..)[sx]$"),

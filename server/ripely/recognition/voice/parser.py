@@ -6,8 +6,9 @@ from collections.abc import Sequence
 
 from ripely.catalog.matching import match_food
 from ripely.catalog.vocabulary import Language
+from ripely.core.schemas import MAX_NAME_LENGTH, MAX_QUANTITY
 from ripely.recognition.count_units import get_count_unit, get_purchase_unit
-from ripely.recognition.drafts import MAX_NAME_LENGTH, DraftItem, RecognitionResult
+from ripely.recognition.drafts import DraftItem, RecognitionResult
 from ripely.recognition.voice.amounts import AmountPhrase, combine_amounts, group_amounts
 from ripely.recognition.voice.attachment import attach_amounts, get_name
 from ripely.recognition.voice.discourse import apply_corrections, is_in_list_position, is_negated
@@ -15,7 +16,6 @@ from ripely.recognition.voice.lexicon import Role
 from ripely.recognition.voice.names import Element, NamePhrase, group_names, restore_name_parts
 from ripely.recognition.voice.tokenizer import tokenize_text
 
-MAX_QUANTITY = 1_000_000
 MIN_FUZZY_SCORE = 0.75
 EXACT_CONFIDENCE = 0.95
 PARTIAL_CONFIDENCE = 0.7
