@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { syncStateReceived } from '../account';
-import { editAcknowledged } from './queue';
+import { editsAcknowledged } from './queue';
 import type { ContainerCache, ItemRecord } from './types';
 
 /** Keyed by container ID. */
@@ -38,10 +38,12 @@ export const containersSlice = createSlice({
   },
   extraReducers: builder =>
     builder
-      .addCase(editAcknowledged, (state, { payload }) => {
-        const cache = state[payload.edit.containerId];
-        if (cache) {
-          mergeRecord(cache, payload.record);
+      .addCase(editsAcknowledged, (state, { payload }) => {
+        for (const { edit, record } of payload) {
+          const cache = state[edit.containerId];
+          if (cache) {
+            mergeRecord(cache, record);
+          }
         }
       })
       .addCase(syncStateReceived, (state, { payload }) => {

@@ -134,6 +134,19 @@ test.each([
   expect(store.getState().queue.edits).toHaveLength(1);
 });
 
+test('a failure keeps only the edits that were not acknowledged', async () => {
+  addItem('Milk');
+  const failingId = addItem('Rice');
+  server.intercept = ({ url }) =>
+    url.includes(failingId) && createErrorResponse(503, 'server_error');
+
+  await sync.drainQueue().catch(() => {});
+
+  expect(store.getState().queue.edits.map(edit => edit.itemId)).toEqual([
+    failingId,
+  ]);
+});
+
 test('a hanging request times out as offline', async () => {
   server.intercept = ({ signal }) =>
     new Promise((_, reject) =>

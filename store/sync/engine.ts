@@ -34,6 +34,8 @@ export function createSyncEngine({ dispatch }: AppStore): SyncEngine {
 
   const changedContainerIds = new Set<string>();
   const fetchAnnouncedChanges = createSerialTask(async () => {
+    // Each write of this phone is announced too, so one fetch after the last write serves them all.
+    await Promise.allSettled([drainQueue()]);
     const containerIds = [...changedContainerIds];
     changedContainerIds.clear();
     await Promise.all(

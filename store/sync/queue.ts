@@ -1,6 +1,6 @@
 import { createSlice, current, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { ItemRecord, QueuedEdit, RefusedEdit } from './types';
+import type { Acknowledgement, QueuedEdit, RefusedEdit } from './types';
 
 export interface QueueState {
   edits: QueuedEdit[];
@@ -11,8 +11,13 @@ export interface QueueState {
 const initialState: QueueState = { edits: [], refusedEdits: [] };
 
 // Callers pass `current(edits)`: filtering an Immer draft would create a proxy for every edit.
-const removeEdit = (edits: QueuedEdit[], { editId }: QueuedEdit) =>
-  edits.filter(edit => edit.editId !== editId);
+function removeEdits(
+  edits: QueuedEdit[],
+  settledEdits: QueuedEdit[],
+): QueuedEdit[] {
+  const settledIds = new Set(settledEdits.map(edit => edit.editId));
+  return edits.filter(edit => !settledIds.has(edit.editId));
+}
 
 export const queueSlice = createSlice({
   name: 'queue',
@@ -21,14 +26,14 @@ export const queueSlice = createSlice({
     editsQueued(state, { payload }: PayloadAction<QueuedEdit[]>) {
       state.edits.push(...payload);
     },
-    editAcknowledged(
-      state,
-      { payload }: PayloadAction<{ edit: QueuedEdit; record: ItemRecord }>,
-    ) {
-      state.edits = removeEdit(current(state.edits), payload.edit);
+    editsAcknowledged(state, { payload }: PayloadAction<Acknowledgement[]>) {
+      state.edits = removeEdits(
+        current(state.edits),
+        payload.map(({ edit }) => edit),
+      );
     },
     editRefused(state, { payload }: PayloadAction<RefusedEdit>) {
-      state.edits = removeEdit(current(state.edits), payload);
+      state.edits = removeEdits(current(state.edits), [payload]);
       state.refusedEdits = [
         ...state.refusedEdits.filter(edit => edit.itemId !== payload.itemId),
         payload,
@@ -42,7 +47,7 @@ export const queueSlice = createSlice({
 
 export const {
   editsQueued,
-  editAcknowledged,
+  editsAcknowledged,
   editRefused,
   refusedEditsDismissed,
 } = queueSlice.actions;

@@ -8,10 +8,13 @@ import {
 import { catalogReceived } from '../catalog';
 import type { AppThunk } from '../types';
 import { pageFetched } from './containers';
-import { editAcknowledged, editRefused } from './queue';
-import type { ItemRecord, QueuedEdit } from './types';
+import { editRefused, editsAcknowledged } from './queue';
+import type { Acknowledgement, ItemRecord, QueuedEdit } from './types';
 
 const { endpoints } = api;
+
+/** A batch's replies reach the store together, so a long replay renders once per batch. */
+const BATCH_SIZE = 50;
 
 /** The slices hold these responses, so RTK Query need not. */
 const UNTRACKED = { track: false };
@@ -45,24 +48,36 @@ const sendEdit =
         ).unwrap();
   };
 
+const sendBatch =
+  (edits: QueuedEdit[]): AppThunk<Promise<void>> =>
+  async dispatch => {
+    const acknowledgements: Acknowledgement[] = [];
+    try {
+      for (const edit of edits) {
+        try {
+          acknowledgements.push({
+            edit,
+            record: await dispatch(sendEdit(edit)),
+          });
+        } catch (error) {
+          if (isRetryableError(error)) {
+            throw error;
+          }
+          dispatch(editRefused({ ...edit, code: getErrorCode(error) }));
+        }
+      }
+    } finally {
+      if (acknowledgements.length > 0) {
+        dispatch(editsAcknowledged(acknowledgements));
+      }
+    }
+  };
+
 /** Sends the queue in order until it is empty. Rejects at the first retryable failure. */
 export const sendQueuedEdits =
   (): AppThunk<Promise<void>> => async (dispatch, getState) => {
-    for (
-      let edit = getState().queue.edits[0];
-      edit;
-      edit = getState().queue.edits[0]
-    ) {
-      try {
-        dispatch(
-          editAcknowledged({ edit, record: await dispatch(sendEdit(edit)) }),
-        );
-      } catch (error) {
-        if (isRetryableError(error)) {
-          throw error;
-        }
-        dispatch(editRefused({ ...edit, code: getErrorCode(error) }));
-      }
+    while (getState().queue.edits.length > 0) {
+      await dispatch(sendBatch(getState().queue.edits.slice(0, BATCH_SIZE)));
     }
   };
 

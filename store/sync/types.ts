@@ -42,3 +42,8 @@ export type QueuedEdit = ItemWrite & {
 };
 
 export type RefusedEdit = QueuedEdit & { code: ApiErrorCode };
+
+export interface Acknowledgement {
+  edit: QueuedEdit;
+  record: ItemRecord;
+}
