@@ -13,7 +13,7 @@ const Tabs = createBottomTabNavigator<TabParamList>();
 export function MainTabs() {
   return (
     <Tabs.Navigator
-      screenOptions={{ headerShown: false, freezeOnBlur: true }}
+      screenOptions={{ headerShown: false }}
       tabBar={props => <TabBar {...props} />}
     >
       <Tabs.Screen name="Home" component={HomeScreen} />

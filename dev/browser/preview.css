@@ -48,6 +48,13 @@ body {
   transform: translateZ(0);
 }
 
+/* A covered screen keeps its layout, as on a phone. Without one, FlashList measures every row as
+   zero and mounts them all. */
+#phone [style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 #dev-panel {
   display: none;
 }
