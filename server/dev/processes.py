@@ -60,17 +60,19 @@ class Process:
         *,
         port: int | None = None,
         environment: Mapping[str, str] | None = None,
+        user: str | None = None,
     ) -> None:
         self.command = command
         self.log_path = log_path
         self.port = port
         self.environment = environment
+        self.user = user
 
     def start(self) -> None:
         """Start the process, and wait until it listens on `port` if it has one."""
         with self.log_path.open("a") as log:
             self.child = subprocess.Popen(
-                self.command, env=self.environment, stdout=log, stderr=log
+                self.command, env=self.environment, user=self.user, stdout=log, stderr=log
             )
         wait_until(
             lambda: not self.port or is_listening(self.port) or self.child.poll() is not None

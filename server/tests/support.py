@@ -1,12 +1,16 @@
 """Test doubles and concurrency utilities."""
 
 from concurrent.futures import ThreadPoolExecutor
+from datetime import timedelta
 from threading import Barrier
 
 from dev.stand_ins.smtp import ReceivedMail
 from ripely.core.mail import SEND_MAIL_TASK
 from ripely.worker import TASKS
 from tests.factories import PASSWORD
+
+# Far above any normal run, even on a busy machine: it catches only runaway parsing.
+FUZZ_DEADLINE = timedelta(seconds=10)
 
 
 class RecordingTaskQueue:

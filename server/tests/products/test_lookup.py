@@ -6,7 +6,7 @@ from hypothesis import strategies as st
 
 from ripely.products.barcodes import MAX_BARCODE_LENGTH, parse_barcode
 from ripely.products.models import ProductRow
-from tests.support import get_error
+from tests.support import FUZZ_DEADLINE, get_error
 
 MILK_BARCODE = "4901234567894"
 GS1_CODE = "019402888703402331030012241526020510160126"
@@ -123,7 +123,7 @@ FRAGMENTS = st.sampled_from(
 )
 
 
-@settings(max_examples=500, derandomize=True, deadline=None)
+@settings(max_examples=500, derandomize=True, deadline=FUZZ_DEADLINE)
 @given(st.lists(FRAGMENTS | st.text("0123456789", max_size=8) | st.text(max_size=3)).map("".join))
 def test_any_code_parses_to_a_storable_barcode(code):
     assert len(parse_barcode(code).barcode) <= MAX_BARCODE_LENGTH

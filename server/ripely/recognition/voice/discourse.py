@@ -71,15 +71,27 @@ def correct_amount(previous: AmountPhrase, correction: AmountPhrase) -> AmountPh
     return replace(correction, amount=replace(correction.amount, unit=unit), is_article=False)
 
 
-def is_negated(elements: Sequence[Element], index: int) -> bool:
-    """Return whether the name at `index` is governed by a term such as "didn't get"."""
-    previous_index = index - 1
-    # One link or determiner may intervene, as in "pas de lait" and "didn't get any milk".
-    if get_role(elements, previous_index) in (Role.LINK, Role.SEPARATOR):
+def is_negated(elements: Sequence[Element], index: int, amounts: Sequence[AmountPhrase]) -> bool:
+    """Return whether the name at `index` is governed by a term such as "didn't get".
+
+    Weaker terms apply only without `amounts`: "no, two apples" names apples.
+    """
+    previous_index, next_index = index - 1, index + 1
+    while previous_index >= 0 and (
+        elements[previous_index] in amounts or get_role(elements, previous_index) is Role.LINK
+    ):
         previous_index -= 1
-    return (
-        get_role(elements, previous_index) is Role.EXCLUDE_NEXT
-        or get_role(elements, index + 1) is Role.EXCLUDE_PREVIOUS
+    while next_index < len(elements) and elements[next_index] in amounts:
+        next_index += 1
+    # A determiner may intervene, as in "didn't get any milk".
+    if not amounts and get_role(elements, previous_index) is Role.SEPARATOR:
+        previous_index -= 1
+
+    previous_role, next_role = get_role(elements, previous_index), get_role(elements, next_index)
+    if previous_role is Role.NEGATE_NEXT or next_role is Role.NEGATE_PREVIOUS:
+        return True
+    return not amounts and (
+        previous_role is Role.EXCLUDE_NEXT or next_role is Role.EXCLUDE_PREVIOUS
     )
 
 

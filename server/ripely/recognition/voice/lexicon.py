@@ -35,6 +35,8 @@ class Role(StrEnum):
     STOP_WORD = "stop_word"
     EXCLUDE_NEXT = "exclude_next"
     EXCLUDE_PREVIOUS = "exclude_previous"
+    NEGATE_NEXT = "negate_next"
+    NEGATE_PREVIOUS = "negate_previous"
     CORRECTION = "correction"
     AMOUNT_CORRECTION = "amount_correction"
 

@@ -35,7 +35,8 @@ def parse_transcript(text: str, language: Language) -> RecognitionResult:
             continue
         amounts = amounts_by_name_index[index]
         draft = create_draft(text, name, amounts, language)
-        if draft and (amounts or is_item_without_amount(name, elements, index, language)):
+        is_item = amounts or is_item_without_amount(name, elements, index, language)
+        if draft and is_item and not is_negated(elements, index, amounts):
             result.draft_items.append(draft)
         else:
             result.skipped_lines.append(text[name.start : name.end])
@@ -45,8 +46,6 @@ def parse_transcript(text: str, language: Language) -> RecognitionResult:
 def is_item_without_amount(
     name: NamePhrase, elements: Sequence[Element], index: int, language: Language
 ) -> bool:
-    if is_negated(elements, index):
-        return False
     if name.food:
         return True
     return name.end - name.start > 1 and is_in_list_position(elements, index, language)

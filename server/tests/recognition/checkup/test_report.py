@@ -8,6 +8,7 @@ from ripely.recognition.checkup.lines import build_line
 from ripely.recognition.checkup.measures import PLAUSIBLE_RANGES
 from ripely.recognition.checkup.report import parse_report
 from ripely.recognition.layout import TextBox
+from tests.support import FUZZ_DEADLINE
 
 COLUMN_WIDTH = 400
 TODAY = date(2027, 1, 10)
@@ -215,7 +216,7 @@ FRAGMENTS = st.sampled_from(
 ROWS = st.lists(st.lists(FRAGMENTS | st.text(max_size=3), max_size=12).map("".join), max_size=6)
 
 
-@settings(max_examples=300, derandomize=True, deadline=None)
+@settings(max_examples=300, derandomize=True, deadline=FUZZ_DEADLINE)
 @given(ROWS)
 def test_any_text_gives_only_plausible_values(rows):
     reading = parse_table(*rows)

@@ -10,6 +10,7 @@ from hypothesis import strategies as st
 from ripely.catalog.vocabulary import Language
 from ripely.recognition.layout import TextBox, TextRow
 from ripely.recognition.receipt.parser import parse_receipt
+from tests.support import FUZZ_DEADLINE
 
 PAGE_WIDTH = 80
 JAPANESE_HEADER = "いらっしゃいませ\n"
@@ -267,7 +268,7 @@ def test_returns_the_purchase_date():
     assert parse("MILK|2.49\nTOTAL|2.49\n07/17/26 18:02").purchase_date == date(2026, 7, 17)
 
 
-@settings(max_examples=300, derandomize=True, deadline=None, database=None)
+@settings(max_examples=300, derandomize=True, deadline=FUZZ_DEADLINE, database=None)
 @given(
     st.lists(st.sampled_from(FRAGMENTS) | st.text(max_size=3), min_size=5, max_size=60),
     st.sampled_from(Language),

@@ -6,6 +6,7 @@ from ripely.catalog.foods import load_foods
 from ripely.catalog.vocabulary import Language
 from ripely.recognition.voice.lexicon import load_lexicon
 from ripely.recognition.voice.parser import parse_transcript
+from tests.support import FUZZ_DEADLINE
 
 
 def summarize_drafts(text, language):
@@ -208,6 +209,13 @@ def test_applies_a_correction(language, text, expected):
         ("ja", "玉ねぎ3個と牛乳は買わなかった", "牛乳"),
         ("zh", "三个洋葱牛奶没买", "牛奶"),
         ("ko", "양파 세 개 우유는 안 샀어", "우유"),
+        ("en", "three onions but I didn't get two apples", "apples"),
+        ("en", "couldn't find two litres of milk but got three onions", "milk"),
+        ("fr", "trois oignons mais je n'ai pas pris deux litres de lait", "lait"),
+        ("fr", "trois oignons mais je n'ai pas acheté de lait", "lait"),
+        ("ja", "玉ねぎ3個と、りんご2個は買わなかった", "りんご"),
+        ("zh", "三个洋葱两个苹果不要了", "苹果"),
+        ("ko", "양파 세 개 사과 두 개는 안 샀어", "사과"),
     ],
 )
 def test_lists_a_negated_food_as_skipped(language, text, expected):
@@ -294,7 +302,7 @@ def test_recognizes_every_catalog_name(language, template):
 
 
 @pytest.mark.parametrize("language", Language)
-@settings(derandomize=True, max_examples=60, deadline=None, database=None)
+@settings(derandomize=True, max_examples=60, deadline=FUZZ_DEADLINE, database=None)
 @given(data=st.data())
 def test_any_transcript_gives_drafts_with_a_name_and_a_bounded_quantity(language, data):
     terms = [term for term, _ in load_lexicon(language).list_meanings()]

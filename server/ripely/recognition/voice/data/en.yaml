@@ -27,9 +27,9 @@ terms:
     ripely, anyway, basically, total, altogether, pretty much, for now, sorry about that, mom, mum, dad,
     wife, husband, neighbor, neighbour, friend, garden, work, ran, expire, monday, tuesday,
     wednesday, thursday, friday, saturday, sunday, weekend, this week, next week, should be]
-  exclude_next: ["no", not, "didn't get", "didn't buy", did not get, did not buy, "couldn't find",
-    "couldn't get", "don't add", "don't need", "didn't have", out of, instead of, without, except,
-    for, forgot to buy, forgot to get]
+  exclude_next: ["no", not, out of, instead of, without, except, for]
+  negate_next: ["didn't get", "didn't buy", did not get, did not buy, "couldn't find",
+    "couldn't get", "don't add", "don't need", "didn't have", forgot to buy, forgot to get]
   correction: [i mean, i meant, sorry, no wait, wait no, no sorry, no actually, or rather,
     correction]
   amount_correction: [actually, wait, make that, make it, or]

@@ -27,6 +27,7 @@ terms:
     jardin, travail, lundi, mardi, mercredi, jeudi, vendredi, samedi, dimanche, week-end]
   exclude_next: [pas, non, sans, sauf, pour, au lieu, à la place, "n'y avait plus", "n'ai plus",
     "n'a plus"]
+  negate_next: [pas acheté, pas pris, pas trouvé]
   correction: [pardon, je veux dire, non pardon, non plutôt, ou plutôt, non attends]
   amount_correction: [plutôt, enfin, en fait, attends, ou]
   other_unit: [euro, euros, "€", centimes, balles, pour cent, pourcent, "%", jour, jours, semaine,
