@@ -79,6 +79,18 @@ test('milk that expires in 2 days appears under "Use soon"', async ({
   await expect(getButton(page, 'Milk 2 bottles 2 days left')).toBeVisible();
 });
 
+test('the item form opens with the name field focused', async ({
+  api,
+  openPhone,
+}) => {
+  const page = await openPhone(await api.signUp());
+
+  await openItemForm(page);
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(getField(page, 'Name')).toBeFocused();
+});
+
 test('a quantity of 0 shows an error and stores nothing', async ({
   api,
   openPhone,
@@ -286,6 +298,15 @@ test('"Use some" subtracts an amount', async ({ api, openPhone }) => {
   await getButton(page, 'Mark as used').click();
 
   await expect(getButton(page, /^Flour 2 kg/)).toBeVisible();
+});
+
+test('opening a screen hides the toast', async ({ api, openPhone }) => {
+  const page = await openPhone(await api.signUp());
+  await getButton(page, 'Eggs').click();
+
+  await openPantryItem(page, /^Eggs 1/);
+
+  await expect(getButton(page, 'Undo')).toBeHidden({ timeout: 1_000 });
 });
 
 test('leaving a changed form asks first', async ({ api, openPhone }) => {

@@ -5,7 +5,8 @@ import {
   StackActions,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
+import { hideMessage } from 'react-native-flash-message';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { useServices } from '../hooks/useRuntime';
@@ -41,6 +42,15 @@ function StackNavigator({ isSignedIn }: { isSignedIn: boolean }) {
   const isMotionReduced = useReducedMotion();
   const navigationRef = useNavigationContainerRef<StackParamList>();
   const [isReady, setIsReady] = useState(false);
+  const stackIndexRef = useRef(0);
+
+  /** A toast would cover the new screen's buttons, and its actions belong to the previous screen. */
+  function hideToastOnPush(stackIndex: number): void {
+    if (stackIndex > stackIndexRef.current) {
+      hideMessage();
+    }
+    stackIndexRef.current = stackIndex;
+  }
 
   useEffect(() => {
     if (isSignedIn && isReady) {
@@ -59,6 +69,7 @@ function StackNavigator({ isSignedIn }: { isSignedIn: boolean }) {
       }}
       documentTitle={{ enabled: false }}
       onReady={() => setIsReady(true)}
+      onStateChange={state => hideToastOnPush(state?.index ?? 0)}
     >
       <BottomSheetModalProvider>
         <Stack.Navigator
