@@ -5,8 +5,12 @@ export function createMemoryStorage(
 ): KeyValueStorage {
   return {
     getItem: async key => values.get(key) ?? null,
-    setItem: async (key, value) => void values.set(key, value),
-    removeItem: async key => void values.delete(key),
+    setItem: async (key, value) => {
+      values.set(key, value);
+    },
+    removeItem: async key => {
+      values.delete(key);
+    },
     getAllKeys: async () => [...values.keys()],
   };
 }

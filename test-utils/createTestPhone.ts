@@ -53,8 +53,12 @@ export function createTestPhone() {
     crashReporter: { setUserId: jest.fn(), reportError: jest.fn() },
     credentials: {
       load: async () => credentials,
-      save: async value => void (credentials = value),
-      clear: async () => void (credentials = null),
+      save: async value => {
+        credentials = value;
+      },
+      clear: async () => {
+        credentials = null;
+      },
     },
     network: { apiUrl: 'http://localhost', fetch: server.fetch },
     pickers: { DatePicker: jest.fn(() => null) },

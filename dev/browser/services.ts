@@ -30,7 +30,7 @@ export const browserServices: AppServices = {
   system: {
     appVersion: packageJson.version,
     openSettings: async () =>
-      alert(
+      console.info(
         'A phone opens its system settings here. Use the dev panel to change a permission.',
       ),
     hideSplashScreen: async () => {},

@@ -48,7 +48,7 @@ export function createFakePush(
     },
     onReceive(listener) {
       listeners.add(listener);
-      return () => void listeners.delete(listener);
+      return () => listeners.delete(listener);
     },
     fire(itemId) {
       scheduled.set(listOthers(itemId));

@@ -18,13 +18,13 @@ interface Fixtures {
 }
 
 export const test = baseTest.extend<Fixtures>({
-  api: ({ request }, use) => use(createApiClient(request)),
+  api: ({ request }, provide) => provide(createApiClient(request)),
 
-  async openPhone({ browser, baseURL }, use) {
+  async openPhone({ browser, baseURL }, provide) {
     const contexts: BrowserContext[] = [];
     const pageErrors: Error[] = [];
 
-    await use(async (user, options) => {
+    await provide(async (user, options) => {
       const localStorage = user
         ? [
             {

@@ -23,8 +23,9 @@ beforeEach(async () => {
   );
   await jest.advanceTimersByTimeAsync(100);
   requestedPaths = [];
-  server.intercept = ({ url }) =>
-    void requestedPaths.push(new URL(url).pathname);
+  server.intercept = ({ url }) => {
+    requestedPaths.push(new URL(url).pathname);
+  };
 });
 
 const getSocketHandlers = () => openLiveSocket.mock.lastCall[1];
