@@ -27,7 +27,7 @@ export function Chip({
       aria-checked={isSelected}
       onPress={() => onPress()}
       className={clsx(
-        'min-h-touch max-w-full flex-row items-center gap-2 rounded-full border px-4',
+        'min-h-touch min-w-touch max-w-full flex-row items-center justify-center gap-2 rounded-full border px-4',
         isSelected
           ? 'border-foreground bg-foreground'
           : 'border-border bg-surface',

@@ -1,7 +1,7 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
 
 import { useFormat } from '../hooks/useFormat';
 import { useLanguage } from '../hooks/useLanguage';
@@ -15,6 +15,7 @@ import {
 import { LANGUAGE_TAGS } from '../utils/languages';
 import { Field, getControlClass, type FieldProps } from './Field';
 import { Icon } from './Icon';
+import { RowContent } from './RowContent';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
 
@@ -46,23 +47,22 @@ export function DateField({
           Keyboard.dismiss();
           setIsOpen(!isOpen);
         }}
-        className={`${getControlClass({ isFocused: isOpen, hasError: Boolean(fieldProps.error) })} gap-3 px-3.5`}
+        className={`${getControlClass({ isFocused: isOpen, hasError: Boolean(fieldProps.error) })} gap-3 px-3.5 py-2`}
       >
         <Icon icon={Calendar} size={18} color="foreground-muted" />
-        <Typography
-          color={value ? 'foreground' : 'foreground-muted'}
-          className="flex-1"
-        >
-          {text}
-        </Typography>
-        {trailing}
+        <RowContent detail={trailing}>
+          <Typography color={value ? 'foreground' : 'foreground-muted'}>
+            {text}
+          </Typography>
+        </RowContent>
       </Touchable>
       {isOpen && (
         <DatePicker
           value={toLocalDate(value ?? getToday())}
           languageTag={LANGUAGE_TAGS[language]}
           onSelect={date => {
-            setIsOpen(false);
+            // iOS's inline calendar also reports each turn of its month and year wheels.
+            setIsOpen(Platform.OS === 'ios');
             onChange(toCalendarDate(date));
           }}
           onCancel={() => setIsOpen(false)}

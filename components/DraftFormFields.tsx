@@ -4,12 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
 import type { DraftForm } from '../hooks/useDraftForm';
+import { useIsShortScreen } from '../hooks/useIsShortScreen';
 import { useAppSelector } from '../hooks/useStore';
 import { selectToday } from '../store/device';
 import { addCalendarDays, addCalendarMonths } from '../utils/dates';
 import { LOCATIONS } from '../utils/pantryDraft';
 import { BarcodeScanButton } from './BarcodeScanButton';
 import { Chip, ChipRow } from './Chip';
+import { Columns } from './Columns';
 import { DateField } from './DateField';
 import { ExpiryBadge } from './ExpiryBadge';
 import { Field } from './Field';
@@ -106,6 +108,7 @@ interface DraftFormFieldsProps {
 
 export function DraftFormFields({ draftForm, notice }: DraftFormFieldsProps) {
   const { t } = useTranslation();
+  const isShortScreen = useIsShortScreen();
   const { control } = draftForm.form;
   const [foodId, unit, location] = useWatch({
     control,
@@ -113,26 +116,22 @@ export function DraftFormFields({ draftForm, notice }: DraftFormFieldsProps) {
   });
   return (
     <>
-      {notice ?? (
+      {notice}
+      {!notice && !isShortScreen && (
         <View className="items-center">
           <FoodTile foodId={foodId} size={80} />
         </View>
       )}
       <NameField draftForm={draftForm} />
-      <View className="flex-row gap-3">
+      <Columns>
         <QuantityField
           control={control}
           name="quantity"
           label={t('common.quantity')}
           unit={unit}
-          className="flex-1"
         />
-        <UnitField
-          value={unit}
-          onChange={draftForm.setUnit}
-          className="flex-1"
-        />
-      </View>
+        <UnitField value={unit} onChange={draftForm.setUnit} />
+      </Columns>
       <Field label={t('pantry.form.location')}>
         <SegmentedControl
           label={t('pantry.form.location')}

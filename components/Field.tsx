@@ -52,6 +52,7 @@ export function getControlClass({
   hasError = false,
   isFocused = false,
 } = {}): string {
-  const borderClass = isFocused ? 'border-primary' : 'border-border';
+  // A `primary` focus border would be mistaken for the `danger` one.
+  const borderClass = isFocused ? 'border-foreground' : 'border-border';
   return `min-h-input flex-row items-center rounded-input border bg-surface ${hasError ? 'border-danger' : borderClass}`;
 }

@@ -8,6 +8,7 @@ import { useOnlineAction } from '../hooks/useOnlineAction';
 import { useServices } from '../hooks/useRuntime';
 import { showToast } from '../services/toast';
 import { Button } from './Button';
+import { Columns } from './Columns';
 import { ConfirmRequestSheet } from './ConfirmRequestSheet';
 import { InviteEmailForm } from './InviteEmailForm';
 import { Sheet } from './Sheet';
@@ -64,21 +65,19 @@ export function InviteControls({
           </View>
         ))}
       </View>
-      <View className="flex-row gap-2">
+      <Columns>
         <Button
           variant="secondary"
           icon={Copy}
           label={t('family.invite.copy')}
           onPress={copyCode}
-          className="flex-1"
         />
         <Button
           icon={Share}
           label={t('family.invite.share')}
           onPress={() => sharing.shareText(shareMessage)}
-          className="flex-1"
         />
-      </View>
+      </Columns>
       <View className="flex-row flex-wrap justify-around gap-x-4">
         <TextButton
           label={t('family.invite.byEmail')}

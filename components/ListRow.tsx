@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import type { ColorName } from '../theme/colors';
 import { Icon } from './Icon';
+import { RowContent } from './RowContent';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
 
@@ -15,6 +16,8 @@ interface ListRowProps {
   titleColor?: ColorName;
   /** The current setting, shown before the chevron. */
   value?: string;
+  /** A badge or figure in the position of `value`. */
+  detail?: ReactNode;
   leading?: ReactNode;
   /** Replaces the chevron of a pressable row. */
   trailing?: ReactNode;
@@ -26,6 +29,7 @@ export function ListRow({
   subtitle,
   titleColor,
   value,
+  detail,
   leading,
   trailing,
   onPress,
@@ -33,7 +37,17 @@ export function ListRow({
   const content = (
     <>
       {leading}
-      <View className="flex-1">
+      <RowContent
+        detail={
+          value ? (
+            <Typography variant="caption" color="foreground-muted">
+              {value}
+            </Typography>
+          ) : (
+            detail
+          )
+        }
+      >
         <Typography variant="label" color={titleColor}>
           {title}
         </Typography>
@@ -42,17 +56,7 @@ export function ListRow({
             {subtitle}
           </Typography>
         ) : null}
-      </View>
-      {value ? (
-        <Typography
-          variant="caption"
-          color="foreground-muted"
-          numberOfLines={2}
-          className="max-w-28 text-right"
-        >
-          {value}
-        </Typography>
-      ) : null}
+      </RowContent>
       {trailing ??
         (onPress && (
           <Icon icon={ChevronRight} size={18} color="foreground-muted" />

@@ -46,16 +46,19 @@ export function MemberRow({
         subtitle={t('family.member.joined', {
           date: formatDate(toCalendarDate(new Date(member.joinedAt))),
         })}
+        detail={
+          !removal && roleLabel ? (
+            <Badge tone="primary" label={roleLabel} />
+          ) : null
+        }
         trailing={
-          removal ? (
+          removal && (
             <IconButton
               variant="plain"
               icon={UserMinus}
               label={t('family.member.removeLabel', { name })}
               onPress={() => runOnline(() => setIsConfirming(true))}
             />
-          ) : (
-            roleLabel && <Badge tone="primary" label={roleLabel} />
           )
         }
       />

@@ -3,10 +3,10 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod/mini';
 
-import { useFormat } from '../hooks/useFormat';
+import { useShowFormError } from '../hooks/useShowFormError';
 import { nameSchema } from '../utils/validation';
-import { Button } from './Button';
 import { Sheet, type SheetControlProps } from './Sheet';
+import { SubmitButton } from './SubmitButton';
 import { TextField } from './TextField';
 
 const schema = z.object({ name: nameSchema });
@@ -14,25 +14,26 @@ const schema = z.object({ name: nameSchema });
 interface NameFormProps {
   label: string;
   initialName: string;
-  /** A rejection is shown below the field and keeps the sheet open. */
+  /** A rejection is shown in the form and keeps the sheet open. */
   onSave(name: string): unknown;
   onClose(): void;
 }
 
 function NameForm({ label, initialName, onSave, onClose }: NameFormProps) {
   const { t } = useTranslation();
-  const { formatError } = useFormat();
+
   const { control, handleSubmit, setError, formState } = useForm({
     resolver: zodResolver(schema),
     defaultValues: { name: initialName },
   });
+  const showError = useShowFormError(setError, { validation_failed: 'name' });
 
   const submit = handleSubmit(async ({ name }) => {
     try {
       await onSave(name);
       onClose();
     } catch (error) {
-      setError('name', { type: 'server', message: formatError(error) });
+      showError(error);
     }
   });
 
@@ -45,9 +46,9 @@ function NameForm({ label, initialName, onSave, onClose }: NameFormProps) {
         returnKeyType="done"
         onSubmitEditing={() => submit()}
       />
-      <Button
+      <SubmitButton
         label={t('common.save')}
-        isLoading={formState.isSubmitting}
+        formState={formState}
         onPress={submit}
       />
     </>

@@ -2,7 +2,7 @@ import { Image } from 'react-native';
 
 import { pictures, type PictureName } from '../assets/pictures';
 
-const FALLBACK_PICTURE: PictureName = 'fork_and_knife_with_plate';
+const FALLBACK_PICTURE: PictureName = 'shopping_bags';
 
 /** A newer server may name a picture that this release does not bundle. */
 export function resolvePictureName(name: string | undefined): PictureName {

@@ -5,11 +5,17 @@ import type { PictureName } from '../assets/pictures';
 import { TONES, type Tone } from '../theme/colors';
 import { Picture } from './Picture';
 
-const SIDE_PICTURE_STYLES: ViewStyle[] = [
-  { left: '13%', top: '24%', transform: [{ rotate: '-12deg' }] },
-  { right: '12%', top: '16%', transform: [{ rotate: '10deg' }] },
-  { left: '20%', bottom: '9%', transform: [{ rotate: '8deg' }] },
-  { right: '19%', bottom: '11%', transform: [{ rotate: '-8deg' }] },
+const CORNER_STYLES: ViewStyle[] = [
+  { left: '9%', top: '24%', transform: [{ rotate: '-12deg' }] },
+  { right: '9%', top: '16%', transform: [{ rotate: '10deg' }] },
+  { left: '18%', bottom: '9%', transform: [{ rotate: '8deg' }] },
+  { right: '17%', bottom: '11%', transform: [{ rotate: '-8deg' }] },
+];
+
+/** One or two pictures sit level with the disc, where the corners would leave the bottom empty. */
+const PAIR_STYLES: ViewStyle[] = [
+  { left: '11%', top: '40%', transform: [{ rotate: '-12deg' }] },
+  { right: '11%', top: '30%', transform: [{ rotate: '10deg' }] },
 ];
 
 interface PictureSceneProps {
@@ -32,7 +38,10 @@ export function PictureScene({
   topInset = 0,
   className,
 }: PictureSceneProps) {
-  const discSize = height * 0.76;
+  const discSize = height * 0.8;
+  const isPair = sidePictures.length <= PAIR_STYLES.length;
+  const sideStyles = isPair ? PAIR_STYLES : CORNER_STYLES;
+  const sideSize = height * (isPair ? 0.32 : 0.26);
   return (
     <View
       aria-hidden
@@ -44,18 +53,12 @@ export function PictureScene({
           className="absolute rounded-full bg-surface opacity-60"
           style={{ width: discSize, height: discSize }}
         />
-        <Picture name={picture} size={height * 0.5} />
-        {sidePictures
-          .slice(0, SIDE_PICTURE_STYLES.length)
-          .map((name, index) => (
-            <View
-              key={index}
-              className="absolute"
-              style={SIDE_PICTURE_STYLES[index]}
-            >
-              <Picture name={name} size={Math.max(32, height * 0.22)} />
-            </View>
-          ))}
+        <Picture name={picture} size={height * 0.54} />
+        {sidePictures.slice(0, sideStyles.length).map((name, index) => (
+          <View key={index} className="absolute" style={sideStyles[index]}>
+            <Picture name={name} size={sideSize} />
+          </View>
+        ))}
       </View>
     </View>
   );

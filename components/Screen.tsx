@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBottomInset } from '../hooks/useBottomInset';
 import { useColors } from '../theme/colors';
+import { BottomFade, FADE_HEIGHT } from './BottomFade';
 
 interface ScreenProps {
   /** Fixed above the content, usually a `TopBar` or `PageHeader`. */
@@ -38,9 +39,10 @@ export function Screen({ header, footer, isFullBleed, children }: ScreenProps) {
         {children}
         {footer ? (
           <View
-            className="gap-2 px-page pt-3"
+            className="gap-2 px-page pt-1"
             style={{ paddingBottom: bottomInset }}
           >
+            <BottomFade />
             {footer}
           </View>
         ) : null}
@@ -80,7 +82,7 @@ export function ScrollScreen({
           className="grow gap-4 px-page"
           style={{
             paddingTop: props.isFullBleed ? 0 : 8,
-            paddingBottom: props.footer ? 8 : bottomInset,
+            paddingBottom: props.footer ? FADE_HEIGHT : bottomInset,
           }}
         >
           {children}

@@ -11,8 +11,8 @@ interface SectionProps {
 
 export function Section({ title, action, children }: SectionProps) {
   return (
-    <View className="gap-1">
-      <View className="min-h-touch flex-row flex-wrap items-center justify-between gap-x-3">
+    <View className="gap-0.5">
+      <View className="min-h-touch flex-row flex-wrap content-center items-center justify-between gap-x-3">
         <Typography role="heading" variant="title" className="shrink">
           {title}
         </Typography>

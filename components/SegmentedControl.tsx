@@ -26,7 +26,7 @@ export function SegmentedControl<Value extends string | number>({
     <View
       role="radiogroup"
       aria-label={label}
-      className="flex-row rounded-input bg-surface-muted px-1"
+      className="flex-row flex-wrap rounded-input bg-surface-muted px-1"
     >
       {options.map(option => {
         const isSelected = option.value === value;

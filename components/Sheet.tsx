@@ -56,8 +56,8 @@ export function Sheet({ isOpen, onClose, title, children }: SheetProps) {
   useEffect(() => {
     if (isOpen !== isPresentedRef.current) {
       isPresentedRef.current = isOpen;
-      Keyboard.dismiss();
       if (isOpen) {
+        Keyboard.dismiss();
         // A toast is drawn above sheets and would cover their buttons.
         hideMessage();
         sheetRef.current?.present();

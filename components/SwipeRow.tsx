@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { Pressable, View, type PressableProps } from 'react-native';
 import Swipeable, {
   type SwipeableMethods,
@@ -15,6 +15,7 @@ import { Touchable } from './Touchable';
 import { Typography } from './Typography';
 
 const REMOVAL_DURATION_MS = 140;
+const ACTION_WIDTH = 88;
 
 export interface SwipeAction {
   label: string;
@@ -47,40 +48,59 @@ export function SwipeRow({
 }: SwipeRowProps) {
   const swipeableRef = useRef<SwipeableMethods>(null);
   const isSwipedRef = useRef(false);
+  // Most rows are never swiped, so their buttons mount only once a drag starts.
+  const [hasBeenSwiped, setHasBeenSwiped] = useState(false);
   const opacity = useSharedValue(1);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.value }));
 
   function resetRow(): void {
-    swipeableRef.current?.reset();
-    isSwipedRef.current = false;
-    opacity.value = 1;
+    if (isSwipedRef.current) {
+      swipeableRef.current?.reset();
+      isSwipedRef.current = false;
+    }
   }
 
-  useEffect(resetRow, [itemId, opacity]);
+  useEffect(resetRow, [itemId]);
+
+  function startSwipe(): void {
+    isSwipedRef.current = true;
+    setHasBeenSwiped(true);
+  }
 
   function removeRow(action: SwipeAction): void {
     opacity.value = withTiming(0, { duration: REMOVAL_DURATION_MS });
     setTimeout(() => {
       action.onPress();
       resetRow();
+      opacity.value = 1;
     }, REMOVAL_DURATION_MS);
   }
 
   const renderActions = () => (
-    <View aria-hidden className="flex-row">
-      {actions.map(action => (
-        <Touchable
-          key={action.label}
-          tabIndex={-1}
-          onPress={() => removeRow(action)}
-          className={`min-w-20 items-center justify-center gap-1 px-2 ${action.backgroundClass}`}
-        >
-          <Icon icon={action.icon} size={18} color="on-primary" />
-          <Typography variant="badge" color="on-primary">
-            {action.label}
-          </Typography>
-        </Touchable>
-      ))}
+    <View
+      aria-hidden
+      className="flex-row"
+      style={{ width: actions.length * ACTION_WIDTH }}
+    >
+      {hasBeenSwiped &&
+        actions.map(action => (
+          <Touchable
+            key={action.label}
+            tabIndex={-1}
+            onPress={() => removeRow(action)}
+            className={`flex-1 items-center justify-center gap-1 px-1 ${action.backgroundClass}`}
+          >
+            <Icon icon={action.icon} size={18} color="on-primary" />
+            <Typography
+              variant="badge"
+              color="on-primary"
+              maxFontSizeMultiplier={1.3}
+              className="text-center"
+            >
+              {action.label}
+            </Typography>
+          </Touchable>
+        ))}
     </View>
   );
 
@@ -91,7 +111,7 @@ export function SwipeRow({
         enabled={actions.length > 0}
         overshootRight={false}
         renderRightActions={renderActions}
-        onSwipeableOpenStartDrag={() => (isSwipedRef.current = true)}
+        onSwipeableOpenStartDrag={startSwipe}
         onSwipeableClose={() => (isSwipedRef.current = false)}
       >
         <Pressable

@@ -4,6 +4,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../hooks/useFormat';
+import { useRefresh } from '../hooks/useRefresh';
 import { useAppDispatch, useAppSelector } from '../hooks/useStore';
 import { selectContainer } from '../store/account';
 import { selectIsOnline } from '../store/device';
@@ -12,6 +13,19 @@ import { refusedEditsDismissed } from '../store/sync/queue';
 import { toCalendarDate } from '../utils/dates';
 import { Notice } from './Notice';
 import { TextButton } from './TextButton';
+
+function RetryButton() {
+  const { t } = useTranslation();
+  const { refreshing, onRefresh } = useRefresh();
+  return (
+    <TextButton
+      color="warning"
+      label={t('common.retry')}
+      isDisabled={refreshing}
+      onPress={onRefresh}
+    />
+  );
+}
 
 function ConnectionNotice() {
   const { t } = useTranslation();
@@ -32,7 +46,9 @@ function ConnectionNotice() {
       icon={CloudOff}
       tone="warning"
       message={isOnline ? t('sync.failing') : offlineMessage}
-    />
+    >
+      {isOnline && <RetryButton />}
+    </Notice>
   );
 }
 

@@ -2,6 +2,7 @@ import clsx from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
 
 import type { ColorName } from '../theme/colors';
+import type { TextVariant } from '../theme/typography';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
@@ -10,6 +11,7 @@ interface TextButtonProps {
   label: string;
   onPress(): void;
   icon?: LucideIcon;
+  variant?: TextVariant;
   color?: ColorName;
   isDisabled?: boolean;
   className?: string;
@@ -19,6 +21,7 @@ export function TextButton({
   label,
   onPress,
   icon,
+  variant = 'label',
   color = 'primary',
   isDisabled,
   className,
@@ -33,7 +36,7 @@ export function TextButton({
       )}
     >
       {icon && <Icon icon={icon} size={18} color={color} />}
-      <Typography variant="label" color={color} className="shrink">
+      <Typography variant={variant} color={color} className="shrink">
         {label}
       </Typography>
     </Touchable>

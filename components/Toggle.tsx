@@ -33,12 +33,19 @@ export function Toggle({ label, value, onChange }: ToggleProps) {
     >
       <View
         className={clsx(
-          'w-button rounded-full p-1',
-          value ? 'bg-success' : 'bg-foreground-muted',
+          'w-button rounded-full border-2 p-0.5',
+          value
+            ? 'border-success bg-success'
+            : 'border-foreground-muted bg-surface-muted',
         )}
       >
         <Animated.View style={thumbStyle}>
-          <View className="h-6 w-6 rounded-full bg-surface" />
+          <View
+            className={clsx(
+              'rounded-full',
+              value ? 'h-6 w-6 bg-surface' : 'm-1 h-4 w-4 bg-foreground-muted',
+            )}
+          />
         </Animated.View>
       </View>
     </Touchable>

@@ -5,6 +5,12 @@ import { useColors, type ColorName } from '../theme/colors';
 import { getTextStyle, type TextVariant } from '../theme/typography';
 
 const MAX_FONT_SCALE = 2;
+/** As in the system's own apps, headings grow less than body text, so that their words stay whole. */
+const MAX_HEADING_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.3,
+  headline: 1.5,
+  title: 1.7,
+};
 
 interface TypographyProps extends TextProps {
   variant?: TextVariant;
@@ -21,7 +27,7 @@ export function Typography({
   const colors = useColors();
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_HEADING_SCALES[variant] ?? MAX_FONT_SCALE}
       style={[getTextStyle(variant, language), { color: colors[color] }, style]}
       {...props}
     />

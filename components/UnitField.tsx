@@ -15,10 +15,9 @@ import { Typography } from './Typography';
 interface UnitFieldProps {
   value: Unit;
   onChange(unit: Unit): void;
-  className?: string;
 }
 
-export function UnitField({ value, onChange, className }: UnitFieldProps) {
+export function UnitField({ value, onChange }: UnitFieldProps) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
 
@@ -28,7 +27,7 @@ export function UnitField({ value, onChange, className }: UnitFieldProps) {
   }
 
   return (
-    <Field label={t('common.unit')} className={className}>
+    <Field label={t('common.unit')}>
       <Touchable
         aria-label={`${t('common.unit')}: ${t(`units.name.${value}`)}`}
         onPress={() => setIsOpen(true)}

@@ -304,7 +304,7 @@ test('opening a screen hides the toast', async ({ api, openPhone }) => {
   const page = await openPhone(await api.signUp());
   await getButton(page, 'Eggs').click();
 
-  await openPantryItem(page, /^Eggs 1/);
+  await openPantryItem(page, /^Eggs 6/);
 
   await expect(getButton(page, 'Undo')).toBeHidden({ timeout: 1_000 });
 });

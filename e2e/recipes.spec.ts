@@ -28,7 +28,7 @@ const EGGS = createItem('Eggs', 'egg', { quantity: 12, unit: 'piece' });
 const RECIPE_TITLE = 'Potato hash with mushrooms';
 
 const getRecipeCards = (page: Page) =>
-  page.getByRole('listitem').getByRole('heading');
+  page.getByRole('article').getByRole('heading');
 
 async function createCook(
   api: ApiClient,

@@ -13,6 +13,7 @@ import Animated, {
   withSpring,
 } from 'react-native-reanimated';
 
+import { BottomFade, FADE_HEIGHT } from '../components/BottomFade';
 import { Icon } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
 import { Typography } from '../components/Typography';
@@ -28,12 +29,17 @@ const ICONS: Record<keyof TabParamList, LucideIcon> = {
   Settings: UserRound,
 };
 
+/** In a narrower tab, a label would overflow the round ends of a pill. */
+const MIN_PILL_WIDTH = 64;
+
 function SelectionIndicator({
   index,
   width,
+  radiusClass,
 }: {
   index: number;
   width: number;
+  radiusClass: string;
 }) {
   const style = useAnimatedStyle(
     () => ({ transform: [{ translateX: withSpring(index * width, SPRING) }] }),
@@ -43,7 +49,7 @@ function SelectionIndicator({
     <Animated.View
       style={[{ position: 'absolute', top: 0, bottom: 0, width }, style]}
     >
-      <View className="flex-1 rounded-full bg-primary" />
+      <View className={`flex-1 bg-primary ${radiusClass}`} />
     </Animated.View>
   );
 }
@@ -52,48 +58,60 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
   const { t } = useTranslation();
   const bottom = useSafeBottom();
   const [width, setWidth] = useState(0);
+  const tabWidth = width / state.routes.length;
+  const isNarrow = width > 0 && tabWidth < MIN_PILL_WIDTH;
 
   return (
-    <View
-      className="absolute inset-x-3 rounded-full border border-border bg-surface p-1"
-      style={[SHADOWS.floating, { bottom, height: TAB_BAR_HEIGHT }]}
-    >
+    <>
+      {/* Hides the content that would show below the floating bar. */}
       <View
-        role="tablist"
-        className="flex-1 flex-row"
-        onLayout={event => setWidth(event.nativeEvent.layout.width)}
+        className="absolute inset-x-0 bottom-0 bg-background"
+        style={{ height: bottom + TAB_BAR_HEIGHT - FADE_HEIGHT }}
       >
-        {width > 0 && (
-          <SelectionIndicator
-            index={state.index}
-            width={width / state.routes.length}
-          />
-        )}
-        {state.routes.map((route, index) => {
-          const name = route.name as keyof TabParamList;
-          const isSelected = index === state.index;
-          const color = isSelected ? 'on-primary' : 'foreground-muted';
-          return (
-            <Touchable
-              key={route.key}
-              role="tab"
-              aria-selected={isSelected}
-              onPress={() => navigation.navigate(name, route.params)}
-              className="flex-1 items-center justify-center gap-0.5"
-            >
-              <Icon icon={ICONS[name]} color={color} />
-              <Typography
-                variant="badge"
-                color={color}
-                numberOfLines={1}
-                allowFontScaling={false}
-              >
-                {t(`common.tabs.${name}`)}
-              </Typography>
-            </Touchable>
-          );
-        })}
+        <BottomFade />
       </View>
-    </View>
+      <View
+        className={`absolute inset-x-3 border border-border bg-surface p-1 ${isNarrow ? 'rounded-card' : 'rounded-full'}`}
+        style={[SHADOWS.floating, { bottom, height: TAB_BAR_HEIGHT }]}
+      >
+        <View
+          role="tablist"
+          className="flex-1 flex-row"
+          onLayout={event => setWidth(event.nativeEvent.layout.width)}
+        >
+          {width > 0 && (
+            <SelectionIndicator
+              index={state.index}
+              width={tabWidth}
+              radiusClass={isNarrow ? 'rounded-2xl' : 'rounded-full'}
+            />
+          )}
+          {state.routes.map((route, index) => {
+            const name = route.name as keyof TabParamList;
+            const isSelected = index === state.index;
+            const color = isSelected ? 'on-primary' : 'foreground-muted';
+            return (
+              <Touchable
+                key={route.key}
+                role="tab"
+                aria-selected={isSelected}
+                onPress={() => navigation.navigate(name, route.params)}
+                className="flex-1 items-center justify-center gap-0.5"
+              >
+                <Icon icon={ICONS[name]} color={color} />
+                <Typography
+                  variant="badge"
+                  color={color}
+                  numberOfLines={1}
+                  allowFontScaling={false}
+                >
+                  {t(`common.tabs.${name}`)}
+                </Typography>
+              </Touchable>
+            );
+          })}
+        </View>
+      </View>
+    </>
   );
 }

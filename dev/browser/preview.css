@@ -40,6 +40,13 @@ body {
   -webkit-font-smoothing: antialiased;
 }
 
+/* Text without a bundled font is Japanese, Chinese or Korean, set in the phone's system font. */
+#phone :is([dir='auto'], input):not([style*='font-family']) {
+  font-family:
+    'Hiragino Sans', 'PingFang SC', 'Apple SD Gothic Neo', 'Noto Sans CJK JP',
+    sans-serif;
+}
+
 /* The transform makes the frame the containing block of fixed elements. */
 #phone {
   display: flex;

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Touchable } from '../../components/Touchable';
+import { TextButton } from '../../components/TextButton';
 import { Typography } from '../../components/Typography';
 import { LEGAL_DOCUMENTS } from '../account/legalDocuments';
 
@@ -21,15 +21,12 @@ export function LegalLinks() {
       </Typography>
       <View className="flex-row flex-wrap justify-center gap-x-5">
         {LEGAL_DOCUMENTS.map(document => (
-          <Touchable
+          <TextButton
             key={document}
+            variant="captionStrong"
+            label={t(`account.${document}.title`)}
             onPress={() => navigation.navigate('Legal', { document })}
-            className="min-h-touch min-w-touch items-center justify-center"
-          >
-            <Typography variant="captionStrong" color="primary">
-              {t(`account.${document}.title`)}
-            </Typography>
-          </Touchable>
+          />
         ))}
       </View>
     </View>

@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod/mini';
 
 import { PasswordField } from '../../components/PasswordField';
+import { PictureIntro } from '../../components/PictureIntro';
 import { ScrollScreen } from '../../components/Screen';
+import { SubmitButton } from '../../components/SubmitButton';
 import { TopBar } from '../../components/TopBar';
 import { useShowFormError } from '../../hooks/useShowFormError';
 import type { ScreenProps } from '../../navigation/types';
@@ -13,11 +15,9 @@ import {
   useResetPasswordMutation,
 } from '../../services/api/generated';
 import { newPasswordSchema } from '../../utils/validation';
-import { FormIntro } from './FormIntro';
 import { mailedCodeSchema } from './mailedCode';
 import { MailedCodeField } from './MailedCodeField';
 import { ResendCodeButton } from './ResendCodeButton';
-import { SubmitButton } from './SubmitButton';
 import { useStartSession } from './useStartSession';
 
 const schema = z.object({
@@ -45,7 +45,7 @@ export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>) {
 
   return (
     <ScrollScreen header={<TopBar />}>
-      <FormIntro
+      <PictureIntro
         picture="envelope"
         title={t('auth.reset.title')}
         message={t('auth.reset.message', { email })}

@@ -11,16 +11,18 @@ import { Notice } from '../../components/Notice';
 import { PasswordField } from '../../components/PasswordField';
 import { PictureScene } from '../../components/PictureScene';
 import { ScrollScreen } from '../../components/Screen';
+import { SubmitButton } from '../../components/SubmitButton';
 import { TextButton } from '../../components/TextButton';
 import { Typography } from '../../components/Typography';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useShowFormError } from '../../hooks/useShowFormError';
 import { useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/types';
 import { useLogInMutation } from '../../services/api/generated';
+import { getTextStyle } from '../../theme/typography';
 import { currentPasswordSchema, emailSchema } from '../../utils/validation';
 import { LegalLinks } from './LegalLinks';
 import { SocialSignInButtons } from './SocialSignInButtons';
-import { SubmitButton } from './SubmitButton';
 import { useStartSession } from './useStartSession';
 
 const schema = z.object({
@@ -28,9 +30,16 @@ const schema = z.object({
   password: currentPasswordSchema,
 });
 
+/** The name is in Latin letters, so it keeps its typeface in every language. */
+const WORDMARK_STYLE = {
+  ...getTextStyle('display', 'en'),
+  fontWeight: 'normal',
+} as const;
+
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const isShortScreen = useIsShortScreen();
   const hasExpired = useAppSelector(
     state => state.session.status === 'expired',
   );
@@ -52,12 +61,12 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         picture="tomato"
         sidePictures={['carrot', 'avocado', 'broccoli', 'lemon']}
         tone="primary"
-        height={148}
+        height={isShortScreen ? 96 : 160}
         topInset={insets.top}
         className="-mx-page"
       />
       <View className="items-center">
-        <Typography role="heading" variant="display">
+        <Typography role="heading" variant="display" style={WORDMARK_STYLE}>
           {t('common.appName')}
         </Typography>
         <Typography color="foreground-muted" className="text-center">

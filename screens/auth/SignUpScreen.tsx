@@ -2,16 +2,17 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { z } from 'zod/mini';
 
 import { EmailField } from '../../components/EmailField';
+import { PageIntro } from '../../components/PageIntro';
 import { PasswordField } from '../../components/PasswordField';
 import { PictureScene } from '../../components/PictureScene';
 import { ScrollScreen } from '../../components/Screen';
+import { SubmitButton } from '../../components/SubmitButton';
 import { TextField } from '../../components/TextField';
 import { TopBar } from '../../components/TopBar';
-import { Typography } from '../../components/Typography';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useShowFormError } from '../../hooks/useShowFormError';
 import { useSignUpMutation } from '../../services/api/generated';
@@ -21,7 +22,6 @@ import {
   newPasswordSchema,
 } from '../../utils/validation';
 import { LegalLinks } from './LegalLinks';
-import { SubmitButton } from './SubmitButton';
 import { useStartSession } from './useStartSession';
 
 const schema = z.object({
@@ -33,6 +33,7 @@ const schema = z.object({
 export function SignUpScreen() {
   const { t } = useTranslation();
   const language = useLanguage();
+  const isShortScreen = useIsShortScreen();
   const [signUp] = useSignUpMutation();
   const startSession = useStartSession();
   const { control, handleSubmit, setError, setFocus, formState } = useForm({
@@ -49,24 +50,24 @@ export function SignUpScreen() {
 
   return (
     <ScrollScreen header={<TopBar />}>
-      <PictureScene
-        picture="basket"
-        sidePictures={[
-          'baguette_bread',
-          'red_apple',
-          'carrot',
-          'glass_of_milk',
-        ]}
-        tone="warning"
-        height={140}
-        className="rounded-card"
+      {!isShortScreen && (
+        <PictureScene
+          picture="basket"
+          sidePictures={[
+            'baguette_bread',
+            'red_apple',
+            'carrot',
+            'glass_of_milk',
+          ]}
+          tone="warning"
+          height={140}
+          className="rounded-card"
+        />
+      )}
+      <PageIntro
+        title={t('auth.createAccount')}
+        message={t('auth.signUpHint')}
       />
-      <View className="gap-1">
-        <Typography role="heading" variant="display">
-          {t('auth.createAccount')}
-        </Typography>
-        <Typography color="foreground-muted">{t('auth.signUpHint')}</Typography>
-      </View>
       <TextField
         control={control}
         name="displayName"

@@ -3,7 +3,9 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod/mini';
 
+import { PictureIntro } from '../../components/PictureIntro';
 import { ScrollScreen } from '../../components/Screen';
+import { SubmitButton } from '../../components/SubmitButton';
 import { TopBar } from '../../components/TopBar';
 import { useShowFormError } from '../../hooks/useShowFormError';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
@@ -15,11 +17,9 @@ import {
 } from '../../services/api/generated';
 import { showToast } from '../../services/toast';
 import { profileReceived, selectProfile } from '../../store/account';
-import { FormIntro } from './FormIntro';
 import { mailedCodeSchema } from './mailedCode';
 import { MailedCodeField } from './MailedCodeField';
 import { ResendCodeButton } from './ResendCodeButton';
-import { SubmitButton } from './SubmitButton';
 
 const schema = z.object({ code: mailedCodeSchema });
 
@@ -52,7 +52,7 @@ export function VerifyEmailScreen({ navigation }: ScreenProps<'VerifyEmail'>) {
 
   return (
     <ScrollScreen header={<TopBar />}>
-      <FormIntro
+      <PictureIntro
         picture="envelope"
         title={t('auth.verify.title')}
         message={t('auth.verify.message', { email })}

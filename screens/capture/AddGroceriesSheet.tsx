@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Lock from 'lucide-react-native/icons/lock';
 import Mic from 'lucide-react-native/icons/mic';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -10,6 +9,7 @@ import { View } from 'react-native';
 
 import { Badge } from '../../components/Badge';
 import { RowGroup, TouchableCard } from '../../components/Card';
+import { Columns } from '../../components/Columns';
 import { IconTile } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Picture } from '../../components/Picture';
@@ -30,7 +30,15 @@ function AllowanceBadge() {
   const isOnline = useAppSelector(selectIsOnline);
   const { scansLeft, scanLimit } = useAppSelector(selectEntitlements);
   if (!isOnline) {
-    return <Badge icon={CloudOff} tone="neutral" label={t('errors.offline')} />;
+    return (
+      <Typography
+        variant="captionStrong"
+        color="foreground-muted"
+        className="shrink py-0.5"
+      >
+        {t('errors.offline')}
+      </Typography>
+    );
   }
   return (
     <Badge
@@ -51,7 +59,7 @@ function AllowanceBadge() {
 function PhotoOption({ kind, onPress }: { kind: PhotoKind; onPress(): void }) {
   const { t } = useTranslation();
   return (
-    <TouchableCard onPress={() => onPress()} className="flex-1 gap-1.5 p-3.5">
+    <TouchableCard onPress={() => onPress()} className="grow gap-1.5 p-3.5">
       <Picture name={SCAN_PICTURES[kind]} size={46} />
       <View className="grow">
         <Typography variant="label">
@@ -95,7 +103,7 @@ export function AddGroceriesSheet({ isOpen, onClose }: SheetControlProps) {
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={t('pantry.addGroceries')}>
       <View className="gap-2.5">
-        <View className="flex-row gap-2.5">
+        <Columns>
           {PHOTO_KINDS.map(kind => (
             <PhotoOption
               key={kind}
@@ -103,7 +111,7 @@ export function AddGroceriesSheet({ isOpen, onClose }: SheetControlProps) {
               onPress={chooseOnline(() => openPhoto(kind))}
             />
           ))}
-        </View>
+        </Columns>
         <RowGroup>
           <ListRow
             leading={<IconTile icon={ScanBarcode} tone="info" />}
@@ -119,8 +127,8 @@ export function AddGroceriesSheet({ isOpen, onClose }: SheetControlProps) {
             subtitle={t(
               isOnline ? 'capture.chooser.voiceHint' : 'errors.offline',
             )}
-            trailing={
-              hasPremium ? undefined : (
+            detail={
+              !hasPremium && (
                 <Badge
                   icon={Lock}
                   tone="warning"

@@ -2,12 +2,12 @@ import clsx from 'clsx';
 import type { TFunction } from 'i18next';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { FoodTile } from '../../components/FoodPicture';
 import { IconButton } from '../../components/IconButton';
+import { RowContent } from '../../components/RowContent';
 import { Touchable } from '../../components/Touchable';
 import { Typography } from '../../components/Typography';
 import { useExpiryLabel } from '../../hooks/useExpiryLabel';
@@ -51,7 +51,7 @@ export function DraftCard({
   return (
     <Card
       className={clsx(
-        'flex-row items-start border',
+        'flex-row items-center border',
         isDoubtful ? 'border-warning' : 'border-transparent',
       )}
     >
@@ -60,22 +60,19 @@ export function DraftCard({
         className="flex-1 flex-row items-center gap-3 py-2.5 pl-2.5"
       >
         <FoodTile foodId={draft.foodId} size={48} />
-        <View className="flex-1">
-          <View className="flex-row items-start gap-2">
-            <Typography
-              variant="label"
-              numberOfLines={3}
-              className="flex-1 py-0.5"
-            >
-              {draft.name}
-            </Typography>
-            {certainty && (
+        <RowContent
+          detail={
+            certainty && (
               <Badge
                 label={t(`capture.review.${certainty}`)}
                 tone={isDoubtful ? 'warning' : 'success'}
               />
-            )}
-          </View>
+            )
+          }
+        >
+          <Typography variant="label" numberOfLines={3}>
+            {draft.name}
+          </Typography>
           <Typography variant="caption" color="foreground-muted">
             {details.join(' · ')}
           </Typography>
@@ -98,7 +95,7 @@ export function DraftCard({
               })}
             </Typography>
           )}
-        </View>
+        </RowContent>
       </Touchable>
       <IconButton
         variant="plain"

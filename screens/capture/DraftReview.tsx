@@ -6,12 +6,12 @@ import Animated, { LinearTransition } from 'react-native-reanimated';
 import { Button } from '../../components/Button';
 import { DiscardGuard } from '../../components/DiscardGuard';
 import { EmptyView } from '../../components/EmptyView';
+import { PageIntro } from '../../components/PageIntro';
 import { ScrollScreen } from '../../components/Screen';
 import { SharedBadge } from '../../components/SharedBadge';
 import { SyncNotices } from '../../components/SyncNotices';
 import { TextButton } from '../../components/TextButton';
 import { TopBar } from '../../components/TopBar';
-import { Typography } from '../../components/Typography';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { showToast } from '../../services/toast';
 import { selectIsReadOnly, selectPantryId } from '../../store/account';
@@ -103,15 +103,13 @@ export function DraftReview({
           message={t('capture.review.empty.message')}
         />
       ) : (
-        <View className="gap-1">
-          <Typography role="heading" variant="display">
-            {title}
-          </Typography>
-          <Typography color="foreground-muted">
-            {hint ??
-              t(`capture.review.${hasEstimates ? 'hintEstimates' : 'hint'}`)}
-          </Typography>
-        </View>
+        <PageIntro
+          title={title}
+          message={
+            hint ??
+            t(`capture.review.${hasEstimates ? 'hintEstimates' : 'hint'}`)
+          }
+        />
       )}
       <SharedBadge containerId={pantryId} />
       <SyncNotices containerId={pantryId} />

@@ -4,17 +4,19 @@ import Keyboard from 'lucide-react-native/icons/keyboard';
 import Mic from 'lucide-react-native/icons/mic';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { EmptyView } from '../../components/EmptyView';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
+import { PictureScene } from '../../components/PictureScene';
 import { ScrollScreen } from '../../components/Screen';
 import { TextButton } from '../../components/TextButton';
 import { TopBar } from '../../components/TopBar';
 import { Typography } from '../../components/Typography';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useServices } from '../../hooks/useRuntime';
 import { useAppDispatch } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/types';
@@ -26,8 +28,6 @@ import { useDictation, type Dictation } from './useDictation';
 /** A long transcript shows only its end, so that the newest words stay in view. */
 const VISIBLE_TRANSCRIPT_LENGTH = 90;
 
-const SHORT_WINDOW_HEIGHT = 700;
-
 const HOLD_DELAY_MS = 200;
 
 /** How far the finger may drift from the button without releasing it. */
@@ -35,11 +35,20 @@ const PRESS_RETENTION_OFFSET = 300;
 
 function Transcript({ dictation }: { dictation: Dictation }) {
   const { t } = useTranslation();
-  const { height } = useWindowDimensions();
+  const isShortScreen = useIsShortScreen();
   const { phase, transcript, problem } = dictation;
   if (phase === 'idle' && transcript === '') {
     return (
       <View className="grow justify-center gap-3">
+        {!isShortScreen && (
+          <PictureScene
+            picture="shopping_bags"
+            sidePictures={['glass_of_milk', 'egg', 'poultry_leg', 'carrot']}
+            tone="primary"
+            height={160}
+            className="mb-4 rounded-card"
+          />
+        )}
         <Typography role="heading" variant="display" className="text-center">
           {t('capture.voice.prompt')}
         </Typography>
@@ -64,7 +73,7 @@ function Transcript({ dictation }: { dictation: Dictation }) {
         {t('capture.voice.listening')}
       </Typography>
       <Typography
-        variant={height < SHORT_WINDOW_HEIGHT ? 'title' : 'display'}
+        variant={isShortScreen ? 'title' : 'display'}
         className="text-center"
       >
         {characters.length > VISIBLE_TRANSCRIPT_LENGTH

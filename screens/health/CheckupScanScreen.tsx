@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
+import { PageIntro } from '../../components/PageIntro';
 import { ScanStatusScreen } from '../../components/ScanStatusScreen';
-import { Typography } from '../../components/Typography';
 import { useScan } from '../../hooks/useScans';
 import { useAppDispatch } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/types';
@@ -41,16 +40,12 @@ export function CheckupScanScreen({
       scanJobId={scan.job.id}
       onSaved={() => dispatch(dismissScan(scan.id))}
     >
-      <View className="gap-1">
-        <Typography role="heading" variant="headline">
-          {t('health.form.found', {
-            count: countValues(scan.job.checkup.values),
-          })}
-        </Typography>
-        <Typography color="foreground-muted">
-          {t('health.form.reviewHint')}
-        </Typography>
-      </View>
+      <PageIntro
+        title={t('health.form.found', {
+          count: countValues(scan.job.checkup.values),
+        })}
+        message={t('health.form.reviewHint')}
+      />
     </CheckupForm>
   );
 }

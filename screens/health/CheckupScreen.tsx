@@ -108,7 +108,7 @@ export function CheckupScreen({ navigation, route }: ScreenProps<'Checkup'>) {
                         value: formatValue(measure, previousValue),
                       })
                 }
-                trailing={
+                detail={
                   <Figure
                     value={formatValue(measure, checkup.values[measure])}
                     unit={getUnit(measure)}

@@ -48,7 +48,6 @@ export function HealthScreen({ navigation, route }: ScreenProps<'Health'>) {
   const pendingScans = usePendingScans(['checkup']);
   const [refreshing, setRefreshing] = useState(false);
   const failure = isOnline ? error : OFFLINE_ERROR;
-  const isEmpty = !failure && checkups?.length === 0;
 
   const openPaywall = () =>
     navigation.navigate('Paywall', { reason: 'health' });
@@ -68,7 +67,7 @@ export function HealthScreen({ navigation, route }: ScreenProps<'Health'>) {
     if (!checkups) {
       return <HealthSkeleton />;
     }
-    if (!isEmpty) {
+    if (checkups.length > 0) {
       return (
         <>
           {!hasPremium && (
@@ -78,6 +77,7 @@ export function HealthScreen({ navigation, route }: ScreenProps<'Health'>) {
               message={t('health.locked.lapsed')}
             >
               <TextButton
+                color="warning"
                 label={t('health.locked.action')}
                 onPress={openPaywall}
               />
@@ -94,13 +94,25 @@ export function HealthScreen({ navigation, route }: ScreenProps<'Health'>) {
         tone="info"
         title={t('health.empty.title')}
         message={t('health.empty.message')}
-      />
+      >
+        <Button
+          icon={Plus}
+          label={t('health.add.title')}
+          onPress={startAdding}
+        />
+      </EmptyView>
     ) : (
       <EmptyView
         picture="red_heart"
         title={t('health.locked.title')}
         message={t('health.locked.message')}
-      />
+      >
+        <Button
+          icon={Lock}
+          label={t('health.locked.action')}
+          onPress={openPaywall}
+        />
+      </EmptyView>
     );
   }
 
@@ -120,22 +132,6 @@ export function HealthScreen({ navigation, route }: ScreenProps<'Health'>) {
             )
           }
         />
-      }
-      footer={
-        isEmpty &&
-        (hasPremium ? (
-          <Button
-            icon={Plus}
-            label={t('health.add.title')}
-            onPress={startAdding}
-          />
-        ) : (
-          <Button
-            icon={Lock}
-            label={t('health.locked.action')}
-            onPress={openPaywall}
-          />
-        ))
       }
       refresh={{ refreshing, onRefresh }}
     >

@@ -30,7 +30,7 @@ export function TrendSheet({
           <ListRow
             key={point.date}
             title={formatVisitDate(point.date)}
-            trailing={
+            detail={
               <Figure value={formatPoint(trend.metric, point)} unit={unit} />
             }
           />

@@ -6,9 +6,11 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { PictureScene } from '../../components/PictureScene';
 import { Typography } from '../../components/Typography';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 
 export function EmptyPantryCard({ onAdd }: { onAdd?(): void }) {
   const { t } = useTranslation();
+  const isShortScreen = useIsShortScreen();
   return (
     <Card>
       <PictureScene
@@ -20,11 +22,15 @@ export function EmptyPantryCard({ onAdd }: { onAdd?(): void }) {
           'glass_of_milk',
         ]}
         tone="warning"
-        height={190}
+        height={isShortScreen ? 112 : 190}
         className="rounded-t-card"
       />
       <View className="gap-2 p-5">
-        <Typography role="heading" variant="headline" className="text-center">
+        <Typography
+          role="heading"
+          variant={isShortScreen ? 'title' : 'headline'}
+          className="text-center"
+        >
           {t('pantry.empty.title')}
         </Typography>
         <Typography color="foreground-muted" className="text-center">

@@ -53,7 +53,13 @@ export function HomeHeader({
               `home.greeting.${isNewUser ? 'welcome' : getDayPeriod(new Date().getHours())}`,
             )}
           </Typography>
-          <Typography role="heading" variant="display" numberOfLines={1}>
+          <Typography
+            role="heading"
+            variant="display"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            minimumFontScale={0.7}
+          >
             {t('home.userName', { name })}
           </Typography>
         </View>

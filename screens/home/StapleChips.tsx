@@ -12,6 +12,14 @@ import { selectActiveItems } from '../../store/pantry';
 import { getFoodName, STAPLE_FOOD_IDS } from '../../utils/foodSearch';
 import { createDraft } from '../../utils/pantryDraft';
 
+/** What a household typically holds of the staples that are counted by the piece. */
+const TYPICAL_QUANTITIES: Partial<Record<string, number>> = {
+  egg: 6,
+  onion: 3,
+  tomato: 4,
+  banana: 5,
+};
+
 /** One-tap additions, offered while the pantry is nearly empty. */
 export function StapleChips() {
   const { t } = useTranslation();
@@ -38,7 +46,14 @@ export function StapleChips() {
               key={food.id}
               label={name}
               leading={<FoodPicture foodId={food.id} size={22} />}
-              onPress={() => addItem(createDraft({ name }, food))}
+              onPress={() =>
+                addItem(
+                  createDraft(
+                    { name, quantity: TYPICAL_QUANTITIES[food.id] },
+                    food,
+                  ),
+                )
+              }
             />
           );
         })}

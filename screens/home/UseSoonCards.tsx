@@ -2,15 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
-import { Card, TouchableCard } from '../../components/Card';
+import { Card, RowGroup, TouchableCard } from '../../components/Card';
 import { ExpiryBadge } from '../../components/ExpiryBadge';
-import { FoodPicture } from '../../components/FoodPicture';
+import { FoodPicture, FoodTile } from '../../components/FoodPicture';
 import { ListRow } from '../../components/ListRow';
 import { Picture } from '../../components/Picture';
 import { Section } from '../../components/Section';
 import { TextButton } from '../../components/TextButton';
 import { Typography } from '../../components/Typography';
 import { useFormat } from '../../hooks/useFormat';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { PantryItem } from '../../services/api/generated';
 import { selectProfile } from '../../store/account';
@@ -18,6 +19,9 @@ import { selectUseSoonItems } from '../../store/pantry';
 import { preferencesChanged } from '../../store/preferences';
 
 const MAX_CARDS = 10;
+/** Fewer cards than this would not fill the screen's width. */
+const MIN_CARDS = 3;
+const MAX_ROWS = 4;
 
 function UseSoonCard({ item }: { item: PantryItem }) {
   const navigation = useNavigation();
@@ -39,10 +43,25 @@ function UseSoonCard({ item }: { item: PantryItem }) {
   );
 }
 
+function UseSoonRow({ item }: { item: PantryItem }) {
+  const navigation = useNavigation();
+  const { formatQuantity } = useFormat();
+  return (
+    <ListRow
+      leading={<FoodTile foodId={item.foodId} size={48} />}
+      title={item.name}
+      subtitle={formatQuantity(item.quantity, item.unit)}
+      detail={<ExpiryBadge expiry={item} />}
+      onPress={() => navigation.navigate('ItemForm', { itemId: item.id })}
+    />
+  );
+}
+
 export function UseSoonCards() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
+  const isTextLarge = useIsTextLarge();
   const items = useAppSelector(selectUseSoonItems);
   const reminderDays = useAppSelector(
     state => selectProfile(state).reminderDays,
@@ -73,23 +92,33 @@ export function UseSoonCards() {
     <Section
       title={t('pantry.useSoon')}
       action={
-        <TextButton
-          label={t('home.seeAll', { total: items.length })}
-          onPress={showAll}
-        />
+        items.length >= MIN_CARDS && (
+          <TextButton
+            label={t('home.seeAll', { total: items.length })}
+            onPress={showAll}
+          />
+        )
       }
     >
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        className="-mx-page -my-2"
-      >
-        <View className="flex-row gap-2.5 px-page py-2">
-          {items.slice(0, MAX_CARDS).map(item => (
-            <UseSoonCard key={item.id} item={item} />
+      {items.length < MIN_CARDS || isTextLarge ? (
+        <RowGroup>
+          {items.slice(0, MAX_ROWS).map(item => (
+            <UseSoonRow key={item.id} item={item} />
           ))}
-        </View>
-      </ScrollView>
+        </RowGroup>
+      ) : (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          className="-mx-page -my-2"
+        >
+          <View className="flex-row gap-2.5 px-page py-2">
+            {items.slice(0, MAX_CARDS).map(item => (
+              <UseSoonCard key={item.id} item={item} />
+            ))}
+          </View>
+        </ScrollView>
+      )}
     </Section>
   );
 }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
+import { Columns } from '../../components/Columns';
 import { DiscardGuard } from '../../components/DiscardGuard';
 import { DraftFormFields } from '../../components/DraftFormFields';
 import { EmptyView } from '../../components/EmptyView';
@@ -91,19 +92,14 @@ function ActiveItemForm({ item, closeAfter, isSavedRef }: ActiveItemFormProps) {
       }
       footer={
         !isReadOnly && (
-          <View className="flex-row gap-2.5">
+          <Columns>
             <Button
               variant="secondary"
               label={t('pantry.useSome.title')}
               onPress={startUsing}
-              className="flex-1"
             />
-            <Button
-              label={t('common.save')}
-              onPress={save}
-              className="flex-1"
-            />
-          </View>
+            <Button label={t('common.save')} onPress={save} />
+          </Columns>
         )
       }
     >

@@ -3,9 +3,9 @@ import Check from 'lucide-react-native/icons/check';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
+import { Columns } from '../../components/Columns';
 import { DiscardGuard } from '../../components/DiscardGuard';
 import { DraftFormFields } from '../../components/DraftFormFields';
 import { Notice } from '../../components/Notice';
@@ -83,19 +83,14 @@ export function NewItemForm({
     <ScrollScreen
       header={<TopBar title={t('pantry.form.addTitle')} />}
       footer={
-        <View className="flex-row gap-2.5">
+        <Columns>
           <Button
             variant="secondary"
             label={t('pantry.form.saveAndAddAnother')}
             onPress={saveAndAddAnother}
-            className="shrink grow"
           />
-          <Button
-            label={t('common.save')}
-            onPress={saveAndClose}
-            className="min-w-28 grow"
-          />
-        </View>
+          <Button label={t('common.save')} onPress={saveAndClose} />
+        </Columns>
       }
     >
       <DraftFormFields draftForm={draftForm} notice={renderNotice()} />

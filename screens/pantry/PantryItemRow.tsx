@@ -3,10 +3,10 @@ import Check from 'lucide-react-native/icons/check';
 import Trash from 'lucide-react-native/icons/trash';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { ExpiryBadge } from '../../components/ExpiryBadge';
 import { FoodTile } from '../../components/FoodPicture';
+import { RowContent } from '../../components/RowContent';
 import { SwipeRow, type SwipeAction } from '../../components/SwipeRow';
 import { Typography } from '../../components/Typography';
 import { UnsentMark } from '../../components/UnsentMark';
@@ -47,7 +47,7 @@ export const PantryItemRow = memo(function PantryItemRowContent({
       onPress={() => navigation.navigate('ItemForm', { itemId: item.id })}
     >
       <FoodTile foodId={item.foodId} size={48} />
-      <View className="flex-1">
+      <RowContent detail={<ExpiryBadge expiry={item} />}>
         <Typography variant="label" numberOfLines={2}>
           {item.name}
         </Typography>
@@ -55,11 +55,8 @@ export const PantryItemRow = memo(function PantryItemRowContent({
           variant="caption"
           color="foreground-muted"
         >{`${formatQuantity(item.quantity, item.unit)} · ${t(`pantry.location.${item.location}`)}`}</Typography>
-      </View>
+      </RowContent>
       <UnsentMark itemId={item.id} />
-      <View className="max-w-32">
-        <ExpiryBadge expiry={item} />
-      </View>
     </SwipeRow>
   );
 });

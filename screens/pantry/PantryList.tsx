@@ -13,6 +13,7 @@ import { useAppSelector } from '../../hooks/useStore';
 import type { Location } from '../../services/api/generated';
 import { selectActiveItems, selectUseSoonCutoff } from '../../store/pantry';
 import { PantryItemRow } from './PantryItemRow';
+import { PantryNotices } from './PantryNotices';
 import {
   filterByLocation,
   insertGroupHeadings,
@@ -77,17 +78,20 @@ export const PantryList = memo(function PantryListContent({
           <PantryItemRow item={row} isReadOnly={isReadOnly} />
         )
       }
+      ListHeaderComponent={PantryNotices}
       ListEmptyComponent={
-        <EmptyView
-          picture="magnifying_glass"
-          tone="info"
-          title={t('pantry.noMatch.title')}
-          message={t(
-            searchText.trim()
-              ? 'pantry.noMatch.search'
-              : 'pantry.noMatch.location',
-          )}
-        />
+        <View className="px-page pt-2">
+          <EmptyView
+            picture="magnifying_glass"
+            tone="info"
+            title={t('pantry.noMatch.title')}
+            message={t(
+              searchText.trim()
+                ? 'pantry.noMatch.search'
+                : 'pantry.noMatch.location',
+            )}
+          />
+        </View>
       }
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"

@@ -14,7 +14,6 @@ import { Screen } from '../../components/Screen';
 import { SearchInput } from '../../components/SearchInput';
 import { SharedBadge } from '../../components/SharedBadge';
 import { SkeletonRows } from '../../components/Skeleton';
-import { SyncNotices } from '../../components/SyncNotices';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { TabScreenProps } from '../../navigation/types';
@@ -28,6 +27,7 @@ import { selectIsContainerLoading } from '../../store/sync/selectors';
 import { LOCATIONS } from '../../utils/pantryDraft';
 import { AddGroceriesSheet } from '../capture/AddGroceriesSheet';
 import { PantryList } from './PantryList';
+import { PantryNotices } from './PantryNotices';
 
 const SORT_ORDERS: PantrySortOrder[] = ['expiry', 'name'];
 
@@ -70,8 +70,7 @@ export function PantryScreen({ navigation, route }: TabScreenProps<'Pantry'>) {
       </PageHeader>
       <View className="gap-2.5 px-page pb-1">
         <SharedBadge containerId={pantryId} />
-        <SyncNotices containerId={pantryId} />
-        {isLoading && <SkeletonRows />}
+
         {count > 0 && (
           <>
             <SearchInput
@@ -104,25 +103,31 @@ export function PantryScreen({ navigation, route }: TabScreenProps<'Pantry'>) {
           isReadOnly={isReadOnly}
         />
       )}
-      {count === 0 && !isLoading && (
+      {count === 0 && (
         <ScrollView
           contentContainerStyle={{ flexGrow: 1, paddingBottom: bottomInset }}
-          className="px-page"
         >
-          <EmptyView
-            picture="basket"
-            tone="warning"
-            title={t('pantry.empty.title')}
-            message={t('pantry.empty.message')}
-          >
-            {!isReadOnly && (
-              <Button
-                icon={Plus}
-                label={t('pantry.empty.action')}
-                onPress={() => setOpenSheet('add')}
-              />
+          <PantryNotices />
+          <View className="grow px-page pt-2">
+            {isLoading ? (
+              <SkeletonRows />
+            ) : (
+              <EmptyView
+                picture="basket"
+                tone="warning"
+                title={t('pantry.empty.title')}
+                message={t('pantry.empty.message')}
+              >
+                {!isReadOnly && (
+                  <Button
+                    icon={Plus}
+                    label={t('pantry.empty.action')}
+                    onPress={() => setOpenSheet('add')}
+                  />
+                )}
+              </EmptyView>
             )}
-          </EmptyView>
+          </View>
         </ScrollView>
       )}
       <AddGroceriesSheet isOpen={openSheet === 'add'} onClose={closeSheet} />

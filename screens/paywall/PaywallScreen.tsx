@@ -3,7 +3,7 @@ import Info from 'lucide-react-native/icons/info';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '../../components/Button';
@@ -11,8 +11,9 @@ import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
 import { ScrollScreen } from '../../components/Screen';
 import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
-import { Touchable } from '../../components/Touchable';
+import { TextButton } from '../../components/TextButton';
 import { Typography } from '../../components/Typography';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/types';
 import { selectProfile } from '../../store/account';
@@ -23,37 +24,11 @@ import { PurchaseSuccess } from './PurchaseSuccess';
 import { useOffers } from './useOffers';
 import { usePurchases, type PurchaseOutcome } from './usePurchases';
 
-/** Below this height the offers come before the benefits, so that a price is always in view. */
-const SHORT_SCREEN_HEIGHT = 700;
-
-interface FooterLinkProps {
-  label: string;
-  isDisabled?: boolean;
-  onPress(): void;
-}
-
-function FooterLink({ label, isDisabled, onPress }: FooterLinkProps) {
-  return (
-    <Touchable
-      disabled={isDisabled}
-      onPress={onPress}
-      className="min-h-touch min-w-touch justify-center"
-    >
-      <Typography
-        variant="caption"
-        color="foreground-muted"
-        className="text-center"
-      >
-        {label}
-      </Typography>
-    </Touchable>
-  );
-}
-
 export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
   const { t } = useTranslation();
   const { reason } = route.params;
-  const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
+  // On a short screen the offers come before the benefits, so that a price is in view.
+  const isShortScreen = useIsShortScreen();
   const topInset = useSafeAreaInsets().top;
   const { tier } = useAppSelector(selectProfile);
   const { status, offers, loadOffers } = useOffers();
@@ -102,7 +77,9 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
         />
       )}
       <View className="-my-1 flex-row flex-wrap justify-center gap-x-4">
-        <FooterLink
+        <TextButton
+          variant="caption"
+          color="foreground-muted"
           label={t(
             pendingAction === 'restore'
               ? 'paywall.restoring'
@@ -112,7 +89,9 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
           onPress={() => showOutcome(restore())}
         />
         {(['terms', 'privacy'] as const).map(document => (
-          <FooterLink
+          <TextButton
+            variant="caption"
+            color="foreground-muted"
             key={document}
             label={t(`paywall.${document}`)}
             onPress={() => navigation.navigate('Legal', { document })}

@@ -13,6 +13,7 @@ import { Picture, resolvePictureName } from '../../components/Picture';
 import { Section } from '../../components/Section';
 import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import { Typography } from '../../components/Typography';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectTonightRecipe } from '../../store/recipes';
 import { TONES, type Tone } from '../../theme/colors';
@@ -38,6 +39,7 @@ function TonightCard({
   onPress,
 }: TonightCardProps) {
   const { t } = useTranslation();
+  const isShortScreen = useIsShortScreen();
   return (
     <Section title={t('recipes.tonight.title')}>
       <TouchableCard
@@ -48,7 +50,9 @@ function TonightCard({
           <Picture name={picture} size={48} />
         </View>
         <View className="flex-1 items-start gap-0.5">
-          <Typography variant="title">{title}</Typography>
+          <Typography variant={isShortScreen ? 'label' : 'title'}>
+            {title}
+          </Typography>
           <Typography variant="caption" color="foreground-muted">
             {subtitle}
           </Typography>

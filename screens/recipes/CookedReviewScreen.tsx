@@ -1,17 +1,16 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
 import { EmptyView } from '../../components/EmptyView';
 import { ErrorView } from '../../components/ErrorView';
 import { Notice } from '../../components/Notice';
+import { PageIntro } from '../../components/PageIntro';
 import { ScrollScreen } from '../../components/Screen';
 import { SkeletonRows } from '../../components/Skeleton';
 import { TopBar } from '../../components/TopBar';
-import { Typography } from '../../components/Typography';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/types';
@@ -135,14 +134,10 @@ export function CookedReviewScreen({
         />
       }
     >
-      <View className="gap-1">
-        <Typography role="heading" variant="display">
-          {t('recipes.review.title')}
-        </Typography>
-        <Typography color="foreground-muted">
-          {t('recipes.review.message', { count: servings })}
-        </Typography>
-      </View>
+      <PageIntro
+        title={t('recipes.review.title')}
+        message={t('recipes.review.message', { count: servings })}
+      />
       {isReadOnly && (
         <Notice icon={Lock} tone="warning" message={t('errors.read_only')} />
       )}

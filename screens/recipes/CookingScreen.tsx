@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, ScrollView, View } from 'react-native';
 
 import { Button } from '../../components/Button';
+import { Columns } from '../../components/Columns';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { Sheet } from '../../components/Sheet';
@@ -70,9 +71,8 @@ export function CookingScreen({ navigation, route }: ScreenProps<'Cooking'>) {
     </>
   );
   const footer = (
-    <View className="flex-row gap-2">
+    <Columns>
       <Button
-        className="flex-1"
         variant="secondary"
         label={t('recipes.cooking.previous')}
         isDisabled={stepIndex === 0}
@@ -80,20 +80,18 @@ export function CookingScreen({ navigation, route }: ScreenProps<'Cooking'>) {
       />
       {stepIndex < stepCount - 1 ? (
         <Button
-          className="flex-1"
           label={t('recipes.cooking.next')}
           onPress={() => showStep(stepIndex + 1)}
         />
       ) : (
         <Button
-          className="flex-1"
           label={t('recipes.detail.cooked')}
           onPress={() =>
             navigation.replace('CookedReview', { recipe, servings })
           }
         />
       )}
-    </View>
+    </Columns>
   );
 
   return (
@@ -101,7 +99,7 @@ export function CookingScreen({ navigation, route }: ScreenProps<'Cooking'>) {
       {/* The key starts each step at the top. */}
       <ScrollView
         key={stepIndex}
-        contentContainerClassName="grow gap-3 px-page pt-4"
+        contentContainerClassName="grow gap-3 px-page py-4"
       >
         <Typography role="heading" variant="title" color="primary">
           {t('recipes.cooking.step', {
@@ -109,7 +107,12 @@ export function CookingScreen({ navigation, route }: ScreenProps<'Cooking'>) {
             total: stepCount,
           })}
         </Typography>
-        <Typography variant="label" style={STEP_TEXT_STYLE} className="grow">
+        <Typography
+          variant="label"
+          style={STEP_TEXT_STYLE}
+          maxFontSizeMultiplier={1.5}
+          className="grow"
+        >
           {recipe.steps[stepIndex]}
         </Typography>
         <RecipeScene recipe={recipe} height={132} className="rounded-card" />

@@ -1,6 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -8,13 +6,14 @@ import { View } from 'react-native';
 import { z } from 'zod/mini';
 
 import { Button } from '../../components/Button';
+import { Checkmark } from '../../components/Checkmark';
 import { FoodPicture } from '../../components/FoodPicture';
-import { Icon } from '../../components/Icon';
 import { QuantityField } from '../../components/QuantityField';
 import { Sheet } from '../../components/Sheet';
 import { Touchable } from '../../components/Touchable';
 import { Typography } from '../../components/Typography';
 import { useFormat } from '../../hooks/useFormat';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useLanguage } from '../../hooks/useLanguage';
 import { formatQuantityInput, subtractQuantity } from '../../utils/quantity';
 import { createQuantitySchema } from '../../utils/validation';
@@ -70,6 +69,7 @@ export function DeductionRow({ deduction, onChange }: DeductionRowProps) {
   const { t } = useTranslation();
   const { formatQuantity } = useFormat();
   const [isEditing, setIsEditing] = useState(false);
+  const isShortScreen = useIsShortScreen();
   const remainder = subtractQuantity(
     item.quantity,
     isSelected ? (amount ?? 0) : 0,
@@ -96,12 +96,8 @@ export function DeductionRow({ deduction, onChange }: DeductionRowProps) {
         }
         className="min-h-16 flex-1 flex-row items-center gap-2.5 py-2"
       >
-        <Icon
-          icon={isSelected ? CircleCheck : Circle}
-          size={24}
-          color={isSelected ? 'success' : 'foreground-muted'}
-        />
-        <FoodPicture foodId={item.foodId} size={28} />
+        <Checkmark isChecked={isSelected} />
+        {!isShortScreen && <FoodPicture foodId={item.foodId} size={28} />}
         <View className="flex-1">
           <Typography variant="label">{item.name}</Typography>
           <Typography variant="caption" color="foreground-muted">
@@ -119,7 +115,7 @@ export function DeductionRow({ deduction, onChange }: DeductionRowProps) {
           amount: amountText,
         })}
         onPress={() => setIsEditing(true)}
-        className="min-h-touch min-w-16 max-w-20 justify-center rounded-input bg-surface-muted px-1.5"
+        className="min-h-touch min-w-16 max-w-24 justify-center rounded-input bg-surface-muted px-1.5"
       >
         <Typography
           variant="captionStrong"

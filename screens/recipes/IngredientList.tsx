@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { RowGroup } from '../../components/Card';
 import { Picture, resolvePictureName } from '../../components/Picture';
+import { RowContent } from '../../components/RowContent';
 import { Typography } from '../../components/Typography';
 import { useAppSelector } from '../../hooks/useStore';
 import type { Recipe, RecipeIngredient } from '../../services/api/generated';
@@ -45,7 +46,7 @@ export function IngredientList({
       servings / recipe.servings,
     );
     const values = {
-      count: Math.ceil(quantity),
+      count: Math.max(1, quantity),
       amount: formatFraction(quantity),
     };
     return unit === 'tsp' ||
@@ -70,22 +71,27 @@ export function IngredientList({
           <View
             key={index}
             accessible
-            role="listitem"
+
             className="min-h-touch flex-row items-center gap-2.5 py-2"
           >
             <Picture name={resolvePictureName(ingredient.picture)} size={26} />
-            <Typography variant="label" className="flex-1">
-              {ingredient.name}
-            </Typography>
-            <View className="max-w-40 shrink flex-row flex-wrap items-center justify-end gap-x-2.5">
-              <Typography variant="caption" color="foreground-muted">
-                {formatAmount(ingredient)}
-              </Typography>
-              <Badge
-                tone={STATUS_TONES[status]}
-                label={t(`recipes.status.${status}`)}
-              />
-            </View>
+            <RowContent
+              detail={
+                <Badge
+                  tone={STATUS_TONES[status]}
+                  label={t(`recipes.status.${status}`)}
+                />
+              }
+            >
+              <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+                <Typography variant="label" className="shrink">
+                  {ingredient.name}
+                </Typography>
+                <Typography variant="caption" color="foreground-muted">
+                  {formatAmount(ingredient)}
+                </Typography>
+              </View>
+            </RowContent>
           </View>
         );
       })}

@@ -7,7 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Badge } from '../../components/Badge';
-import { TouchableCard } from '../../components/Card';
+import { Card, TouchableCard } from '../../components/Card';
+import { SkeletonBlock } from '../../components/Skeleton';
 import { Typography } from '../../components/Typography';
 import type { Recipe } from '../../services/api/generated';
 import { countIngredients } from './ingredients';
@@ -15,6 +16,16 @@ import { RecipeScene } from './RecipeScene';
 import { SaveButton } from './SaveButton';
 
 const SCENE_HEIGHT = 132;
+
+export function RecipeCardSkeleton() {
+  return (
+    <Card className="gap-2.5 p-3">
+      <SkeletonBlock className="h-32" />
+      <SkeletonBlock className="h-5 w-2/3" />
+      <SkeletonBlock className="h-3 w-1/2" />
+    </Card>
+  );
+}
 
 export function RecipeCard({ recipe }: { recipe: Recipe }) {
   const { t } = useTranslation();
@@ -27,7 +38,7 @@ export function RecipeCard({ recipe }: { recipe: Recipe }) {
   ];
 
   return (
-    <View role="listitem">
+    <View role="article">
       <TouchableCard
         onPress={() => navigation.navigate('RecipeDetail', { recipe })}
       >

@@ -8,12 +8,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
+import { Columns } from '../../components/Columns';
 import { Icon } from '../../components/Icon';
 import { Notice } from '../../components/Notice';
 import { ScrollScreen } from '../../components/Screen';
 import { LabelledGroup, Section } from '../../components/Section';
 import { TopBar } from '../../components/TopBar';
 import { Typography } from '../../components/Typography';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/types';
 import { selectRecipe } from '../../store/recipes';
@@ -49,6 +51,7 @@ export function RecipeDetailScreen({
 }: ScreenProps<'RecipeDetail'>) {
   const { t } = useTranslation();
   const topInset = useSafeAreaInsets().top;
+  const isShortScreen = useIsShortScreen();
   const { data } = useRecipesQuery();
   const recipe =
     useAppSelector(state => selectRecipe(state, route.params.recipe.id)) ??
@@ -66,9 +69,8 @@ export function RecipeDetailScreen({
     </View>
   );
   const footer = (
-    <View className="flex-row gap-2">
+    <Columns>
       <Button
-        className="flex-1"
         variant="secondary"
         label={t('recipes.detail.cooked')}
         onPress={() =>
@@ -76,18 +78,17 @@ export function RecipeDetailScreen({
         }
       />
       <Button
-        className="flex-1"
         label={t('recipes.detail.startCooking')}
         onPress={() => navigation.navigate('Cooking', { recipe, servings })}
       />
-    </View>
+    </Columns>
   );
 
   return (
     <ScrollScreen isFullBleed header={header} footer={footer}>
       <RecipeScene
         recipe={recipe}
-        height={160}
+        height={isShortScreen ? 112 : 160}
         className="-mx-page -mt-4 pb-1"
       />
       <View className="gap-2">

@@ -11,13 +11,13 @@ import { ErrorView } from '../../components/ErrorView';
 import { PageHeader } from '../../components/PageHeader';
 import { Screen, ScrollScreen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
+import { Skeleton } from '../../components/Skeleton';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useRefresh } from '../../hooks/useRefresh';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectEntitlements } from '../../store/account';
 import { selectRecipeLists } from '../../store/recipes';
-import { RecipeCard } from './RecipeCard';
+import { RecipeCard, RecipeCardSkeleton } from './RecipeCard';
 import { OfflineNotice, SuggestionNotices } from './RecipeNotices';
 import { SuggestionsEmptyView } from './SuggestionsEmptyView';
 import { useRecipesQuery } from './useRecipesQuery';
@@ -91,8 +91,8 @@ export function RecipesScreen() {
     if (!recipes || (isSuggesting && isSuggestedTab)) {
       return (
         <Skeleton>
-          <SkeletonBlock className="h-56" />
-          <SkeletonBlock className="h-56" />
+          <RecipeCardSkeleton />
+          <RecipeCardSkeleton />
         </Skeleton>
       );
     }

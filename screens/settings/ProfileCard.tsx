@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Avatar } from '../../components/Avatar';
 import { Badge } from '../../components/Badge';
 import { TouchableCard } from '../../components/Card';
 import { NameSheet } from '../../components/NameSheet';
+import { RowContent } from '../../components/RowContent';
 import { Typography } from '../../components/Typography';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { profileChanged, selectProfile } from '../../store/account';
@@ -24,7 +24,9 @@ export function ProfileCard() {
         className="flex-row items-center gap-3 p-4"
       >
         <Avatar name={displayName} size="large" />
-        <View className="flex-1">
+        <RowContent
+          detail={<Badge tone="primary" label={t(`common.tier.${tier}`)} />}
+        >
           <Typography variant="title" numberOfLines={1}>
             {displayName}
           </Typography>
@@ -35,8 +37,7 @@ export function ProfileCard() {
           >
             {email}
           </Typography>
-        </View>
-        <Badge tone="primary" label={t(`common.tier.${tier}`)} />
+        </RowContent>
       </TouchableCard>
       <NameSheet
         isOpen={isEditing}

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { z } from 'zod/mini';
 
 import { Button } from '../../components/Button';
+import { Columns } from '../../components/Columns';
 import { QuantityField } from '../../components/QuantityField';
 import { TextButton } from '../../components/TextButton';
 import { TextField } from '../../components/TextField';
@@ -103,21 +104,16 @@ export function EditEntryForm({ listId, group, onClose }: EditEntryFormProps) {
         returnKeyType="done"
         onSubmitEditing={() => save()}
       />
-      <View className="flex-row gap-2.5">
+      <Columns>
         <QuantityField
           control={control}
           name="quantity"
           unit={unitField.value}
           label={t('common.quantity')}
           hint={t('common.optional')}
-          className="flex-1"
         />
-        <UnitField
-          value={unitField.value}
-          onChange={unitField.onChange}
-          className="flex-1"
-        />
-      </View>
+        <UnitField value={unitField.value} onChange={unitField.onChange} />
+      </Columns>
       <View className="gap-1">
         <Button label={t('common.save')} onPress={save} />
         <TextButton

@@ -43,24 +43,26 @@ export function EmptyList({
     }),
   );
   return (
-    <EmptyView
-      picture="shopping_cart"
-      tone="success"
-      title={t('shopping.empty.title')}
-      message={t(isReadOnly ? 'errors.read_only' : 'shopping.empty.message')}
-    >
-      {!isReadOnly && (
-        <View className="flex-row flex-wrap justify-center gap-2">
-          {staples.map(entry => (
-            <Chip
-              key={entry.foodId}
-              label={entry.name}
-              leading={<FoodPicture foodId={entry.foodId} size={22} />}
-              onPress={() => addEntry(entry)}
-            />
-          ))}
-        </View>
-      )}
-    </EmptyView>
+    <View className="px-page pt-2">
+      <EmptyView
+        picture="shopping_cart"
+        tone="success"
+        title={t('shopping.empty.title')}
+        message={t(isReadOnly ? 'errors.read_only' : 'shopping.empty.message')}
+      >
+        {!isReadOnly && (
+          <View className="flex-row flex-wrap justify-center gap-2">
+            {staples.map(entry => (
+              <Chip
+                key={entry.foodId}
+                label={entry.name}
+                leading={<FoodPicture foodId={entry.foodId} size={22} />}
+                onPress={() => addEntry(entry)}
+              />
+            ))}
+          </View>
+        )}
+      </EmptyView>
+    </View>
   );
 }

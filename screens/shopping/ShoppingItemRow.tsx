@@ -6,8 +6,8 @@ import { View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
 import { Avatar } from '../../components/Avatar';
+import { Checkmark } from '../../components/Checkmark';
 import { FoodPicture } from '../../components/FoodPicture';
-import { Picture } from '../../components/Picture';
 import { SwipeRow, type SwipeAction } from '../../components/SwipeRow';
 import { Typography } from '../../components/Typography';
 import { UnsentMark } from '../../components/UnsentMark';
@@ -16,7 +16,6 @@ import { useAppSelector } from '../../hooks/useStore';
 import { showErrorToast } from '../../services/toast';
 import { selectContainer } from '../../store/account';
 import { SPRING } from '../../theme/effects';
-import { Checkmark } from './Checkmark';
 import { summarizeGroup, type ItemGroup } from './shoppingRows';
 import { useListActions } from './useListActions';
 
@@ -110,11 +109,7 @@ function ShoppingItemRowContent({
       onPress={toggle}
     >
       <Checkmark key={id} isChecked={isChecked} />
-      {foodId === null ? (
-        <Picture name="shopping_bags" size={32} />
-      ) : (
-        <FoodPicture foodId={foodId} size={32} />
-      )}
+      <FoodPicture foodId={foodId} size={32} />
       <View className="flex-1">
         <Typography
           variant="label"

@@ -51,14 +51,17 @@ export function useListActions(listId: string) {
     } else {
       const drafts = groups.map(group => {
         const { quantity, unit, foodId } = summarizeGroup(group);
+        const food = selectFood(state, foodId);
         return createDraft(
           {
             name: group[0].name,
             foodId,
             quantity: quantity ?? undefined,
             unit: unit ?? undefined,
+            // What the catalog does not know, such as dish soap, is not assumed to be chilled.
+            location: food?.location ?? 'other',
           },
-          selectFood(state, foodId),
+          food,
         );
       });
       navigation.navigate('Review', {

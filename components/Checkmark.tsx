@@ -5,8 +5,8 @@ import Animated, {
   withSpring,
 } from 'react-native-reanimated';
 
-import { Icon } from '../../components/Icon';
-import { SPRING } from '../../theme/effects';
+import { SPRING } from '../theme/effects';
+import { Icon } from './Icon';
 
 /** The drawing of a checkbox. Its row is the control. */
 export function Checkmark({ isChecked }: { isChecked: boolean }) {

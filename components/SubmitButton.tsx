@@ -1,7 +1,7 @@
 import type { FieldValues, FormState } from 'react-hook-form';
 
-import { Button } from '../../components/Button';
-import { FieldError } from '../../components/Field';
+import { Button } from './Button';
+import { FieldError } from './Field';
 
 interface SubmitButtonProps<Values extends FieldValues> {
   label: string;
