@@ -109,6 +109,7 @@ def shared_app(shared_resources, identity_provider):
 @pytest.fixture
 def app(shared_app, resources):
     shared_app.state.resources = resources
+    shared_app.state.purchase_verifier = FakePurchaseVerifier()
     return shared_app
 
 

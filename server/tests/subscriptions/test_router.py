@@ -82,7 +82,7 @@ def test_invalid_receipt_is_refused(client, user):
     assert get_error(response) == (400, "invalid_purchase")
 
 
-def test_server_without_a_store_grants_nothing(client, app, user, monkeypatch):
-    monkeypatch.setattr(app.state, "purchase_verifier", UnavailablePurchaseVerifier())
+def test_server_without_a_store_grants_nothing(client, app, user):
+    app.state.purchase_verifier = UnavailablePurchaseVerifier()
 
     assert get_error(submit_purchase(client, user)) == (400, "purchases_unavailable")
