@@ -1,3 +1,11 @@
+import {
+  memo,
+  useCallback,
+  useDeferredValue,
+  useLayoutEffect,
+  useRef,
+} from 'react';
+
 import { useFoodIndex } from '../hooks/useFoodIndex';
 import { useLanguage } from '../hooks/useLanguage';
 import { useAppSelector } from '../hooks/useStore';
@@ -11,8 +19,10 @@ interface SuggestionChipsProps {
   onSelect(suggestion: Suggestion): void;
 }
 
-/** Autocomplete for a food name, from the pantry's history and the catalog. */
-export function SuggestionChips({ text, onSelect }: SuggestionChipsProps) {
+const Chips = memo(function ChipsContent({
+  text,
+  onSelect,
+}: SuggestionChipsProps) {
   const recentItems = useAppSelector(selectRecentItems);
   const suggestions = getSuggestions(
     text,
@@ -32,4 +42,19 @@ export function SuggestionChips({ text, onSelect }: SuggestionChipsProps) {
       ))}
     </ChipRow>
   ) : null;
+});
+
+/** Autocomplete for a food name. It renders after the keystroke, so it never delays typing. */
+export function SuggestionChips({ text, onSelect }: SuggestionChipsProps) {
+  // A stable callback lets `Chips` skip the keystroke's own render.
+  const onSelectRef = useRef(onSelect);
+  useLayoutEffect(() => {
+    onSelectRef.current = onSelect;
+  });
+  const selectSuggestion = useCallback(
+    (suggestion: Suggestion) => onSelectRef.current(suggestion),
+    [],
+  );
+
+  return <Chips text={useDeferredValue(text)} onSelect={selectSuggestion} />;
 }
