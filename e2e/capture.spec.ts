@@ -22,7 +22,7 @@ const UNKNOWN_CODE = '4909999999998';
 const THREE_ITEMS = [{ name: 'Eggs' }, { name: 'Milk' }, { name: 'Spinach' }];
 
 test.describe('plans', () => {
-  test('check 4: Receipt opens the Paywall after five scans', async ({
+  test('Receipt opens the Paywall after five scans', async ({
     api,
     request,
     openPhone,
@@ -39,7 +39,7 @@ test.describe('plans', () => {
     await expect(getText(page, /this month’s 5 free scans/)).toBeVisible();
   });
 
-  test('check 12: Voice opens the Paywall for a free user and records nothing', async ({
+  test('Voice opens the Paywall for a free user and records nothing', async ({
     api,
     openPhone,
   }) => {
@@ -53,7 +53,7 @@ test.describe('plans', () => {
 });
 
 test.describe('photos', () => {
-  test('check 5: a receipt with three items adds three and uses one scan', async ({
+  test('a receipt with three items adds three and uses one scan', async ({
     api,
     openPhone,
   }) => {
@@ -238,7 +238,7 @@ test.describe('voice', () => {
 });
 
 test.describe('barcodes', () => {
-  test('check 6: an unknown code opens the manual form with the code', async ({
+  test('an unknown code opens the manual form with the code', async ({
     api,
     openPhone,
   }) => {

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import type { PantryItemInput } from '../services/api/generated';
 import { getDateIn, type ApiClient, type TestUser } from './support/api';
 import { expect, test } from './support/fixtures';
+import { openHealth, startAddingCheckup } from './support/health';
 import {
   getButton,
   getField,
@@ -10,6 +11,7 @@ import {
   openTab,
   setPanelSetting,
 } from './support/phone';
+import { addFamilyMember, createFamily } from './support/sharing';
 
 const createItem = (
   name: string,
@@ -54,7 +56,7 @@ async function getQuantities(api: ApiClient, user: TestUser) {
   return Object.fromEntries(items.map(item => [item.name, item.quantity]));
 }
 
-test('check 7: two missing ingredients appear on the list once', async ({
+test('two missing ingredients appear on the list once', async ({
   api,
   openPhone,
 }) => {
@@ -261,4 +263,22 @@ test('a tuned recipe carries a note and the disclaimer', async ({
   await expect(
     getText(page, /^Salt: [\d.]+ g a serving.*not a medical device/s),
   ).toBeVisible();
+});
+
+test("a member's checkup is not visible to another member", async ({
+  api,
+  openPhone,
+}) => {
+  const owner = await api.signUp();
+  const member = await addFamilyMember(api, await createFamily(api, owner));
+  const memberPage = await openHealth(await openPhone(member));
+
+  await startAddingCheckup(memberPage, /^Enter by hand/);
+  await getField(memberPage, 'Systolic').fill('138');
+  await getField(memberPage, 'Diastolic').fill('88');
+  await getButton(memberPage, 'Save').click();
+  await expect(getText(memberPage, '138/88')).toBeVisible();
+  const ownerPage = await openHealth(await openPhone(owner));
+
+  await expect(getText(ownerPage, 'No checkups yet')).toBeVisible();
 });

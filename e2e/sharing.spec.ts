@@ -168,10 +168,7 @@ test.describe('a shopping list', () => {
 });
 
 test.describe('sharing a list', () => {
-  test('acceptance check 8: a guest sees a check within 2 s', async ({
-    api,
-    openPhone,
-  }) => {
+  test('a guest sees a check within 2 s', async ({ api, openPhone }) => {
     const owner = await api.signUp();
     await api.addListItems(owner, [{ name: 'Milk' }]);
     const ownerPhone = await openPhone(owner);
@@ -293,10 +290,7 @@ test.describe('sharing a list', () => {
 });
 
 test.describe('a family', () => {
-  test('acceptance check 9: a sixth member is refused', async ({
-    api,
-    openPhone,
-  }) => {
+  test('a sixth member is refused', async ({ api, openPhone }) => {
     const code = await createFamily(api, await api.signUp());
     for (const name of ['Ken', 'Aoi', 'Noa', 'Sam', 'Yui']) {
       await addFamilyMember(api, code, name);
