@@ -21,7 +21,6 @@ interface NameFormProps {
 
 function NameForm({ label, initialName, onSave, onClose }: NameFormProps) {
   const { t } = useTranslation();
-
   const { control, handleSubmit, setError, formState } = useForm({
     resolver: zodResolver(schema),
     defaultValues: { name: initialName },

@@ -2,7 +2,7 @@ import { Image } from 'react-native';
 
 import { pictures, type PictureName } from '../assets/pictures';
 
-const FALLBACK_PICTURE: PictureName = 'shopping_bags';
+const FALLBACK_PICTURE: PictureName = 'basket';
 
 /** A newer server may name a picture that this release does not bundle. */
 export function resolvePictureName(name: string | undefined): PictureName {

@@ -41,7 +41,9 @@ export function SegmentedControl<Value extends string | number>({
             <View
               className={clsx(
                 'grow items-center justify-center rounded-xl border px-1.5',
-                isSelected ? 'border-border bg-surface' : 'border-transparent',
+                isSelected
+                  ? 'border-border bg-surface dark:border-foreground-muted'
+                  : 'border-transparent',
               )}
             >
               <Typography

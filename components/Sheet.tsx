@@ -104,6 +104,8 @@ export function Sheet({ isOpen, onClose, title, children }: SheetProps) {
       backgroundComponent={null}
       style={{
         backgroundColor: colors.background,
+        borderTopWidth: 1,
+        borderColor: colors.border,
         borderTopLeftRadius: 28,
         borderTopRightRadius: 28,
       }}

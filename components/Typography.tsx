@@ -27,6 +27,7 @@ export function Typography({
   const colors = useColors();
   return (
     <Text
+      lineBreakStrategyIOS="standard"
       maxFontSizeMultiplier={MAX_HEADING_SCALES[variant] ?? MAX_FONT_SCALE}
       style={[getTextStyle(variant, language), { color: colors[color] }, style]}
       {...props}

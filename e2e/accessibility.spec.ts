@@ -43,7 +43,10 @@ async function checkAccessibility(
   expect.soft(darkViolations, `${stateName} in dark`).toEqual([]);
 }
 
-for (const [tourName, tour] of Object.entries(TOURS)) {
+// The large pantry has no screen of its own and takes the longest to arrange.
+const { 'large-pantry': _largePantry, ...checkedTours } = TOURS;
+
+for (const [tourName, tour] of Object.entries(checkedTours)) {
   test(`the ${tourName} screens have no WCAG AA violation`, ({
     api,
     openPhone,

@@ -4,7 +4,7 @@ import { useIsTextLarge } from './useIsTextLarge';
 
 const SHORT_SCREEN_HEIGHT = 700;
 
-/** Whether pictures and headings must shrink to keep a screen's main action in view, as large text also requires. */
+/** Whether a low screen or large text leaves too little height for full-size pictures and headings. */
 export function useIsShortScreen(): boolean {
   const { height } = useWindowDimensions();
   const isTextLarge = useIsTextLarge();

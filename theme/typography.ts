@@ -64,6 +64,13 @@ export type TextVariant = keyof typeof VARIANTS;
 /** The bundled fonts have no CJK glyphs. */
 const SYSTEM_FONT_LANGUAGES: Language[] = ['ja', 'zh', 'ko'];
 
+/** CJK glyphs fill their em square, so a heading looks as large as a Latin one at a smaller size. */
+const SYSTEM_FONT_SIZES: Partial<Record<TextVariant, number>> = {
+  display: 27,
+  headline: 21,
+  title: 18,
+};
+
 export function getTextStyle(
   variant: TextVariant,
   language: Language,
@@ -71,6 +78,10 @@ export function getTextStyle(
   const { fontFamily, fontWeight, ...size } = VARIANTS[variant];
   // Each bundled family is one weight; Android falls back to the system font if given both.
   return SYSTEM_FONT_LANGUAGES.includes(language)
-    ? { fontWeight, ...size }
+    ? {
+        fontWeight,
+        ...size,
+        fontSize: SYSTEM_FONT_SIZES[variant] ?? size.fontSize,
+      }
     : { fontFamily, ...size };
 }

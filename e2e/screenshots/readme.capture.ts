@@ -1,14 +1,12 @@
 import { test } from '../support/fixtures';
-import { emulateDevice, LARGE_PHONE } from './devices';
 import { runTour, type Tour } from './tour';
 
 const OUTPUT_DIRECTORY = 'docs/screenshots';
 
 const visitSeededFamily: Tour = async ({ api, openPhone }) => {
   const phone = await openPhone(await api.logIn('owner'));
-  await phone.page
-    .getByText(phone.t('recipes.tonight.haveEverything'))
-    .waitFor();
+  await phone.waitForText('home.atHome');
+  await phone.page.getByRole('progressbar').waitFor({ state: 'hidden' });
   await phone.inspect('home');
   await phone.openTab('Pantry');
   await phone.inspect('pantry');
@@ -37,7 +35,6 @@ test('readme', ({ api, openPhone }) =>
     { api, openPhone },
     'en',
     async (page, stateName) => {
-      await emulateDevice(page, LARGE_PHONE);
       await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${stateName}.png` });
     },
   ));

@@ -3,6 +3,7 @@ import type { BrowserContextOptions, Page } from '@playwright/test';
 import type { Language } from '../../services/api/generated';
 import { LANGUAGE_TAGS } from '../../utils/languages';
 import type { ApiClient, TestUser } from '../support/api';
+import { emulateDevice, LARGE_PHONE } from './devices';
 import { createHouseholds, type Households } from './households';
 import {
   createTourPhone,
@@ -43,7 +44,10 @@ export async function runTour(
     api,
     language,
     households: await createHouseholds(api, language),
-    openPhone: async user =>
-      createTourPhone(await openPhone(user, options), language, inspectState),
+    async openPhone(user) {
+      const page = await openPhone(user, options);
+      await emulateDevice(page, LARGE_PHONE);
+      return createTourPhone(page, language, inspectState);
+    },
   });
 }

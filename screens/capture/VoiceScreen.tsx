@@ -42,7 +42,7 @@ function Transcript({ dictation }: { dictation: Dictation }) {
       <View className="grow justify-center gap-3">
         {!isShortScreen && (
           <PictureScene
-            picture="shopping_bags"
+            picture="basket"
             sidePictures={['glass_of_milk', 'egg', 'poultry_leg', 'carrot']}
             tone="primary"
             height={160}
