@@ -186,3 +186,12 @@ test('offline, Health shows "Needs connection" under the disclaimer', async ({
   await expect(getText(page, 'Needs connection')).toBeVisible();
   await expect(getText(page, DISCLAIMER)).toBeVisible();
 });
+
+test('the camera shows the disclaimer', async ({ api, openPhone }) => {
+  const page = await openHealth(await openPhone(await createPremiumUser(api)));
+
+  await startAddingCheckup(page, /^Take a photo/);
+
+  await expect(getButton(page, 'Take photo')).toBeVisible();
+  await expect(getText(page, /Ripely is not a medical device/)).toBeVisible();
+});

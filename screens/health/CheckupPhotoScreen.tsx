@@ -13,7 +13,7 @@ export function CheckupPhotoScreen({
   return (
     <PhotoCamera
       title={t('health.scan.title')}
-      hint={t('health.scan.cameraHint')}
+      hint={`${t('health.scan.cameraHint')}\n${t('health.disclaimer')}`}
       onPhoto={file =>
         navigation.replace('CheckupScan', {
           scanId: dispatch(startScan('checkup', { file })),
