@@ -11,7 +11,7 @@ from statistics import fmean
 from typing import Generic, TypeVar
 
 from rapidfuzz import fuzz, process
-from rapidfuzz.distance import OSA
+from rapidfuzz.distance import OSA, LCSseq
 
 from ripely.catalog.folding import fold_similar_kana, fold_words
 from ripely.catalog.vocabulary import Language
@@ -21,6 +21,7 @@ Value = TypeVar("Value")
 CONNECTING_WORDS = frozenset({"a", "and", "au", "aux", "d", "de", "du", "en", "l", "la", "n", "of"})
 MIN_CJK_SIMILARITY = 0.79
 MIN_PREFIX_SHARE = 0.65
+MAX_MISSPELLED_LETTER_COUNT = 2
 
 # The quality of each kind of inexact match. An exact match has a quality of 1.
 REORDERED_QUALITY = 0.93
@@ -74,11 +75,13 @@ class TermIndex(Generic[Value]):
                 for length in range(max(3, math.ceil(MIN_PREFIX_SHARE * len(key))), len(key)):
                     self._terms_by_prefix[key[:length]].append(term)
         self._max_key_length = max(map(len, self._terms_by_key))
-        self._decomposed_keys = {
-            key: unicodedata.normalize("NFD", key)
-            for key in self._terms_by_key
-            if not key.isascii() and len(unicodedata.normalize("NFD", key)) >= 4
-        }
+        # A misread CJK term keeps at least one of its characters.
+        self._decomposed_keys_by_character: dict[str, dict[str, str]] = defaultdict(dict)
+        for key in self._terms_by_key:
+            decomposed_key = unicodedata.normalize("NFD", key)
+            if not key.isascii() and len(decomposed_key) >= 4:
+                for character in key:
+                    self._decomposed_keys_by_character[character][key] = decomposed_key
 
     def list_latin_words(self) -> list[str]:
         return list(self._latin_terms_by_word)
@@ -120,7 +123,15 @@ class TermIndex(Generic[Value]):
             return {printed_word: 1}
         if len(printed_word) < 3 or printed_word in self._other_words:
             return {}
-        words = sorted(self._words_by_initial.get(printed_word[0], ()))
+        # Every inexact reading keeps all but a few of the printed letters, in their order.
+        candidates = process.extract(
+            printed_word,
+            self._words_by_initial.get(printed_word[0], ()),
+            scorer=LCSseq.similarity,
+            score_cutoff=max(3, len(printed_word) - MAX_MISSPELLED_LETTER_COUNT),
+            limit=None,
+        )
+        words = sorted(word for word, _, _ in candidates)
         return {word: quality for word in words if (quality := _compare_words(printed_word, word))}
 
     def _find_substring_hits(self, text: str, boundaries: set[int]) -> Iterator[TermHit[Value]]:
@@ -145,9 +156,12 @@ class TermIndex(Generic[Value]):
         letters = [unicodedata.normalize("NFD", character) for character in fold_similar_kana(text)]
         offsets = [offset for offset, group in enumerate(letters) for _ in group]
         query = "".join(letters)
+        decomposed_keys: dict[str, str] = {}
+        for character in dict.fromkeys(fold_similar_kana(text)):
+            decomposed_keys |= self._decomposed_keys_by_character.get(character, {})
         for decomposed_key, _, key in process.extract(
             query,
-            self._decomposed_keys,
+            decomposed_keys,
             scorer=fuzz.partial_ratio,
             score_cutoff=100 * MIN_CJK_SIMILARITY,
             limit=None,
@@ -170,7 +184,7 @@ class TermIndex(Generic[Value]):
 def _compare_words(printed_word: str, word: str) -> float:
     if word.startswith(printed_word):
         return TRUNCATED_QUALITY + 0.1 * (len(printed_word) / len(word) - 0.7)
-    max_distance = 2 if len(word) >= 10 else 1
+    max_distance = MAX_MISSPELLED_LETTER_COUNT if len(word) >= 10 else 1
     if min(len(printed_word), len(word)) >= 5 and OSA.distance(printed_word, word) <= max_distance:
         return MISSPELLED_QUALITY
     consonants, printed_consonants = _strip_vowels(word), _strip_vowels(printed_word)

@@ -34,7 +34,17 @@ SOLID_CATEGORIES = {
 }
 
 
-@dataclass(frozen=True)
+@dataclass(slots=True)
+class Split:
+    """One division of a gap: its first `index` amounts go to the previous name."""
+
+    index: int
+    cost: float
+    backward_count: int
+    forward_count: int
+
+
+@dataclass(slots=True)
 class Reading:
     """`split_indexes[i]` divides the amounts before name i between names i - 1 and i."""
 
@@ -54,11 +64,13 @@ def attach_amounts(
     bounds = [-1, *name_indexes, len(elements)]
     gaps = [Gap(elements, start, end, language) for start, end in pairwise(bounds)]
 
+    change_cost = CHINESE_ORDER_CHANGE_COST if language is Language.ZH else ORDER_CHANGE_COST
     readings = [Reading(0, (), language not in VERB_FINAL_LANGUAGES, False)]
     for gap in gaps:
         best_readings: dict[tuple[bool, bool], Reading] = {}
+        splits = gap.list_splits()
         candidates = [
-            gap.extend(reading, split) for reading in readings for split in gap.list_splits()
+            extend_reading(reading, split, change_cost) for reading in readings for split in splits
         ]
         for reading in sorted(candidates, key=lambda reading: reading.cost):
             best_readings.setdefault(
@@ -66,9 +78,9 @@ def attach_amounts(
             )
         readings = list(best_readings.values())
 
-    splits = readings[0].split_indexes
+    indexes = readings[0].split_indexes
     return {
-        name_index: gaps[i].amounts[splits[i] :] + gaps[i + 1].amounts[: splits[i + 1]]
+        name_index: gaps[i].amounts[indexes[i] :] + gaps[i + 1].amounts[: indexes[i + 1]]
         for i, name_index in enumerate(name_indexes)
     }
 
@@ -79,7 +91,6 @@ class Gap:
     def __init__(
         self, elements: Sequence[Element], start: int, end: int, language: Language
     ) -> None:
-        self.language = language
         self.previous_name = get_name(elements, start)
         self.next_name = get_name(elements, end)
         self.amounts: list[AmountPhrase] = []
@@ -106,33 +117,33 @@ class Gap:
                 + MISSING_LINK_COST * (lacks_link and phrase.amount.unit is not None)
             )
 
-    def list_splits(self) -> range:
-        """Return the possible counts of amounts that go to the previous name."""
+    def list_splits(self) -> list[Split]:
         amount_count = len(self.amounts)
         minimum = 0 if self.next_name else amount_count
         maximum = amount_count if self.previous_name else 0
-        return range(minimum, maximum + 1)
+        return [
+            Split(
+                index,
+                cost=sum(self.backward_costs[:index] + self.forward_costs[index:]),
+                backward_count=count_numbered(self.amounts[:index]),
+                forward_count=count_numbered(self.amounts[index:]),
+            )
+            for index in range(minimum, maximum + 1)
+        ]
 
-    def extend(self, reading: Reading, split_index: int) -> Reading:
-        backward, forward = self.amounts[:split_index], self.amounts[split_index:]
-        backward_count, forward_count = count_numbered(backward), count_numbered(forward)
-        surplus_count = max(backward_count + reading.last_name_has_amount - 1, 0)
-        surplus_count += max(forward_count - 1, 0)
 
-        orders = [reading.is_amount_first] + [False] * backward_count + [True] * forward_count
-        change_count = sum(left != right for left, right in pairwise(orders))
-        change_cost = (
-            CHINESE_ORDER_CHANGE_COST if self.language is Language.ZH else ORDER_CHANGE_COST
-        )
-        return Reading(
-            cost=reading.cost
-            + sum(self.backward_costs[:split_index] + self.forward_costs[split_index:])
-            + SECOND_AMOUNT_COST * surplus_count
-            + change_cost * change_count,
-            split_indexes=(*reading.split_indexes, split_index),
-            is_amount_first=orders[-1],
-            last_name_has_amount=forward_count > 0,
-        )
+def extend_reading(reading: Reading, split: Split, order_change_cost: float) -> Reading:
+    cost, is_amount_first = reading.cost + split.cost, reading.is_amount_first
+    if split.backward_count:
+        cost += SECOND_AMOUNT_COST * (split.backward_count + reading.last_name_has_amount - 1)
+        cost += order_change_cost * is_amount_first
+        is_amount_first = False
+    if split.forward_count:
+        cost += SECOND_AMOUNT_COST * (split.forward_count - 1)
+        cost += order_change_cost * (not is_amount_first)
+        is_amount_first = True
+    split_indexes = (*reading.split_indexes, split.index)
+    return Reading(cost, split_indexes, is_amount_first, split.forward_count > 0)
 
 
 def get_name(elements: Sequence[Element], index: int) -> NamePhrase | None:

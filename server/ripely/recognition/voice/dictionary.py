@@ -1,7 +1,6 @@
 """Lookup of lexicon terms and catalog foods, regardless of spacing, case, kana and plurals."""
 
 import re
-from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 from functools import cache
 
@@ -19,25 +18,25 @@ INFLECTION_PATTERNS = {
 
 
 @dataclass(frozen=True)
-class Atom:
-    """The smallest part of a token. `key` ignores case; `stem` also ignores plurals and kana."""
+class Atoms:
+    """The smallest parts of tokens, as parallel lists.
 
-    start: int
-    end: int
-    key: str
-    stem: str
+    A key ignores case; a stem also ignores plurals and the kana script.
+    """
+
+    spans: list[tuple[int, int]]
+    keys: list[str]
+    stems: list[str]
 
 
-def split_atoms(text: str, language: Language) -> list[Atom]:
-    inflection_pattern = INFLECTION_PATTERNS.get(language)
-    atoms = []
-    for match in ATOM_PATTERN.finditer(text):
-        key = match[0].casefold().replace("œ", "oe")
-        stem = key.translate(KATAKANA_TO_HIRAGANA)
-        if inflection_pattern:
-            stem = inflection_pattern.sub("", stem)
-        atoms.append(Atom(match.start(), match.end(), key, stem))
-    return atoms
+def split_atoms(text: str, language: Language) -> Atoms:
+    matches = list(ATOM_PATTERN.finditer(text))
+    keys = [match[0].casefold().replace("œ", "oe") for match in matches]
+    if inflection_pattern := INFLECTION_PATTERNS.get(language):
+        stems = [inflection_pattern.sub("", key) for key in keys]
+    else:
+        stems = [key.translate(KATAKANA_TO_HIRAGANA) for key in keys]
+    return Atoms([match.span() for match in matches], keys, stems)
 
 
 class Dictionary:
@@ -61,35 +60,35 @@ class Dictionary:
 
     def starts_with_container(self, alias: str) -> bool:
         """Return True for an alias such as "botte de radis", which would hide a spoken unit."""
-        match [self.meanings_by_key.get(atom.key) for atom in split_atoms(alias, self.language)]:
+        match [self.meanings_by_key.get(key) for key in split_atoms(alias, self.language).keys]:
             case [[Meaning(unit=Unit()), *_], [Meaning(role=Role.LINK), *_], *_]:
                 return True
         return False
 
     def add_term(self, term: str, meaning: Meaning) -> None:
         atoms = split_atoms(term, self.language)
-        key, stem = self.join_atoms(atoms)
-        self.stem_prefixes.update(self.join_atoms(atoms[:end])[1] for end in range(1, len(atoms)))
+        key, stem = self.delimiter.join(atoms.keys), self.delimiter.join(atoms.stems)
+        self.stem_prefixes.update(
+            self.delimiter.join(atoms.stems[:end]) for end in range(1, len(atoms.stems))
+        )
         self.meanings_by_key.setdefault(key, []).append(meaning)
         if meaning.role is Role.FOOD:
             self.foods_by_stem.setdefault(stem, meaning)
 
-    def find_terms(self, atoms: Sequence[Atom], index: int) -> Iterator[tuple[int, Meaning]]:
-        """Yield the end index and meaning of each term that starts at `atoms[index]`."""
-        for end_index in range(index + 1, len(atoms) + 1):
-            key, stem = self.join_atoms(atoms[index:end_index])
-            for meaning in self.meanings_by_key.get(key, []):
-                yield end_index, meaning
+    def find_terms(self, atoms: Atoms, index: int) -> list[tuple[int, Meaning]]:
+        """Return the end index and meaning of each term that starts at atom `index`."""
+        terms = []
+        key, stem, end_index = atoms.keys[index], atoms.stems[index], index + 1
+        while True:
+            for meaning in self.meanings_by_key.get(key, ()):
+                terms.append((end_index, meaning))
             if stem in self.foods_by_stem:
-                yield end_index, self.foods_by_stem[stem]
-            if stem not in self.stem_prefixes:
-                return
-
-    def join_atoms(self, atoms: Sequence[Atom]) -> tuple[str, str]:
-        return (
-            self.delimiter.join(atom.key for atom in atoms),
-            self.delimiter.join(atom.stem for atom in atoms),
-        )
+                terms.append((end_index, self.foods_by_stem[stem]))
+            if stem not in self.stem_prefixes or end_index == len(atoms.keys):
+                return terms
+            key += self.delimiter + atoms.keys[end_index]
+            stem += self.delimiter + atoms.stems[end_index]
+            end_index += 1
 
 
 @cache

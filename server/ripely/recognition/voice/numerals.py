@@ -2,6 +2,7 @@
 
 import re
 from collections.abc import Iterator
+from functools import lru_cache
 
 import cn2an
 import kanjize
@@ -11,6 +12,7 @@ from ripely.catalog.vocabulary import Language
 from ripely.recognition.voice.lexicon import Meaning, Role
 
 MAX_NUMERAL_WORD_COUNT = 7
+CACHED_NUMERAL_COUNT = 1024
 
 DIGIT_PATTERN = re.compile(
     r"(?:(?P<whole>[0-9]+) )?(?P<numerator>[0-9])[/⁄](?P<denominator>[1-9])(?![0-9])"
@@ -30,6 +32,14 @@ HAN_PATTERN = re.compile(
     rf"(?: ?分[の之] ?(?P<numerator>{HAN_DIGIT})"
     rf"| ?点 ?(?P<decimals>(?:{HAN_DIGIT}|零){{1,2}}))?"
 )
+
+
+def find_numeral_offsets(text: str, language: Language) -> set[int]:
+    """Return the offsets of `text` at which a numeral may start."""
+    if language in (Language.EN, Language.FR):
+        return set(range(len(text)))
+    han_text = text.translate(SINO_KOREAN_TO_HAN)
+    return {match.start() for match in re.finditer(rf"{HAN_DIGIT}|[0零十百千万]", han_text)}
 
 
 def find_numerals(text: str, offset: int, language: Language) -> Iterator[tuple[int, Meaning]]:
@@ -87,6 +97,7 @@ def find_han_numerals(text: str, offset: int, language: Language) -> Iterator[tu
     yield end, Meaning(Role.BOUND_NUMBER, float(f"{integer}.{digits}"))
 
 
+@lru_cache(CACHED_NUMERAL_COUNT)
 def parse_han_integer(numeral: str, language: Language) -> int:
     """Parse by the language's own rules: 二百五 is 250 in Chinese and 205 in Japanese."""
     numeral = numeral.replace(" ", "")
