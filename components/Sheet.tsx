@@ -1,19 +1,29 @@
-import {
+import BottomSheet, {
   BottomSheetBackdrop,
-  BottomSheetModal,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { Portal } from '@gorhom/portal';
+import {
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, View } from 'react-native';
 import { hideMessage } from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { v4 as createUuid } from 'uuid';
 
 import { useSafeBottom } from '../hooks/useBottomInset';
 import { useColors } from '../theme/colors';
 import { SPRING } from '../theme/effects';
 import { Typography } from './Typography';
+
+/** A spring comes to rest after 1.5 times its nominal duration. */
+const CLOSE_DURATION_MS = SPRING.duration * 1.5;
 
 export interface SheetControlProps {
   isOpen: boolean;
@@ -45,27 +55,26 @@ function Handle() {
   );
 }
 
-/** `children` mount when the sheet opens and unmount after it has closed. */
-export function Sheet({ isOpen, onClose, title, children }: SheetProps) {
-  const sheetRef = useRef<BottomSheetModal>(null);
-  const isPresentedRef = useRef(false);
+function SheetPanel({
+  isOpen,
+  onClose,
+  onClosed,
+  title,
+  children,
+}: SheetProps & { onClosed(): void }) {
+  const sheetRef = useRef<BottomSheet>(null);
   const colors = useColors();
   const topInset = useSafeAreaInsets().top;
   const safeBottom = useSafeBottom();
 
   useEffect(() => {
-    if (isOpen !== isPresentedRef.current) {
-      isPresentedRef.current = isOpen;
-      if (isOpen) {
-        Keyboard.dismiss();
-        // A toast is drawn above sheets and would cover their buttons.
-        hideMessage();
-        sheetRef.current?.present();
-      } else {
-        sheetRef.current?.dismiss();
-      }
+    if (!isOpen) {
+      sheetRef.current?.forceClose();
+      // A timer, because `BottomSheet` never reports a close that precedes its first layout.
+      const timer = setTimeout(onClosed, CLOSE_DURATION_MS);
+      return () => clearTimeout(timer);
     }
-  }, [isOpen]);
+  }, [isOpen, onClosed]);
 
   useEffect(() => {
     if (isOpen) {
@@ -80,19 +89,11 @@ export function Sheet({ isOpen, onClose, title, children }: SheetProps) {
     }
   }, [isOpen, onClose]);
 
-  function handleDismiss(): void {
-    const isDismissedByUser = isPresentedRef.current;
-    isPresentedRef.current = false;
-    if (isDismissedByUser) {
-      onClose();
-    }
-  }
-
   return (
-    <BottomSheetModal
+    <BottomSheet
       ref={sheetRef}
-      onDismiss={handleDismiss}
-      stackBehavior="push"
+      enablePanDownToClose
+      onClose={isOpen ? onClose : undefined}
       topInset={topInset + 12}
       accessible={false}
       accessibilityRole="none"
@@ -113,7 +114,9 @@ export function Sheet({ isOpen, onClose, title, children }: SheetProps) {
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View
           role="dialog"
-          aria-modal
+          aria-modal={isOpen}
+          aria-hidden={!isOpen}
+          pointerEvents={isOpen ? 'auto' : 'none'}
           aria-label={title}
           onAccessibilityEscape={onClose}
           className="gap-4 px-page pt-2"
@@ -125,6 +128,33 @@ export function Sheet({ isOpen, onClose, title, children }: SheetProps) {
           {children}
         </View>
       </BottomSheetScrollView>
-    </BottomSheetModal>
+    </BottomSheet>
+  );
+}
+
+/**
+ * `children` mount when the sheet opens and unmount after it has closed.
+ * `BottomSheetModal` is not used: it stays mounted when `dismiss` races with its opening or a render.
+ */
+export function Sheet(props: SheetProps) {
+  // Each opening has its own key, so a sheet that reopens while it closes starts afresh.
+  const [panelKey, setPanelKey] = useState<string | null>(null);
+  const unmountPanel = useCallback(() => setPanelKey(null), []);
+
+  useEffect(() => {
+    if (props.isOpen) {
+      Keyboard.dismiss();
+      // A toast is drawn above sheets and would cover their buttons.
+      hideMessage();
+      setPanelKey(createUuid());
+    }
+  }, [props.isOpen]);
+
+  return (
+    panelKey !== null && (
+      <Portal>
+        <SheetPanel key={panelKey} {...props} onClosed={unmountPanel} />
+      </Portal>
+    )
   );
 }

@@ -1,4 +1,4 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { PortalProvider } from '@gorhom/portal';
 import {
   DefaultTheme,
   NavigationContainer,
@@ -71,7 +71,7 @@ function StackNavigator({ isSignedIn }: { isSignedIn: boolean }) {
       onReady={() => setIsReady(true)}
       onStateChange={state => hideToastOnPush(state?.index ?? 0)}
     >
-      <BottomSheetModalProvider>
+      <PortalProvider>
         <Stack.Navigator
           screenOptions={{
             headerShown: false,
@@ -80,7 +80,7 @@ function StackNavigator({ isSignedIn }: { isSignedIn: boolean }) {
         >
           {isSignedIn ? signedInRoutes : signedOutRoutes}
         </Stack.Navigator>
-      </BottomSheetModalProvider>
+      </PortalProvider>
     </NavigationContainer>
   );
 }

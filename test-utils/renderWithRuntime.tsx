@@ -1,6 +1,6 @@
 import '../locales/i18n';
 
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { PortalProvider } from '@gorhom/portal';
 import { NavigationContainer } from '@react-navigation/native';
 import { render } from '@testing-library/react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -14,7 +14,7 @@ export function renderWithRuntime(runtime, element) {
       <RuntimeContext value={runtime}>
         <Provider store={runtime.store}>
           <NavigationContainer>
-            <BottomSheetModalProvider>{element}</BottomSheetModalProvider>
+            <PortalProvider>{element}</PortalProvider>
           </NavigationContainer>
         </Provider>
       </RuntimeContext>
