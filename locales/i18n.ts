@@ -29,3 +29,8 @@ void i18n.use(initReactI18next).init({
   // React Native renders text as text, so nothing needs HTML escaping.
   interpolation: { escapeValue: false },
 });
+
+// `{{name, de}}` prefixes the French preposition, which elides before a vowel.
+i18n.services.formatter?.add('de', (name = '') =>
+  /^[aeiouæœ]/i.test(name.normalize('NFD')) ? `d’${name}` : `de ${name}`,
+);

@@ -16,7 +16,7 @@ const getMessages = language =>
 
 /** `count` is excluded, because a singular form may spell the number out. */
 const listPlaceholders = text =>
-  [...new Set(text.match(/{{(?!count)\w+}}/g))].sort();
+  [...new Set(text.match(/{{(?!count)\w+/g))].sort();
 
 describe.each(LANGUAGES)('%s', language => {
   const english = getMessages('en');
@@ -51,4 +51,14 @@ describe.each(LANGUAGES)('%s', language => {
 
     expect(mismatchedKeys).toEqual([]);
   });
+});
+
+test.each([
+  ['Marie', 'Liste de Marie'],
+  ['Anna', 'Liste d’Anna'],
+  ['Émile', 'Liste d’Émile'],
+])('French names the list of %s "%s"', (name, expected) => {
+  expect(i18n.t('shopping.guestListName.user', { lng: 'fr', name })).toBe(
+    expected,
+  );
 });
