@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { createRoot } from 'react-dom/client';
 import { TextInput } from 'react-native';
 import App from '../../App';
+import { i18n } from '../../locales/i18n';
 import { DevPanel } from './DevPanel';
 import { browserServices } from './services';
 import './keepClippedViewsUnscrolled';
@@ -10,6 +11,10 @@ import './preview.css';
 // BottomSheetTextInput calls this on blur; react-native-web has only the older name.
 Object.assign(TextInput.State, {
   currentlyFocusedInput: () => TextInput.State.currentlyFocusedField(),
+});
+
+i18n.on('languageChanged', language => {
+  document.documentElement.lang = language;
 });
 
 function renderInto(elementId: string, content: ReactNode): void {

@@ -42,9 +42,21 @@ body {
 
 /* Text without a bundled font is Japanese, Chinese or Korean, set in the phone's system font. */
 #phone :is([dir='auto'], input):not([style*='font-family']) {
-  font-family:
-    'Hiragino Sans', 'PingFang SC', 'Apple SD Gothic Neo', 'Noto Sans CJK JP',
-    sans-serif;
+  font-family: var(--system-font, sans-serif);
+}
+
+html:lang(ja) {
+  --system-font: 'Hiragino Sans', 'Noto Sans CJK JP', sans-serif;
+}
+
+html:lang(zh) {
+  --system-font: 'PingFang SC', 'Noto Sans CJK SC', sans-serif;
+}
+
+/* `lineBreakStrategyIOS` keeps Korean words whole. */
+html:lang(ko) {
+  --system-font: 'Apple SD Gothic Neo', 'Noto Sans CJK KR', sans-serif;
+  word-break: keep-all;
 }
 
 /* The transform makes the frame the containing block of fixed elements. */
