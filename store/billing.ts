@@ -1,5 +1,6 @@
 import { isApiError } from '../services/api/errors';
 import { api, type SubscriptionStatus } from '../services/api/generated';
+import { UNTRACKED } from './requestOptions';
 import type { AppThunk } from './types';
 
 export const submitReceipt =
@@ -8,7 +9,7 @@ export const submitReceipt =
     dispatch(
       api.endpoints.submitPurchase.initiate(
         { purchaseRequest: { receipt } },
-        { track: false },
+        UNTRACKED,
       ),
     ).unwrap();
 

@@ -6,6 +6,7 @@ import { deviceChanged, selectIsOnline } from './device';
 import { openPersistor, type Persistor } from './persistence/persistor';
 import { refreshPushPermission } from './reminders';
 import { startReminderScheduler } from './reminderScheduler';
+import { UNTRACKED } from './requestOptions';
 import { sessionEnded, sessionStarted } from './session';
 import { createSyncEngine, type SyncEngine } from './sync/engine';
 import type { AppStore } from './types';
@@ -98,7 +99,7 @@ export function createRuntime(services: AppServices): Runtime {
     async signOut() {
       if (selectIsOnline(store.getState())) {
         await store.dispatch(
-          api.endpoints.logOut.initiate(undefined, { track: false }),
+          api.endpoints.logOut.initiate(undefined, UNTRACKED),
         );
       }
       await closeSession('signedOut', true);

@@ -6,6 +6,7 @@ import {
   syncStateReceived,
 } from '../account';
 import { catalogReceived } from '../catalog';
+import { UNTRACKED } from '../requestOptions';
 import type { AppThunk } from '../types';
 import { pageFetched } from './containers';
 import { editRefused, editsAcknowledged } from './queue';
@@ -15,9 +16,6 @@ const { endpoints } = api;
 
 /** A batch's replies reach the store together, so a long replay renders once per batch. */
 const BATCH_SIZE = 50;
-
-/** The slices hold these responses, so RTK Query need not. */
-const UNTRACKED = { track: false };
 
 const sendEdit =
   (edit: QueuedEdit): AppThunk<Promise<ItemRecord>> =>
