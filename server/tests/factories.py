@@ -170,13 +170,14 @@ class Factory:
 
     def _create_item(self, user, item_type, item):
         container_id = self.get_container_id(user, item_type.container_kind)
+        item_id = uuid4()
         with open_transaction(self.resources) as session:
-            record = put_item(
+            put_item(
                 session,
                 item_type,
                 container_id=container_id,
-                item_id=uuid4(),
+                item_id=item_id,
                 user_id=user.id,
                 item=item,
             )
-        return record["id"]
+        return item_id

@@ -1,4 +1,6 @@
+from collections.abc import Callable
 from typing import Annotated
+from uuid import UUID
 
 from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
@@ -31,4 +33,21 @@ def get_current_user(request: Request, claims: CurrentClaims, session: DatabaseS
     return user
 
 
+async def create_authenticator(
+    request: Request, claims: CurrentClaims, session: DatabaseSession
+) -> Callable[[], UUID]:
+    """Return a function that does the checks of `get_current_user` and returns the user's ID.
+
+    A frequent route calls it in its own thread, which saves a thread hop.
+    """
+
+    def authenticate_request() -> UUID:
+        user_id = sessions.authenticate_user_id(session, claims)
+        request.app.state.resources.rate_limiter.enforce(REQUEST_LIMIT, user_id)
+        return user_id
+
+    return authenticate_request
+
+
 CurrentUser = Annotated[User, Depends(get_current_user)]
+Authenticator = Annotated[Callable[[], UUID], Depends(create_authenticator)]

@@ -1,6 +1,6 @@
 from fastapi import APIRouter, Response
 
-from ripely.accounts.dependencies import CurrentUser
+from ripely.accounts.dependencies import Authenticator
 from ripely.core.dependencies import DatabaseSession, commit_and_respond
 from ripely.pantries.schemas import PantryItemInput, PantryItemPage, PantryItemRecord
 from ripely.pantries.service import PANTRY_ITEMS
@@ -12,10 +12,13 @@ router = APIRouter(prefix="/pantries/{containerId}/items", tags=["pantries"])
 
 @router.get("", response_model=PantryItemPage)
 def list_pantry_items(
-    container_id: ContainerId, user: CurrentUser, session: DatabaseSession, since: Cursor = 0
+    container_id: ContainerId,
+    authenticate: Authenticator,
+    session: DatabaseSession,
+    since: Cursor = 0,
 ) -> Response:
     page = items.read_page_json(
-        session, PANTRY_ITEMS, container_id=container_id, user_id=user.id, since=since
+        session, PANTRY_ITEMS, container_id=container_id, user_id=authenticate(), since=since
     )
     return commit_and_respond(session, page)
 
@@ -25,7 +28,7 @@ def put_pantry_item(
     container_id: ContainerId,
     item_id: ItemId,
     body: PantryItemInput,
-    user: CurrentUser,
+    authenticate: Authenticator,
     session: DatabaseSession,
 ) -> Response:
     record = items.put_item(
@@ -33,17 +36,17 @@ def put_pantry_item(
         PANTRY_ITEMS,
         container_id=container_id,
         item_id=item_id,
-        user_id=user.id,
+        user_id=authenticate(),
         item=body,
     )
-    return commit_and_respond(session, PantryItemRecord.model_validate(record).model_dump_json())
+    return commit_and_respond(session, record)
 
 
 @router.delete("/{itemId}", response_model=PantryItemRecord)
 def delete_pantry_item(
     container_id: ContainerId,
     item_id: ItemId,
-    user: CurrentUser,
+    authenticate: Authenticator,
     session: DatabaseSession,
     deleted_at: DeletionTime = None,
 ) -> Response:
@@ -52,7 +55,7 @@ def delete_pantry_item(
         PANTRY_ITEMS,
         container_id=container_id,
         item_id=item_id,
-        user_id=user.id,
+        user_id=authenticate(),
         deleted_at=deleted_at,
     )
-    return commit_and_respond(session, PantryItemRecord.model_validate(record).model_dump_json())
+    return commit_and_respond(session, record)

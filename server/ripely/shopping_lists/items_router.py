@@ -1,6 +1,6 @@
 from fastapi import APIRouter, Response
 
-from ripely.accounts.dependencies import CurrentUser
+from ripely.accounts.dependencies import Authenticator
 from ripely.core.dependencies import DatabaseSession, commit_and_respond
 from ripely.shopping_lists.schemas import ListItemInput, ListItemPage, ListItemRecord
 from ripely.shopping_lists.service import LIST_ITEMS
@@ -12,10 +12,13 @@ router = APIRouter(prefix="/lists/{containerId}/items", tags=["lists"])
 
 @router.get("", response_model=ListItemPage)
 def list_list_items(
-    container_id: ContainerId, user: CurrentUser, session: DatabaseSession, since: Cursor = 0
+    container_id: ContainerId,
+    authenticate: Authenticator,
+    session: DatabaseSession,
+    since: Cursor = 0,
 ) -> Response:
     page = items.read_page_json(
-        session, LIST_ITEMS, container_id=container_id, user_id=user.id, since=since
+        session, LIST_ITEMS, container_id=container_id, user_id=authenticate(), since=since
     )
     return commit_and_respond(session, page)
 
@@ -25,20 +28,25 @@ def put_list_item(
     container_id: ContainerId,
     item_id: ItemId,
     body: ListItemInput,
-    user: CurrentUser,
+    authenticate: Authenticator,
     session: DatabaseSession,
 ) -> Response:
     record = items.put_item(
-        session, LIST_ITEMS, container_id=container_id, item_id=item_id, user_id=user.id, item=body
+        session,
+        LIST_ITEMS,
+        container_id=container_id,
+        item_id=item_id,
+        user_id=authenticate(),
+        item=body,
     )
-    return commit_and_respond(session, ListItemRecord.model_validate(record).model_dump_json())
+    return commit_and_respond(session, record)
 
 
 @router.delete("/{itemId}", response_model=ListItemRecord)
 def delete_list_item(
     container_id: ContainerId,
     item_id: ItemId,
-    user: CurrentUser,
+    authenticate: Authenticator,
     session: DatabaseSession,
     deleted_at: DeletionTime = None,
 ) -> Response:
@@ -47,7 +55,7 @@ def delete_list_item(
         LIST_ITEMS,
         container_id=container_id,
         item_id=item_id,
-        user_id=user.id,
+        user_id=authenticate(),
         deleted_at=deleted_at,
     )
-    return commit_and_respond(session, ListItemRecord.model_validate(record).model_dump_json())
+    return commit_and_respond(session, record)

@@ -2,27 +2,29 @@
 
 from collections.abc import Collection, Sequence
 from dataclasses import dataclass
-from datetime import datetime
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import bindparam
+from sqlalchemy import and_, bindparam
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import Session, col, delete, func, or_, select
 
 from ripely.core.errors import ApiError, ErrorCode
-from ripely.families.lapse import FAMILY_PLAN_EXPIRY
-from ripely.families.models import Family, FamilyMember
+from ripely.families.models import FamilyMember
 from ripely.sync.models import Container, ContainerKind, ContainerMember
 
 MEMBER_IDS = (
     select(func.array_agg(ContainerMember.user_id))
     .where(ContainerMember.container_id == Container.id)
     .scalar_subquery()
+    .label("member_ids")
+)
+IS_REQUESTED_CONTAINER = and_(
+    col(Container.id) == bindparam("container_id"), col(Container.kind) == bindparam("kind")
 )
 SELECT_ACCESS = (
-    select(Container, MEMBER_IDS, FAMILY_PLAN_EXPIRY)
-    .outerjoin(Family)
-    .where(Container.id == bindparam("container_id"), Container.kind == bindparam("kind"))
+    select(Container, MEMBER_IDS)
+    .where(IS_REQUESTED_CONTAINER)
     .execution_options(populate_existing=True)
 )
 LOCK_CONTAINER = (
@@ -34,26 +36,31 @@ LOCK_CONTAINER = (
 class ContainerAccess:
     container: Container
     member_ids: Sequence[UUID]
-    family_plan_expires_at: datetime | None
+
+
+def require_membership(row: Any, *, container_id: UUID, user_id: UUID) -> Any:
+    """Return the result `row` if its MEMBER_IDS hold the user, and otherwise raise not_found."""
+    if row is None or user_id not in row.member_ids:
+        raise ApiError(ErrorCode.NOT_FOUND, f"No container has the ID {container_id}.")
+    return row
+
+
+def lock_container(session: Session, container_id: UUID) -> None:
+    """Check access afterwards: only a later statement sees a removal that the lock waited for."""
+    session.connection().execute(LOCK_CONTAINER, {"container_id": container_id})
 
 
 def get_access(
     session: Session, *, kind: ContainerKind, container_id: UUID, user_id: UUID
 ) -> ContainerAccess:
-    """Return a container of which the user is a member. Any other one answers not_found."""
     row = session.exec(SELECT_ACCESS, params={"container_id": container_id, "kind": kind}).first()
-    if row is not None:
-        access = ContainerAccess(*row)
-        if user_id in access.member_ids:
-            return access
-    raise ApiError(ErrorCode.NOT_FOUND, f"No {kind} has the ID {container_id}.")
+    return ContainerAccess(*require_membership(row, container_id=container_id, user_id=user_id))
 
 
 def lock_and_get_access(
     session: Session, *, kind: ContainerKind, container_id: UUID, user_id: UUID
 ) -> ContainerAccess:
-    # Two statements: only one that starts after the lock sees a removal that it waited for.
-    session.exec(LOCK_CONTAINER, params={"container_id": container_id})
+    lock_container(session, container_id)
     return get_access(session, kind=kind, container_id=container_id, user_id=user_id)
 
 

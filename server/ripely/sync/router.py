@@ -5,7 +5,7 @@ from fastapi import APIRouter, WebSocket, WebSocketDisconnect
 from fastapi.security.utils import get_authorization_scheme_param
 
 from ripely.accounts.dependencies import CurrentUser
-from ripely.accounts.sessions import authenticate_user, decode_token
+from ripely.accounts.sessions import authenticate_user_id, decode_token
 from ripely.core.dependencies import AppResources, DatabaseSession, open_request_transaction
 from ripely.core.errors import ApiError
 from ripely.sync import state
@@ -29,7 +29,7 @@ async def stream_events(socket: WebSocket, resources: AppResources) -> None:
         # Subscribing comes first, so that no revocation falls between the check and the stream.
         with hub.subscribe(claims) as subscriber:
             async with open_request_transaction(socket) as session:
-                await to_thread.run_sync(authenticate_user, session, claims)
+                await to_thread.run_sync(authenticate_user_id, session, claims)
             hub.close_surplus_sockets(claims.user_id)
             await socket.accept()
             await forward_until_disconnect(subscriber, socket)

@@ -1,7 +1,7 @@
 """The SQL of the item routes.
 
 These routes carry most requests, so their statements are built once and bypass the ORM, and
-PostgreSQL writes the JSON of a page.
+PostgreSQL writes the JSON of their records.
 """
 
 from collections.abc import Mapping
@@ -9,8 +9,10 @@ from typing import Any
 
 from pydantic.alias_generators import to_camel
 from sqlalchemy import (
+    BindParameter,
     ColumnElement,
     CompoundSelect,
+    Insert,
     Select,
     Table,
     Text,
@@ -27,6 +29,9 @@ from sqlalchemy import (
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import SQLModel
 
+from ripely.families.lapse import FAMILY_PLAN_EXPIRY
+from ripely.families.models import Family
+from ripely.sync.containers import IS_REQUESTED_CONTAINER, MEMBER_IDS
 from ripely.sync.models import Container, ContainerKind, SyncedRow, Tombstone
 
 
@@ -40,15 +45,15 @@ TIMESTAMP_FORMAT = 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'
 CONTAINERS = get_table(Container)
 TOMBSTONES = get_table(Tombstone)
 
-INSERT_TOMBSTONE = insert(TOMBSTONES)
+SELECT_REVISION = select(CONTAINERS.c.revision, MEMBER_IDS).where(IS_REQUESTED_CONTAINER)
+COUNT_TOMBSTONES = select(func.count()).where(
+    TOMBSTONES.c.container_id == bindparam("container_id")
+)
 ADVANCE_CONTAINER = (
     update(CONTAINERS)
-    .where(CONTAINERS.c.id == bindparam("container_id"))
-    .values(
-        revision=CONTAINERS.c.revision + 1,
-        item_count=CONTAINERS.c.item_count + bindparam("item_count_change"),
-    )
-    .returning(CONTAINERS.c.revision)
+    .where(CONTAINERS.c.id == bindparam("new_container_id"))
+    .values(revision=bindparam("new_revision"), item_count=bindparam("new_item_count"))
+    .cte()
 )
 
 
@@ -59,10 +64,22 @@ def build_json_object(values: Mapping[str, ColumnElement[Any]]) -> ColumnElement
     return func.json_build_object(*arguments)
 
 
-def select_changed_records(table: Table, item: ColumnElement[Any]) -> Select[Any, Any]:
+def build_item_json(table: Table) -> ColumnElement[Any]:
+    fields: dict[str, ColumnElement[Any]] = dict(table.c)
+    del fields["container_id"], fields["revision"]
+    fields["updated_at"] = func.to_char(func.timezone("UTC", table.c.updated_at), TIMESTAMP_FORMAT)
+    return build_json_object(fields)
+
+
+def build_record_json(table: Table) -> ColumnElement[str]:
+    item = null() if table is TOMBSTONES else build_item_json(table)
     record = build_json_object({"id": table.c.id, "revision": table.c.revision, "item": item})
+    return cast(record, Text).label("record_json")
+
+
+def select_changed_records(table: Table) -> Select[Any, Any]:
     return (
-        select(table.c.revision, cast(record, Text))
+        select(table.c.revision, build_record_json(table))
         .where(
             table.c.container_id == bindparam("container_id"),
             table.c.revision > bindparam("since"),
@@ -75,31 +92,63 @@ def select_changed_records(table: Table, item: ColumnElement[Any]) -> Select[Any
 
 def build_changes_query(table: Table) -> CompoundSelect[Any, Any]:
     """Select the revision and the JSON of each changed item and tombstone, oldest first."""
-    fields: dict[str, ColumnElement[Any]] = dict(table.c)
-    del fields["container_id"], fields["revision"]
-    fields["updated_at"] = func.to_char(func.timezone("UTC", table.c.updated_at), TIMESTAMP_FORMAT)
     return (
-        union_all(
-            select_changed_records(table, build_json_object(fields)),
-            select_changed_records(TOMBSTONES, null()),
-        )
+        union_all(select_changed_records(table), select_changed_records(TOMBSTONES))
         .order_by("revision")
         .limit(bindparam("limit"))
     )
 
 
-def build_record_query(table: Table) -> Select[Any]:
-    """Select one row that holds an item's columns, its tombstone's revision, or only nulls."""
-    source = CONTAINERS.outerjoin(
-        table, (table.c.container_id == CONTAINERS.c.id) & (table.c.id == bindparam("item_id"))
-    ).outerjoin(
-        TOMBSTONES,
-        (TOMBSTONES.c.container_id == CONTAINERS.c.id) & (TOMBSTONES.c.id == bindparam("item_id")),
+def is_requested_record(table: Table) -> ColumnElement[bool]:
+    return (table.c.container_id == bindparam("container_id")) & (table.c.id == bindparam("id"))
+
+
+def build_write_state_query(table: Table) -> Select[Any]:
+    """Select the fields of `items.WriteState`."""
+    source = (
+        CONTAINERS.outerjoin(get_table(Family))
+        .outerjoin(table, is_requested_record(table))
+        .outerjoin(TOMBSTONES, is_requested_record(TOMBSTONES))
     )
     return (
-        select(table, TOMBSTONES.c.revision.label("tombstone_revision"))
-        .select_from(source)
-        .where(CONTAINERS.c.id == bindparam("container_id"))
+        SELECT_REVISION.add_columns(
+            CONTAINERS.c.item_count,
+            FAMILY_PLAN_EXPIRY,
+            func.coalesce(TOMBSTONES.c.revision, table.c.revision),
+            table.c.updated_at,
+        )
+    ).select_from(source)
+
+
+def bind_new_values(table: Table) -> dict[str, BindParameter[Any]]:
+    # SQLAlchemy would add a parameter with a column's own name to ADVANCE_CONTAINER's SET clause.
+    return {column.name: bindparam(f"new_{column.name}") for column in table.c}
+
+
+def build_item_upsert(table: Table) -> Insert:
+    """Store an item, which keeps its first author, and advance its container."""
+    statement = insert(table).values(bind_new_values(table))
+    edited_values = {
+        column: statement.excluded[column.name]
+        for column in table.c
+        if not column.primary_key and column is not table.c.added_by
+    }
+    return (
+        statement.on_conflict_do_update(constraint=table.primary_key, set_=edited_values)
+        .add_cte(ADVANCE_CONTAINER)
+        .returning(build_record_json(table))
+    )
+
+
+def build_tombstone_insert(table: Table) -> Insert:
+    """Replace an item with a tombstone, and advance its container."""
+    values = bind_new_values(TOMBSTONES)
+    delete_item = delete(table).filter_by(container_id=values["container_id"], id=values["id"])
+    return (
+        insert(TOMBSTONES)
+        .values(values)
+        .add_cte(ADVANCE_CONTAINER, delete_item.cte())
+        .returning(build_record_json(TOMBSTONES))
     )
 
 
@@ -114,16 +163,6 @@ class ItemType:
         self.table = table = get_table(row_class)
 
         self.select_changes = build_changes_query(table)
-        self.select_record = build_record_query(table)
-        self.delete_item = delete(table).where(
-            table.c.container_id == bindparam("container_id"), table.c.id == bindparam("id")
-        )
-        insert_item = insert(table)
-        self.upsert_item = insert_item.on_conflict_do_update(
-            constraint=table.primary_key,
-            set_={
-                column: insert_item.excluded[column.name]
-                for column in table.c
-                if not column.primary_key
-            },
-        )
+        self.select_write_state = build_write_state_query(table)
+        self.upsert_item = build_item_upsert(table)
+        self.insert_tombstone = build_tombstone_insert(table)

@@ -5,6 +5,8 @@ from uuid import uuid4
 
 import pytest
 
+from ripely.accounts import dependencies
+from ripely.core.rate_limits import MINUTE, RateLimit
 from ripely.sync import items
 from ripely.sync.models import Container
 from tests.factories import build_list_item, build_pantry_item, create_stamp
@@ -205,6 +207,52 @@ def test_delete_frees_a_slot_of_a_full_container(api, session, item_id):
     api.delete_item(item_id)
 
     assert api.put_item(uuid4()).status_code == 200
+
+
+@pytest.fixture
+def api_at_record_limit(api, item_id, monkeypatch):
+    """Its container holds one tombstone and the item `item_id`."""
+    monkeypatch.setattr(items, "MAX_RECORD_COUNT", 2)
+    api.delete_item(uuid4())
+    api.put_item(item_id, updatedAt=create_stamp(minutes=-1))
+    return api
+
+
+def test_record_limit_refuses_a_new_tombstone(api_at_record_limit):
+    assert get_error(api_at_record_limit.delete_item(uuid4())) == (409, "container_full")
+
+
+def test_record_limit_refuses_a_new_item_even_after_a_delete(api_at_record_limit, item_id):
+    api_at_record_limit.delete_item(item_id)
+
+    assert get_error(api_at_record_limit.put_item(uuid4())) == (409, "container_full")
+
+
+def test_record_limit_accepts_changes_to_a_stored_item(api_at_record_limit, item_id):
+    responses = [api_at_record_limit.put_item(item_id), api_at_record_limit.delete_item(item_id)]
+
+    assert [response.json()["revision"] for response in responses] == [3, 4]
+
+
+def test_edits_do_not_count_towards_the_record_limit(api, item_id, monkeypatch):
+    monkeypatch.setattr(items, "MAX_RECORD_COUNT", 2)
+    for minutes in range(3):
+        api.put_item(item_id, updatedAt=create_stamp(minutes=minutes))
+
+    assert api.put_item(uuid4()).status_code == 200
+
+
+def test_item_routes_count_against_the_request_limit(api, monkeypatch):
+    monkeypatch.setattr(dependencies, "REQUEST_LIMIT", RateLimit("test", 1, MINUTE))
+    api.list_items()
+
+    assert get_error(api.put_item(uuid4())) == (429, "rate_limited")
+
+
+def test_revoked_session_cannot_write(api, client):
+    client.post("/auth/logout", headers=api.headers)
+
+    assert get_error(api.put_item(uuid4())) == (401, "unauthorized")
 
 
 def test_statement_count_does_not_grow_with_the_rows(api, statements):
