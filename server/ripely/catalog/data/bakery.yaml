@@ -6,7 +6,7 @@
     fr: Pain
     ko: 빵
   aliases:
-    en: [loaf of bread, country bread]
+    en: [garlic bread, loaf of bread, country bread]
     ja: [カンパーニュ]
     zh: [欧包]
     fr: [pain de campagne, boule]

@@ -19,21 +19,23 @@ SYMBOLS_BY_ROLE = {
     Role.MULTIPLIER: "m",
     Role.UNIT: "u",
     Role.OTHER_UNIT: "o",
+    Role.PRICE: "p",
     Role.LINK: "l",
     Role.CONJUNCTION: "&",
     Role.EACH: "e",
 }
 AMOUNT_PATTERN = re.compile(
     r"""
-    (?=e?[nafmuo]) e?
+    (?=[ep]?[nafmuo]) (?: e | (?P<price>p) )?
     (?: (?P<mixed>[na]&[an]?f)              # two and a half
       | (?P<product>[na]?f(?:l?a)?|a?n|a)   # three quarters of a; a hundred; a
     )?
     (?P<multiplier>m)?                      # dozen
     (?: l? (?P<unit>[uo])
-        (?P<decimals>n(?=l))?               # un kilo cinq de
+        (?P<decimals>n(?=[l&]|$))?          # un kilo cinq de
     )?
     (?P<half>(?<=[mu])(?:&a?f|f)(?![aum]))? # a kilo and a half; 一斤半
+    (?: (?<=o) au (?!l) )?                  # three dollars a pound
     e? (?P<link>l)?
     """,
     re.VERBOSE,
@@ -69,7 +71,7 @@ def group_amounts(tokens: Sequence[Token]) -> Iterator[Token | AmountPhrase]:
     for match in AMOUNT_PATTERN.finditer(symbols):
         yield from tokens[index : match.start()]
         index = match.end()
-        if match["unit"] != "o":
+        if match["unit"] != "o" and not match["price"]:
             yield AmountPhrase(
                 start=tokens[match.start()].start,
                 end=tokens[index - 1].end,

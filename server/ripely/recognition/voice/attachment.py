@@ -13,12 +13,17 @@ from ripely.catalog.units import MILLILITERS_PER_VOLUME_UNIT
 from ripely.catalog.vocabulary import Category, Language, Unit
 from ripely.recognition.voice.amounts import AmountPhrase
 from ripely.recognition.voice.discourse import VERB_FINAL_LANGUAGES
+from ripely.recognition.voice.lexicon import Role
 from ripely.recognition.voice.names import Element, NamePhrase
 from ripely.recognition.voice.tokenizer import Token
 
 SECOND_AMOUNT_COST = 6.0
+# Added when a name has amounts both before and after it.
+BOTH_SIDES_COST = 2.0
 BOUNDARY_COST = 7.0
 MAX_BOUNDARY_COUNT = 2
+# Any other token between an amount and a name counts as one boundary.
+BOUNDARY_COUNTS_BY_ROLE = {Role.CONJUNCTION: 2, Role.LINK: 0}
 LINK_VIOLATION_COST = 8.0
 MISSING_LINK_COST = 2.5
 IMPLAUSIBLE_UNIT_COST = 3.0
@@ -98,7 +103,12 @@ class Gap:
         self.forward_costs: list[float] = []
 
         between = elements[start + 1 : end]
-        token_indexes = [i for i, element in enumerate(between) if isinstance(element, Token)]
+        token_indexes = [
+            index
+            for index, element in enumerate(between)
+            if isinstance(element, Token)
+            for _ in range(BOUNDARY_COUNTS_BY_ROLE.get(element.role, 1))
+        ]
         for index, phrase in enumerate(between):
             if not isinstance(phrase, AmountPhrase):
                 continue
@@ -136,6 +146,7 @@ def extend_reading(reading: Reading, split: Split, order_change_cost: float) -> 
     cost, is_amount_first = reading.cost + split.cost, reading.is_amount_first
     if split.backward_count:
         cost += SECOND_AMOUNT_COST * (split.backward_count + reading.last_name_has_amount - 1)
+        cost += BOTH_SIDES_COST * reading.last_name_has_amount
         cost += order_change_cost * is_amount_first
         is_amount_first = False
     if split.forward_count:

@@ -7,7 +7,7 @@ from ripely.catalog.vocabulary import Language
 from ripely.recognition.voice.amounts import AmountPhrase
 from ripely.recognition.voice.lexicon import Role
 from ripely.recognition.voice.names import Element, NamePhrase
-from ripely.recognition.voice.tokenizer import Token
+from ripely.recognition.voice.tokenizer import PUNCTUATION, Token
 
 VERB_FINAL_LANGUAGES = (Language.JA, Language.KO)
 LIST_ROLES = (Role.CONJUNCTION, Role.SEPARATOR)
@@ -83,6 +83,9 @@ def is_negated(elements: Sequence[Element], index: int, amounts: Sequence[Amount
         previous_index -= 1
     while next_index < len(elements) and elements[next_index] in amounts:
         next_index += 1
+    # A reason may intervene, as in 비싸서 안 샀어.
+    while get_role(elements, next_index) is Role.STOP_WORD:
+        next_index += 1
     # A determiner may intervene, as in "didn't get any milk".
     if not amounts and get_role(elements, previous_index) is Role.SEPARATOR:
         previous_index -= 1
@@ -106,7 +109,14 @@ def is_in_list_position(elements: Sequence[Element], index: int, language: Langu
     if governor_role is not None:
         return governor_role in LIST_ROLES
     follows_name = index > 0 and isinstance(elements[index - 1], NamePhrase)
-    return other_role in LIST_ROLES or follows_name or len(elements) == 1
+    # A verb on the other side has a subject there, as in "Sarah brought".
+    is_listed = other_role is Role.CONJUNCTION or is_punctuation(elements, index - step)
+    return is_listed or follows_name or len(elements) == 1
+
+
+def is_punctuation(elements: Sequence[Element], index: int) -> bool:
+    element = elements[index] if 0 <= index < len(elements) else None
+    return isinstance(element, Token) and element.meaning is PUNCTUATION
 
 
 def get_role(elements: Sequence[Element], index: int) -> Role | None:

@@ -27,6 +27,7 @@ class Role(StrEnum):
     MULTIPLIER = "multiplier"
     UNIT = "unit"
     OTHER_UNIT = "other_unit"
+    PRICE = "price"
     EACH = "each"
     LINK = "link"
     CONJUNCTION = "conjunction"

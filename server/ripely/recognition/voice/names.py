@@ -98,7 +98,7 @@ def is_compound(
     if right.food is None:
         return not precedes_food and not (is_spaced and language is Language.KO)
     # 돼지고기 삼겹살 (pork, pork belly) names an animal and then its cut.
-    if left.food.category is Category.MEAT and right.food.id.startswith(f"{left.food.id}_"):
+    if left.food.category is Category.MEAT and left.food.id in right.food.id.split("_"):
         return language is not Language.EN
     return left.food.category in FLAVOR_CATEGORIES_BY_FOOD_ID.get(right.food.id, ())
 

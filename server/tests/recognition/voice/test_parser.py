@@ -135,6 +135,8 @@ def test_reads_counters_and_containers(language, text, expected):
         ("zh", "苹果和橙子各三个", "3 piece apple, 3 piece orange"),
         ("ko", "두 개의 사과와 세 개의 양파", "2 piece apple, 3 piece onion"),
         ("ko", "사과두개양파세개", "2 piece apple, 3 piece onion"),
+        ("zh", "橙子买了三斤香蕉买了五根", "1.5 kg orange, 5 piece banana"),
+        ("fr", "un poulet d'un kilo deux et du sel", "1.2 kg chicken, 1 bag salt"),
     ],
 )
 def test_attaches_an_amount_before_or_after_its_food(language, text, expected):
@@ -158,6 +160,11 @@ def test_attaches_an_amount_before_or_after_its_food(language, text, expected):
         ("en", "Aldi haul three onions"),
         ("ko", "음 오늘 이마트에서 양파를 세 개 샀어요"),
         ("ko", "퇴근하면서 삼천 원에 양파 세 개 샀는데 냉장고에 추가해 줘"),
+        ("en", "Sarah brought three onions on the way home"),
+        ("en", "onions were two dollars a pound so three"),
+        ("zh", "三个洋葱一共花了十五块"),
+        ("ja", "玉ねぎが安かったから3つ買っちゃった"),
+        ("ko", "양파가 좋아 보여서 세 개 넣어 놨어"),
     ],
 )
 def test_ignores_fillers_shops_and_prices(language, text):
@@ -216,6 +223,8 @@ def test_applies_a_correction(language, text, expected):
         ("ja", "玉ねぎ3個と、りんご2個は買わなかった", "りんご"),
         ("zh", "三个洋葱两个苹果不要了", "苹果"),
         ("ko", "양파 세 개 사과 두 개는 안 샀어", "사과"),
+        ("ko", "딸기는 비싸서 안 샀고 양파 세 개 샀어", "딸기"),
+        ("fr", "trois oignons pour faire des pizzas", "pizzas"),
     ],
 )
 def test_lists_a_negated_food_as_skipped(language, text, expected):

@@ -6,33 +6,44 @@ terms:
   hesitation: [um, umm, uh, uhh, uhm, er, erm, ah, hmm, hm, mm, like, you know, about, around,
     roughly, approximately, almost, nearly, maybe, probably, i think, i guess, kind of, sort of,
     or so, ish, just, only, exactly, more, extra, big, large, small, little, medium, huge, nice,
-    fresh, ripe, new, whole, full, good, really, very, x, times, worth, size, sized, those, these]
+    fresh, ripe, new, whole, full, good, really, very, x, times, worth, size, sized, those, these,
+    lovely, great, beautiful]
   separator: [some, any, also, then, as well as, along with, with, but, add, adding, put, log,
     record, bought, buy, got, get, gotten, grabbed, picked up, purchased, brought, found, have,
     "i've", "we've", ordered, "there's", there is, there are, a bit of, a little bit of, a lot of,
     lots of, loads of, plenty of, "don't forget", forgot, oh, ok, okay, alright, all right, right,
     so, well, yeah, "yes", yep, "let's see", let me see, let me think, what else, next, finally,
     lastly, first, last but not least, stocked up on, restocked, came back with, need, the,
-    put down, write down, getting, buying, ended up, dropped off, gave me, gave us, managed to]
+    put down, write down, getting, buying, ended up, dropped off, gave me, gave us, managed to,
+    picked, harvested, brought over]
   stop_word: [i, we, you, he, she, they, it, me, us, them, my, our, your, his, her, their, "i'm",
     "i'd", "i'll", "we're", "it's", "that's", "let's", that, this, which, what, is, are, was, were,
     be, been, am, do, did, has, had, will, would, could, should, can you, can i, can we, want,
     wanted, to, too, in, into, at, from, "on", by, up, out, "off", over, back, home, here, there,
     now, today, tonight, yesterday, tomorrow, this morning, this afternoon, this evening,
     last night, earlier, again, already, still, as well, please, thanks, thank you, hey, hi, hello,
-    all, everything, done, else, stuff, went, go, going, came, come, stopped, shopping, shop, shops,
-    store, market, supermarket, grocery, groceries, farmers market, fridge, refrigerator, freezer,
-    pantry, cupboard, list, inventory, sale, offer, cheap, because, if, when, left, leftover,
-    expires, expiring, expiry, best before, use by, until, dinner, lunch, breakfast, kids, ones,
-    ripely, anyway, basically, total, altogether, pretty much, for now, sorry about that, mom, mum, dad,
-    wife, husband, neighbor, neighbour, friend, garden, work, ran, expire, monday, tuesday,
-    wednesday, thursday, friday, saturday, sunday, weekend, this week, next week, should be]
-  exclude_next: ["no", not, out of, instead of, without, except, for]
+    all, everything, done, else, stuff, went, go, going, came, come, stopped, shopping, shop,
+    shops, store, market, supermarket, grocery, groceries, farmers market, fridge, refrigerator,
+    freezer, pantry, cupboard, list, inventory, sale, offer, cheap, because, if, when, left,
+    leftover, expires, expiring, expiry, best before, use by, until, dinner, lunch, breakfast,
+    kids, ones, ripely, anyway, basically, total, altogether, pretty much, for now,
+    sorry about that, mom, mum, dad, wife, husband, neighbor, neighbour, friend, garden, work, ran,
+    expire, monday, tuesday, wednesday, thursday, friday, saturday, sunday, weekend, this week,
+    next week, should be, on the, at the, from the, in the, to the, into the, by the, way, instead,
+    though, while, since, later, remember, party, week, morning, trip, haul, costco, walmart, aldi,
+    lidl, tesco, target, whole foods, kroger, safeway, coles, woolworths, woolies, butcher, bakery,
+    deli, grandma, sister, brother, deal, bargain, discount, price, prices, special, clearance,
+    look, looked, expensive, gift, present]
+  exclude_next: ["no", not, out of, instead of, without, except, for, to make, for making,
+    to go with, to cook, making, sold out of, rather than]
   negate_next: ["didn't get", "didn't buy", did not get, did not buy, "couldn't find",
-    "couldn't get", "don't add", "don't need", "didn't have", forgot to buy, forgot to get]
+    "couldn't get", "don't add", "don't need", "didn't have", forgot to buy, forgot to get,
+    forgot the, "didn't find", "didn't pick up", "didn't grab", skipped, ran out of,
+    never mind the, we already have, already had]
   correction: [i mean, i meant, sorry, no wait, wait no, no sorry, no actually, or rather,
-    correction]
+    correction, scratch that]
   amount_correction: [actually, wait, make that, make it, or]
+  price: [cost, cost me, paid, spent, came to]
   other_unit: [dollar, dollars, buck, bucks, cent, cents, euro, euros, quid, pence, percent,
     per cent, "%", "$", "o'clock", pm, day, days, week, weeks, month, months, year, years, hour,
     hours, minute, minutes, thing, things, item, items, people, st, nd, rd, th]

@@ -8,28 +8,33 @@ terms:
     grands, grandes, petit, petite, petits, petites, beau, bel, belle, beaux, belles, bon, bonne,
     bons, bonnes, bien, très, frais, fraîche, fraîches, mûr, mûrs, fois, x, quoi, hein, en gros]
   separator: [du, des, de la, de l, le, la, les, l, un peu de, un peu d, beaucoup de, beaucoup d,
-    plein de, plein d, aussi, puis, ensuite, après, avec, ainsi que, également, encore, mais, alors,
-    donc, du coup, voilà, ah, oh, oui, ouais, ok, "d'accord", "d'abord", ajoute, ajouter, ajoutez,
-    rajoute, rajouter, mets, mettre, mettez, note, noter, acheté, achetés, achetée, achetées,
-    acheter, racheté, pris, prends, ramené, rapporté, trouvé, reçu, commandé, récupéré, "j'ai",
-    on a, il y a, y a, reste, "j'oubliais", "j'allais oublier", sans oublier, "n'oublie pas",
-    pour finir, voyons, "qu'est-ce que", faut]
+    plein de, plein d, aussi, puis, ensuite, après, avec, ainsi que, également, encore, mais,
+    alors, donc, du coup, voilà, ah, oh, oui, ouais, ok, "d'accord", "d'abord", ajoute, ajouter,
+    ajoutez, rajoute, rajouter, mets, mettre, mettez, note, noter, acheté, achetés, achetée,
+    achetées, acheter, racheté, pris, prends, ramené, rapporté, trouvé, reçu, commandé, récupéré,
+    il y a, y a, reste, "j'oubliais", "j'allais oublier", sans oublier, "n'oublie pas", pour finir,
+    voyons, "qu'est-ce que", faut, cueilli, récolté, apporté]
   stop_word: [je, j, tu, il, elle, "on", nous, vous, ils, me, m, te, t, se, s, moi, mon, ma, mes,
     notre, nos, ce, cet, cette, ces, ça, c, est, "c'est", "c'est tout", tout, tous, suis, sommes,
-    sont, était, étaient, ai, as, a, avons, avez, avait, avais, viens, vient, reviens, rentre, allé,
-    allée, allés, passé, passée, fait, faire, peux, pouvez, veux, voudrais, que, qu, qui, y, là,
-    dans, chez, sur, par, comme, "aujourd'hui", hier, demain, matin, midi, soir, maintenant, déjà,
-    "s'il te plaît", "s'il vous plaît", merci, bonjour, salut, courses, marché, supermarché,
+    sont, était, étaient, ai, as, a, avons, avez, avait, avais, viens, vient, reviens, rentre,
+    allé, allée, allés, passé, passée, fait, faire, peux, pouvez, veux, voudrais, que, qu, qui, y,
+    là, dans, chez, sur, par, comme, "aujourd'hui", hier, demain, matin, midi, soir, maintenant,
+    déjà, "s'il te plaît", "s'il vous plaît", merci, bonjour, salut, courses, marché, supermarché,
     magasin, épicerie, boulangerie, boucherie, boucher, primeur, frigo, réfrigérateur, congélateur,
     congélo, placard, garde-manger, liste, stock, inventaire, promo, promotion, maison, parce que,
     dîner, déjeuner, enfants, périme, expire, "jusqu'au", en tout, en plus, ripely, pas mal, ne, n,
     stp, svp, rentrer, rentré, rentrée, donné, offert, voisin, voisine, maman, mère, mari, femme,
-    jardin, travail, lundi, mardi, mercredi, jeudi, vendredi, samedi, dimanche, week-end]
+    jardin, travail, lundi, mardi, mercredi, jeudi, vendredi, samedi, dimanche, week-end, dans le,
+    dans la, dans l, sur le, sur la, chez le, chez la, ce sera, semaine, retour, route, chemin,
+    fête, leclerc, carrefour, lidl, auchan, intermarché, drive, poissonnier, fromager, cher, chère,
+    chers, chères, trop, grand-mère, sœur, frère, potager, prix]
   exclude_next: [pas, non, sans, sauf, pour, au lieu, à la place, "n'y avait plus", "n'ai plus",
-    "n'a plus"]
-  negate_next: [pas acheté, pas pris, pas trouvé]
+    "n'a plus", pour faire, pour préparer, pour accompagner]
+  negate_next: [pas acheté, pas pris, pas trouvé, oublié le, oublié la, oublié les, oublié l,
+    oublié de prendre, "oublié d'acheter"]
   correction: [pardon, je veux dire, non pardon, non plutôt, ou plutôt, non attends]
   amount_correction: [plutôt, enfin, en fait, attends, ou]
+  price: [coûté, payé, dépensé]
   other_unit: [euro, euros, "€", centimes, balles, pour cent, pourcent, "%", jour, jours, semaine,
     semaines, mois, an, ans, heure, heures, h, minute, minutes, chose, choses, truc, trucs,
     personne, personnes]
