@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { startTransition, useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
@@ -40,7 +40,8 @@ function NameField({ draftForm }: { draftForm: DraftForm }) {
         returnKeyType="done"
         onChangeText={text => {
           setIsSuggesting(true);
-          draftForm.recognizeName(text);
+          // Recognition changes most other fields, which can render after the keystroke.
+          startTransition(() => draftForm.recognizeName(text));
         }}
       />
       {isSuggesting && (
