@@ -1,3 +1,4 @@
+const { Agent } = require('node:http');
 const path = require('node:path');
 const HtmlWebpackPlugin = require('html-webpack-plugin');
 const { DefinePlugin } = require('webpack');
@@ -97,6 +98,8 @@ module.exports = ({ once = false }) => ({
         context: ['/api/'],
         target: `http://127.0.0.1:${API_PORT}`,
         pathRewrite: { '^/api': '' },
+        // Reuses connections, as a phone does, and drops idle ones before the server does.
+        agent: new Agent({ keepAlive: true, timeout: 2_000 }),
         ws: true,
         onProxyReqWs: moveTokenToHeader,
         // The proxy's error log would print the socket URL, which holds the token.
