@@ -156,20 +156,29 @@ test('cooking with 500 g of 2.5 kg leaves 2 kg', async ({ api, openPhone }) => {
 
 test('Undo restores the pantry after cooking', async ({ api, openPhone }) => {
   const user = await createCook(api);
+  const initialItems = await api.listPantryItems(user);
   const page = await openPhone(user);
   await suggestRecipes(page);
   await openRecipe(page);
   await getButton(page, 'I cooked this').click();
   await getButton(page, 'Update 3 items').click();
-  await expect
-    .poll(() => getQuantities(api, user))
-    .toMatchObject({ Potatoes: 2.05 });
 
   await getButton(page, 'Undo').click();
 
+  // `updatedAt` tells a restored item from one whose deduction has not arrived yet.
   await expect
-    .poll(() => getQuantities(api, user))
-    .toMatchObject({ Potatoes: 2.5 });
+    .poll(() => api.listPantryItems(user))
+    .toEqual(
+      expect.arrayContaining(
+        initialItems.map(({ id, quantity, updatedAt }) =>
+          expect.objectContaining({
+            id,
+            quantity,
+            updatedAt: expect.not.stringContaining(updatedAt),
+          }),
+        ),
+      ),
+    );
 });
 
 test('a missing ingredient turns to "Have" when another phone adds it', async ({
@@ -205,7 +214,13 @@ test('a saved recipe opens offline after a restart', async ({
 }) => {
   const page = await openPhone(await createCook(api));
   await suggestRecipes(page);
+  const saveResponse = page.waitForResponse(
+    response =>
+      response.request().method() === 'PUT' &&
+      response.url().includes('/recipes/'),
+  );
   await getButton(page, `Save ${RECIPE_TITLE}`).click();
+  await (await saveResponse).finished();
   await page.waitForFunction(() =>
     /"savedIds":\["/.test(Object.values(localStorage).join()),
   );

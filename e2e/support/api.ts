@@ -77,6 +77,15 @@ export function createApiClient(request: APIRequestContext) {
         email: `${name}@example.com`,
         password: PASSWORD,
       }),
+    /** Reports a purchase to the store stand-in. A second call for `user` renews or ends the first. */
+    purchasePlan: (
+      user: TestUser,
+      tier: 'premium' | 'family',
+      expiresAt = '2100-01-01T00:00:00Z',
+    ) =>
+      send(user, 'POST', '/subscription/purchases', {
+        receipt: JSON.stringify({ purchaseId: user.uid, tier, expiresAt }),
+      }),
     async addPantryItems(
       user: TestUser,
       items: Partial<PantryItemInput>[],

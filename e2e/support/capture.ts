@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 
 import { expect, type APIRequestContext, type Page } from '@playwright/test';
@@ -15,16 +14,25 @@ export async function chooseSource(page: Page, title: string): Promise<void> {
   await getButton(page, new RegExp(`^${title}`)).click();
 }
 
+/** A first launch downloads the catalog, from which drafts take their location and shelf life. */
+async function waitForCatalog(page: Page): Promise<void> {
+  await page.waitForFunction(() =>
+    Object.values(localStorage).join().includes('shelfLifeDays'),
+  );
+}
+
 export async function photographReceipt(
   page: Page,
   sampleName = 'receipt-three-items.jpg',
 ): Promise<void> {
   await setPanelSetting(page, 'Camera sees', sampleName);
   await chooseSource(page, 'Receipt photo');
+  await waitForCatalog(page);
   await getButton(page, 'Take photo').click();
 }
 
 export async function choosePhoto(page: Page, buffer: Buffer): Promise<void> {
+  await waitForCatalog(page);
   const fileChooser = page.waitForEvent('filechooser');
   await getButton(page, 'Choose a photo').click();
   await (
@@ -48,18 +56,14 @@ export async function renderReceipt(
 }
 
 export async function scanBarcode(page: Page, code: string): Promise<void> {
+  await waitForCatalog(page);
   await page.locator('.viewfinder').waitFor();
   await setPanelSetting(page, 'Sample barcode', code);
 }
 
 export async function signUpWithPremium(api: ApiClient): Promise<TestUser> {
   const user = await api.signUp();
-  const receipt = JSON.stringify({
-    purchaseId: randomUUID(),
-    tier: 'premium',
-    expiresAt: '2100-01-01T00:00:00Z',
-  });
-  await api.send(user, 'POST', '/subscription/purchases', { receipt });
+  await api.purchasePlan(user, 'premium');
   return user;
 }
 
