@@ -1,5 +1,4 @@
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
-import Zap from 'lucide-react-native/icons/zap';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -15,7 +14,7 @@ import { showErrorToast } from '../services/toast';
 import { lookUpBarcode } from '../store/products';
 import type { PantryDraft } from '../utils/pantryDraft';
 import { formatQuantityInput } from '../utils/quantity';
-import { CAMERA_COLORS, CameraButton, CameraGuide } from './CameraControls';
+import { CAMERA_COLORS, CameraGuide, TorchButton } from './CameraControls';
 import {
   CameraUnavailableView,
   isCameraUnavailable,
@@ -28,7 +27,6 @@ import { Touchable } from './Touchable';
 const GTIN_PATTERN = /^\d{8,14}$/;
 
 function Scanner({ onScan }: { onScan(code: string): void }) {
-  const { t } = useTranslation();
   const { camera } = useServices();
   const access = useCameraAccess();
   const isForeground = useIsForeground();
@@ -53,12 +51,7 @@ function Scanner({ onScan }: { onScan(code: string): void }) {
         )}
         <CameraGuide className="mx-8 h-32" />
         <View className="absolute right-2 top-2">
-          <CameraButton
-            icon={Zap}
-            label={t('capture.camera.torch')}
-            isOn={isTorchOn}
-            onPress={() => setIsTorchOn(!isTorchOn)}
-          />
+          <TorchButton isOn={isTorchOn} onChange={setIsTorchOn} />
         </View>
       </View>
       <ProductCredit />

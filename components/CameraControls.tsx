@@ -1,5 +1,7 @@
 import clsx from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
+import Zap from 'lucide-react-native/icons/zap';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import palette from '../theme/palette.json';
@@ -41,6 +43,24 @@ export function CameraButton({
         />
       </View>
     </Touchable>
+  );
+}
+
+export function TorchButton({
+  isOn,
+  onChange,
+}: {
+  isOn: boolean;
+  onChange(isOn: boolean): void;
+}) {
+  const { t } = useTranslation();
+  return (
+    <CameraButton
+      icon={Zap}
+      label={t('capture.camera.torch')}
+      isOn={isOn}
+      onPress={() => onChange(!isOn)}
+    />
   );
 }
 

@@ -1,6 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import Zap from 'lucide-react-native/icons/zap';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusBar, View } from 'react-native';
@@ -10,7 +9,12 @@ import { useSafeBottom } from '../hooks/useBottomInset';
 import { useCameraAccess } from '../hooks/useCameraAccess';
 import { useIsForeground } from '../hooks/useIsForeground';
 import type { CameraViewProps } from '../services/types';
-import { CAMERA_COLORS, CameraButton, CameraLabel } from './CameraControls';
+import {
+  CAMERA_COLORS,
+  CameraButton,
+  CameraLabel,
+  TorchButton,
+} from './CameraControls';
 import {
   CameraUnavailableView,
   isCameraUnavailable,
@@ -20,6 +24,8 @@ import { TopBar } from './TopBar';
 
 interface CameraScreenProps {
   title: string;
+  /** Fixed below the title in every state. */
+  banner?: ReactNode;
   renderCamera(props: CameraViewProps): ReactNode;
   /** Buttons shown while the camera is denied or broken. */
   alternatives: ReactNode;
@@ -30,6 +36,7 @@ interface CameraScreenProps {
 /** A full-screen camera with its torch and permission states. */
 export function CameraScreen({
   title,
+  banner,
   renderCamera,
   alternatives,
   children,
@@ -45,7 +52,14 @@ export function CameraScreen({
 
   if (isCameraUnavailable(access)) {
     return (
-      <ScrollScreen header={<TopBar title={title} />}>
+      <ScrollScreen
+        header={
+          <>
+            <TopBar title={title} />
+            {banner}
+          </>
+        }
+      >
         <CameraUnavailableView access={access}>
           {alternatives}
         </CameraUnavailableView>
@@ -62,24 +76,22 @@ export function CameraScreen({
         renderCamera({ isActive, isTorchOn, onError: access.reportError })}
       <View
         pointerEvents="box-none"
-        className="flex-1 gap-3 px-page"
+        className="flex-1"
         style={{ paddingTop, paddingBottom }}
       >
-        <View className="flex-row items-center justify-between gap-3 py-2">
+        <View className="flex-row items-center justify-between gap-3 px-page py-2">
           <CameraButton
             icon={ChevronLeft}
             label={t('common.back')}
             onPress={navigation.goBack}
           />
           <CameraLabel isTitle text={title} />
-          <CameraButton
-            icon={Zap}
-            label={t('capture.camera.torch')}
-            isOn={isTorchOn}
-            onPress={() => setIsTorchOn(!isTorchOn)}
-          />
+          <TorchButton isOn={isTorchOn} onChange={setIsTorchOn} />
         </View>
-        {children}
+        {banner}
+        <View pointerEvents="box-none" className="flex-1 gap-3 px-page pt-3">
+          {children}
+        </View>
       </View>
     </View>
   );

@@ -6,7 +6,12 @@ import { ActivityIndicator, View } from 'react-native';
 import { useAppDispatch } from '../hooks/useStore';
 import { dismissScan } from '../store/scanActions';
 import { useColors } from '../theme/colors';
-import { getScanStatus, isScanRunning, type Scan } from '../utils/scan';
+import {
+  getScanStatus,
+  isScanRunning,
+  needsRecapture,
+  type Scan,
+} from '../utils/scan';
 import { Card } from './Card';
 import { ConfirmSheet } from './ConfirmSheet';
 import { IconButton } from './IconButton';
@@ -71,18 +76,14 @@ export function PendingScanCard({
         variant="plain"
         icon={X}
         label={t('capture.pending.dismiss')}
-        onPress={
-          status === 'empty' || status === 'rejected'
-            ? dismiss
-            : () => setIsConfirming(true)
-        }
+        onPress={needsRecapture(status) ? dismiss : () => setIsConfirming(true)}
       />
       <ConfirmSheet
         isOpen={isConfirming}
         onClose={() => setIsConfirming(false)}
         title={t('capture.pending.discardTitle')}
         message={t('capture.pending.discardMessage')}
-        confirmLabel={t('common.discard.confirm')}
+        confirmLabel={t('capture.pending.dismiss')}
         onConfirm={() => {
           setIsConfirming(false);
           dismiss();

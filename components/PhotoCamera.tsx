@@ -1,6 +1,6 @@
 import Image from 'lucide-react-native/icons/image';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useRef, useState } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -15,6 +15,7 @@ import { Touchable } from './Touchable';
 
 interface PhotoCameraProps {
   title: string;
+  banner?: ReactNode;
   hint: string;
   onPhoto(file: LocalFile): void;
   onEnterByHand(): void;
@@ -23,6 +24,7 @@ interface PhotoCameraProps {
 /** A whole screen that takes one photo, or picks it from the photo library. */
 export function PhotoCamera({
   title,
+  banner,
   hint,
   onPhoto,
   onEnterByHand,
@@ -57,6 +59,7 @@ export function PhotoCamera({
   return (
     <CameraScreen
       title={title}
+      banner={banner}
       renderCamera={props => <camera.PhotoView ref={cameraRef} {...props} />}
       alternatives={
         <>

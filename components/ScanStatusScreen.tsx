@@ -3,22 +3,20 @@ import Camera from 'lucide-react-native/icons/camera';
 import Mic from 'lucide-react-native/icons/mic';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 
 import { useAppDispatch } from '../hooks/useStore';
 import { dismissScan, retryScan } from '../store/scanActions';
 import {
-  getScanError,
   getScanStatus,
   isScanRunning,
+  needsRecapture,
   type Scan,
 } from '../utils/scan';
 import { Button } from './Button';
-import { EmptyView } from './EmptyView';
+import { ScanProblem } from './ScanProblem';
 import { ScanProgress } from './ScanProgress';
 import { ScrollScreen } from './Screen';
 import { TextButton } from './TextButton';
-import { TopBar } from './TopBar';
 
 const PAYWALL_REASONS = {
   receipt: 'scans',
@@ -29,60 +27,16 @@ const PAYWALL_REASONS = {
 
 interface ScanStatusScreenProps {
   scan: Scan;
-  title: string;
-  /** Replaces the top bar. */
-  header?: ReactNode;
+  header: ReactNode;
   /** Called after the scan is dismissed, to capture another input. */
   onRecapture(): void;
   /** Called after the scan is dismissed, to open the manual form. */
   onEnterByHand(): void;
 }
 
-function ScanProblem({ scan }: { scan: Scan }) {
-  const { t } = useTranslation();
-  const error = getScanError(scan);
-  const isMetered = PAYWALL_REASONS[scan.kind] === 'scans';
-
-  function getContent() {
-    if (error === null) {
-      return {
-        picture: 'magnifying_glass',
-        tone: 'primary',
-        title: t('capture.scan.empty'),
-        message: t(
-          isMetered ? 'capture.scan.emptyMetered' : 'capture.scan.emptyHint',
-        ),
-      } as const;
-    }
-    if (error === 'offline') {
-      return {
-        picture: 'cloud',
-        tone: 'info',
-        title: t('errors.offline'),
-        message: t('common.offlineHint'),
-      } as const;
-    }
-    const isLocked = getScanStatus(scan) === 'locked';
-    return {
-      picture: isLocked ? 'locked' : 'warning',
-      tone: 'warning',
-      title: t(isLocked ? 'capture.scan.locked' : 'capture.scan.failed'),
-      message: t(`errors.${error}`),
-    } as const;
-  }
-
-  const content = getContent();
-  useEffect(
-    () => AccessibilityInfo.announceForAccessibility(content.title),
-    [content.title],
-  );
-  return <EmptyView {...content} />;
-}
-
 /** A whole screen for every status of a scan but `ready`. */
 export function ScanStatusScreen({
   scan,
-  title,
   header,
   onRecapture,
   onEnterByHand,
@@ -91,7 +45,7 @@ export function ScanStatusScreen({
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const status = getScanStatus(scan);
-  const isFinal = status === 'empty' || status === 'rejected';
+  const isFinal = needsRecapture(status);
 
   // Once the user has seen a final status, nothing is left to come back to.
   useEffect(() => {
@@ -154,7 +108,7 @@ export function ScanStatusScreen({
   const isRunning = isScanRunning(status);
   return (
     <ScrollScreen
-      header={header ?? <TopBar title={title} />}
+      header={header}
       footer={isRunning ? runningActions : problemActions}
     >
       {isRunning ? <ScanProgress scan={scan} /> : <ScanProblem scan={scan} />}

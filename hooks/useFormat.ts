@@ -7,6 +7,7 @@ import type { CalendarDate } from '../utils/dates';
 import {
   formatCalendarDate,
   formatNumber,
+  formatQuantity,
   type DateStyle,
 } from '../utils/format';
 import { useLanguage } from './useLanguage';
@@ -21,10 +22,7 @@ export function useFormat() {
   return {
     formatNumber: (value: number) => formatNumber(value, language),
     formatQuantity: (quantity: number, unit: Unit) =>
-      t(`units.amount.${unit}`, {
-        count: quantity,
-        amount: formatNumber(quantity, language),
-      }),
+      formatQuantity(quantity, unit, language, t),
     /** A date outside the current year includes its year, unless `style` is `month`. */
     formatDate: (date: CalendarDate, style: DateStyle = 'short') =>
       formatCalendarDate(

@@ -6,9 +6,8 @@ import {
 } from '../services/api/generated';
 import { createDraft, type PantryDraft } from '../utils/pantryDraft';
 import { selectFood } from './catalog';
+import { UNCACHED } from './requestOptions';
 import type { AppThunk } from './types';
-
-const UNCACHED = { subscribe: false, forceRefetch: true };
 
 interface BarcodeLookup {
   /** Has no name for an unknown code, and holds only what the code itself encodes. */

@@ -1,3 +1,4 @@
+import { api } from '../services/api/generated';
 import {
   createErrorResponse,
   createTestPhone,
@@ -8,7 +9,11 @@ import {
   setRecipeSaved,
   suggestRecipes,
 } from './recipeActions';
-import { selectIsRecipeSaved, selectRecipeLists } from './recipes';
+import {
+  selectIsRecipeSaved,
+  selectRecipeLists,
+  selectRecipesQueryArgument,
+} from './recipeSelectors';
 import { selectCurrentListId } from './shopping';
 import { updateItems } from './sync/edits';
 import { selectItems } from './sync/selectors';
@@ -91,6 +96,19 @@ test('setRecipeSaved reverts a save that fails', async () => {
   expect(selectIsRecipeSaved(store.getState(), OMELETTE.id)).toBe(true);
   await expect(result).rejects.toMatchObject({ code: 'server_error' });
   expect(selectIsRecipeSaved(store.getState(), OMELETTE.id)).toBe(false);
+});
+
+test('deleting a checkup requests the recipes again', async () => {
+  const { store } = await signInWithRecipes();
+  const earlierArgument = selectRecipesQueryArgument(store.getState());
+
+  await store.dispatch(
+    api.endpoints.deleteCheckup.initiate({ checkupId: 'checkup' }),
+  );
+
+  expect(selectRecipesQueryArgument(store.getState())).not.toEqual(
+    earlierArgument,
+  );
 });
 
 describe('addPurchasesToList', () => {

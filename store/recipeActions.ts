@@ -1,41 +1,21 @@
-import { createSelector } from '@reduxjs/toolkit';
-
 import {
   api,
   type ProposedPurchase,
   type Recipe,
   type RecipeRunState,
 } from '../services/api/generated';
-import { selectSyncState } from './account';
 import { selectToday } from './device';
 import { recipesInvalidated, savedStateChanged } from './recipes';
-import type { RootState } from './reducer';
+import {
+  selectListedFoodIds,
+  selectRecipesQueryArgument,
+} from './recipeSelectors';
+import { UNCACHED, UNTRACKED } from './requestOptions';
 import { selectCurrentListId } from './shopping';
 import { addItems } from './sync/edits';
-import { selectItems } from './sync/selectors';
 import type { AppThunk } from './types';
 
 const POLL_INTERVAL_MS = 1_500;
-const UNCACHED_QUERY = { subscribe: false, forceRefetch: true };
-
-function selectCollectionVersion(state: RootState): string {
-  const { pantryId, profile, entitlements } = selectSyncState(state);
-  const pantryRevision = state.containers[pantryId]?.cursor;
-  return [
-    state.recipes.revision,
-    pantryId,
-    pantryRevision,
-    profile.language,
-    profile.reminderDays,
-    entitlements.hasPremium,
-  ].join();
-}
-
-/** `version` is not sent. It changes the cache key whenever the server's response would change. */
-export const selectRecipesQueryArgument = createSelector(
-  [selectToday, selectCollectionVersion],
-  (today, version) => ({ today, version }),
-);
 
 /** Resolves once the run has ended and the store holds its suggestions. */
 export const suggestRecipes =
@@ -43,21 +23,18 @@ export const suggestRecipes =
     const { startRecipeRun, getRecipeRun, listRecipes } = api.endpoints;
     const recipeRunInput = { today: selectToday(getState()) };
     let run = await dispatch(
-      startRecipeRun.initiate({ recipeRunInput }, { track: false }),
+      startRecipeRun.initiate({ recipeRunInput }, UNTRACKED),
     ).unwrap();
     while (run.state === 'processing') {
       await new Promise<void>(resolve => setTimeout(resolve, POLL_INTERVAL_MS));
       run = await dispatch(
-        getRecipeRun.initiate({ runId: run.id }, UNCACHED_QUERY),
+        getRecipeRun.initiate({ runId: run.id }, UNCACHED),
       ).unwrap();
     }
     if (run.state === 'ready') {
       dispatch(recipesInvalidated());
       await dispatch(
-        listRecipes.initiate(
-          selectRecipesQueryArgument(getState()),
-          UNCACHED_QUERY,
-        ),
+        listRecipes.initiate(selectRecipesQueryArgument(getState()), UNCACHED),
       ).unwrap();
     }
     return run.state;
@@ -71,7 +48,7 @@ export const setRecipeSaved =
     try {
       const request = api.endpoints.setRecipeSaved.initiate(
         { recipeId, savedStateInput: { isSaved } },
-        { track: false },
+        UNTRACKED,
       );
       await dispatch(request).unwrap();
     } catch (error) {
@@ -81,21 +58,6 @@ export const setRecipeSaved =
       dispatch(recipesInvalidated());
     }
   };
-
-/** Returns the foods that have an unchecked row for the recipe, including unsent rows. */
-export const selectListedFoodIds = createSelector(
-  [
-    (state: RootState) =>
-      selectItems<'list'>(state, selectCurrentListId(state)),
-    (_: RootState, recipeId: string) => recipeId,
-  ],
-  (items, recipeId) =>
-    new Set(
-      [...items.values()]
-        .filter(item => item.fromRecipeId === recipeId && !item.checked)
-        .map(item => item.foodId),
-    ),
-);
 
 /** Adds one row per purchase that is not listed yet, and returns the new IDs. */
 export const addPurchasesToList =

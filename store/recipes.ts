@@ -1,15 +1,10 @@
-import {
-  createSelector,
-  createSlice,
-  type PayloadAction,
-} from '@reduxjs/toolkit';
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 
 import {
   api,
   type FoodsToAvoid,
   type RecipeCollection,
 } from '../services/api/generated';
-import type { RootState } from './reducer';
 
 /** The last known server data, which is stored on the phone for offline use. */
 export interface RecipesState {
@@ -28,7 +23,13 @@ const initialState: RecipesState = {
   latestRequestId: null,
 };
 
-const { listRecipes, getFoodsToAvoid } = api.endpoints;
+const {
+  listRecipes,
+  getFoodsToAvoid,
+  setFoodsToAvoid,
+  putCheckup,
+  deleteCheckup,
+} = api.endpoints;
 
 export const recipesSlice = createSlice({
   name: 'recipes',
@@ -70,50 +71,17 @@ export const recipesSlice = createSlice({
       .addMatcher(getFoodsToAvoid.matchFulfilled, (state, { payload }) => {
         state.foodsToAvoid = payload;
       })
+      .addMatcher(setFoodsToAvoid.matchFulfilled, (state, { payload }) => {
+        state.foodsToAvoid = payload;
+        state.revision += 1;
+      })
+      // The latest checkup decides the health notes.
       .addMatcher(
-        api.endpoints.setFoodsToAvoid.matchFulfilled,
-        (state, { payload }) => {
-          state.foodsToAvoid = payload;
+        isAnyOf(putCheckup.matchFulfilled, deleteCheckup.matchFulfilled),
+        state => {
           state.revision += 1;
         },
       ),
 });
 
 export const { recipesInvalidated, savedStateChanged } = recipesSlice.actions;
-
-const selectCollection = (state: RootState) => state.recipes.collection;
-
-export function selectRecipe(
-  state: RootState,
-  recipeId: string | null | undefined,
-) {
-  return selectCollection(state)?.recipes.find(
-    recipe => recipe.id === recipeId,
-  );
-}
-
-export const selectTonightRecipe = (state: RootState) =>
-  selectRecipe(state, selectCollection(state)?.tonightId);
-
-export function selectIsRecipeSaved(
-  state: RootState,
-  recipeId: string,
-): boolean {
-  return selectCollection(state)?.savedIds.includes(recipeId) ?? false;
-}
-
-/** Null until the first response. */
-export const selectRecipeLists = createSelector(
-  [selectCollection],
-  collection => {
-    if (!collection) {
-      return null;
-    }
-    const findRecipes = (ids: string[]) =>
-      ids.flatMap(id => collection.recipes.filter(recipe => recipe.id === id));
-    return {
-      suggested: findRecipes(collection.suggestedIds),
-      saved: findRecipes(collection.savedIds),
-    };
-  },
-);

@@ -15,6 +15,7 @@ import {
   type ScanInput,
 } from '../utils/scan';
 import { jobDismissed, jobsDeleted } from './dismissedJobs';
+import { UNCACHED, UNTRACKED } from './requestOptions';
 import {
   scanChanged,
   scansAdded,
@@ -27,9 +28,6 @@ import type { AppThunk } from './types';
 const FIRST_POLL_DELAY_MS = 150;
 const MAX_POLL_DELAY_MS = 2_000;
 const POLL_DELAY_FACTOR = 1.2;
-
-const UNTRACKED = { track: false };
-const UNCACHED = { subscribe: false, forceRefetch: true };
 
 const { endpoints } = api;
 

@@ -24,6 +24,11 @@ export const UNIT_STEPS: Record<Unit, number> = {
 
 export const UNITS = Object.keys(UNIT_STEPS) as Unit[];
 
+const MEASURED_UNITS: Unit[] = ['g', 'kg', 'ml', 'l', 'oz', 'lb'];
+
+/** Whether `unit` counts pieces or packages, as opposed to weight or volume. */
+export const isCountUnit = (unit: Unit) => !MEASURED_UNITS.includes(unit);
+
 /** Rounds to three decimals, which removes binary floating-point error from sums. */
 export function roundQuantity(quantity: number): number {
   return Math.round(quantity * 1000) / 1000;

@@ -67,3 +67,8 @@ export function getScanStatus(scan: Scan): ScanStatus {
 export function isScanRunning(status: ScanStatus): boolean {
   return status === 'uploading' || status === 'processing';
 }
+
+/** Whether the scan has no result and a retry cannot change that. */
+export function needsRecapture(status: ScanStatus): boolean {
+  return status === 'empty' || status === 'rejected';
+}

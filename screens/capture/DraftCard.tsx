@@ -2,6 +2,7 @@ import clsx from 'clsx';
 import type { TFunction } from 'i18next';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
@@ -12,6 +13,7 @@ import { Touchable } from '../../components/Touchable';
 import { Typography } from '../../components/Typography';
 import { useExpiryLabel } from '../../hooks/useExpiryLabel';
 import { useFormat } from '../../hooks/useFormat';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import type { HeldAmounts, ReviewRow } from './reviewRows';
 
 export function formatSourceTexts(
@@ -41,12 +43,19 @@ export function DraftCard({
   const { draft, certainty, sourceTexts } = row;
   const { formatQuantity, formatDate } = useFormat();
   const expiryLabel = useExpiryLabel(draft);
+  const isShortScreen = useIsShortScreen();
   const isDoubtful = certainty === 'doubtful';
   const details = [
     formatQuantity(draft.quantity, draft.unit),
     t(`pantry.location.${draft.location}`),
     draft.expiryDate ? formatDate(draft.expiryDate) : t('common.noDate'),
-  ];
+  ].map(detail => detail.replace(/ /g, '\u00a0'));
+  const badge = certainty && (
+    <Badge
+      label={t(`capture.review.${certainty}`)}
+      tone={isDoubtful ? 'warning' : 'success'}
+    />
+  );
 
   return (
     <Card
@@ -59,20 +68,14 @@ export function DraftCard({
         onPress={() => onPress()}
         className="flex-1 flex-row items-center gap-3 py-2.5 pl-2.5"
       >
-        <FoodTile foodId={draft.foodId} size={48} />
-        <RowContent
-          detail={
-            certainty && (
-              <Badge
-                label={t(`capture.review.${certainty}`)}
-                tone={isDoubtful ? 'warning' : 'success'}
-              />
-            )
-          }
-        >
-          <Typography variant="label" numberOfLines={3}>
-            {draft.name}
-          </Typography>
+        <FoodTile foodId={draft.foodId} size={isShortScreen ? 40 : 48} />
+        <RowContent detail={!isShortScreen && badge}>
+          <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+            <Typography variant="label" numberOfLines={3} className="shrink">
+              {draft.name}
+            </Typography>
+            {isShortScreen && badge}
+          </View>
           <Typography variant="caption" color="foreground-muted">
             {details.join(' · ')}
           </Typography>

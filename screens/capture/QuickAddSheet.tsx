@@ -26,7 +26,7 @@ interface QuickAddSheetProps extends SheetControlProps {
 export function QuickAddSheet({ isOpen, onClose, onAdd }: QuickAddSheetProps) {
   const { t } = useTranslation();
   const [addedName, setAddedName] = useState<string | null>(null);
-  const { control, handleSubmit, reset } = useForm({
+  const { control, getValues, handleSubmit, reset } = useForm({
     resolver: zodResolver(schema),
     defaultValues: { name: '' },
   });
@@ -48,6 +48,9 @@ export function QuickAddSheet({ isOpen, onClose, onAdd }: QuickAddSheetProps) {
     add({ name, foodId: null });
     close();
   });
+  // Reads the form and not `text`, because a sheet's content renders a frame late.
+  const finish = () =>
+    getValues('name').trim() ? addTypedNameAndClose() : close();
 
   return (
     <Sheet isOpen={isOpen} onClose={close} title={t('capture.review.addItem')}>
@@ -78,10 +81,7 @@ export function QuickAddSheet({ isOpen, onClose, onAdd }: QuickAddSheetProps) {
           message={t('pantry.toast.added', { name: addedName })}
         />
       )}
-      <Button
-        label={t('common.done')}
-        onPress={text.trim() ? addTypedNameAndClose : close}
-      />
+      <Button label={t('common.done')} onPress={finish} />
     </Sheet>
   );
 }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { ScanStatusScreen } from '../../components/ScanStatusScreen';
+import { TopBar } from '../../components/TopBar';
 import { useScan } from '../../hooks/useScans';
 import type { ScreenProps } from '../../navigation/types';
 import { getScanStatus } from '../../utils/scan';
@@ -20,7 +21,7 @@ export function ScanScreen({ navigation, route }: ScreenProps<'Scan'>) {
   return (
     <ScanStatusScreen
       scan={scan}
-      title={t(`capture.kind.${kind}`)}
+      header={<TopBar title={t(`capture.kind.${kind}`)} />}
       onRecapture={() =>
         kind === 'voice'
           ? navigation.replace('Voice')

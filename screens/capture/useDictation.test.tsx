@@ -66,6 +66,16 @@ it('reports silence when nothing was heard', async () => {
   expect(result.current.problem).toBe('silent');
 });
 
+it('clears a partial transcript that the recogniser withdraws', async () => {
+  const { tap, result, getHandlers } = renderDictation('');
+  await tap();
+  await act(async () => getHandlers().onTranscript('um'));
+
+  await tap();
+
+  expect(result.current.transcript).toBe('');
+});
+
 it('reports a refusal that arrives after the release', async () => {
   const { holdAndRelease, result, getHandlers } = renderDictation('');
   await holdAndRelease();

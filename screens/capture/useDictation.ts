@@ -55,6 +55,7 @@ export function useDictation(onComplete: (transcript: string) => void) {
       if (text) {
         onComplete(text);
       } else {
+        setTranscript('');
         setProblem(reportedProblem => reportedProblem ?? 'silent');
       }
     }

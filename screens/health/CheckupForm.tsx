@@ -45,7 +45,7 @@ const MEASURE_ROWS: Measure[][] = [
   ['triglycerides'],
 ];
 
-interface UnitFieldProps<Unit> {
+interface LabUnitFieldProps<Unit> {
   label: string;
   units: readonly Unit[];
   value: Unit;
@@ -55,7 +55,7 @@ interface UnitFieldProps<Unit> {
 function LabUnitField<Unit extends string>({
   units,
   ...props
-}: UnitFieldProps<Unit>) {
+}: LabUnitFieldProps<Unit>) {
   return (
     <Field label={props.label}>
       <SegmentedControl

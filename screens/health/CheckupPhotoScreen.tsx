@@ -4,6 +4,7 @@ import { PhotoCamera } from '../../components/PhotoCamera';
 import { useAppDispatch } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/types';
 import { startScan } from '../../store/scanActions';
+import { Disclaimer } from './Disclaimer';
 
 export function CheckupPhotoScreen({
   navigation,
@@ -13,7 +14,8 @@ export function CheckupPhotoScreen({
   return (
     <PhotoCamera
       title={t('health.scan.title')}
-      hint={`${t('health.scan.cameraHint')}\n${t('health.disclaimer')}`}
+      banner={<Disclaimer />}
+      hint={t('health.scan.cameraHint')}
       onPhoto={file =>
         navigation.replace('CheckupScan', {
           scanId: dispatch(startScan('checkup', { file })),

@@ -26,7 +26,6 @@ export function CheckupScanScreen({
     return (
       <ScanStatusScreen
         scan={scan}
-        title={t('health.scan.title')}
         header={<HealthHeader title={t('health.scan.title')} />}
         onRecapture={() => navigation.popTo('Health', { isAdding: true })}
         onEnterByHand={() => navigation.replace('CheckupForm')}
@@ -35,7 +34,7 @@ export function CheckupScanScreen({
   }
   return (
     <CheckupForm
-      title={t('health.form.reviewTitle')}
+      title={t('health.scan.title')}
       draft={scan.job.checkup}
       scanJobId={scan.job.id}
       onSaved={() => dispatch(dismissScan(scan.id))}

@@ -52,6 +52,12 @@ test('swapped pressures are refused', () => {
   );
 });
 
+test('a mistyped systolic pressure does not make the diastolic one invalid', () => {
+  const texts = { ...BLANK_TEXTS, systolic: '13', diastolic: '88' };
+
+  expect(findMeasureError('diastolic', texts, createContext('US'))).toBeNull();
+});
+
 test('changing the unit converts untouched values and keeps typed ones', () => {
   const texts = { ...BLANK_TEXTS, ldl: '128', fastingGlucose: '5.4' };
 

@@ -71,10 +71,11 @@ export function findMeasureError(
   if (!(value >= minimum && value <= maximum) || texts[measure].includes('/')) {
     return 'outOfRange';
   }
+  if (measure !== 'diastolic' || findMeasureError('systolic', texts, context)) {
+    return null;
+  }
   const systolic = parseMeasure('systolic', texts.systolic, context);
-  return measure === 'diastolic' && systolic !== null && value >= systolic
-    ? 'notBelowSystolic'
-    : null;
+  return systolic !== null && value >= systolic ? 'notBelowSystolic' : null;
 }
 
 /** Untouched values are converted to `units`. Typed ones stay, as they were meant in `units`. */

@@ -1,4 +1,5 @@
 import { useAppDispatch } from '../../hooks/useStore';
+import { getErrorCode } from '../../services/api/errors';
 import {
   api,
   useDeleteCheckupMutation,
@@ -6,7 +7,6 @@ import {
   type Checkup,
   type CheckupInput,
 } from '../../services/api/generated';
-import { getErrorCode } from '../../services/api/errors';
 
 const compareLatestFirst = (first: Checkup, second: Checkup) =>
   second.date.localeCompare(first.date) ||

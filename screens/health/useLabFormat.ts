@@ -1,11 +1,7 @@
-import { weakMapMemoize } from '@reduxjs/toolkit';
-
 import { useLanguage } from '../../hooks/useLanguage';
 import { useServices } from '../../hooks/useRuntime';
-import type { Language } from '../../services/api/generated';
 import type { CalendarDate } from '../../utils/dates';
-import { formatCalendarDate } from '../../utils/format';
-import { LANGUAGE_TAGS } from '../../utils/languages';
+import { formatCalendarDate, formatNumber } from '../../utils/format';
 import {
   convertToDisplayed,
   getRegionalUnits,
@@ -16,22 +12,19 @@ import { METRIC_MEASURES, type Metric, type TrendPoint } from './trends';
 
 const MISSING_VALUE = '–';
 
-/** Keeps trailing zeros, as a laboratory prints them: 1.40 g/L, 6.0 %. */
-const getFixedFormat = weakMapMemoize(
-  (language: Language, minimumFractionDigits: number) =>
-    new Intl.NumberFormat(LANGUAGE_TAGS[language], { minimumFractionDigits }),
-);
-
 /** Returns formatters for the user's language and the units of the phone's region. */
 export function useLabFormat() {
   const language = useLanguage();
   const units = getRegionalUnits(useServices().locale.getRegion());
 
+  /** Keeps trailing zeros, as a laboratory prints them: 1.40 g/L, 6.0 %. */
   const formatValue = (measure: Measure, value: number | null) =>
     value === null
       ? MISSING_VALUE
-      : getFixedFormat(language, getScale(measure, units).decimalCount).format(
+      : formatNumber(
           convertToDisplayed(measure, value, units),
+          language,
+          getScale(measure, units).decimalCount,
         );
 
   return {

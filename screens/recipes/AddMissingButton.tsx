@@ -7,7 +7,7 @@ import { TextButton } from '../../components/TextButton';
 import { Typography } from '../../components/Typography';
 import { useAppSelector } from '../../hooks/useStore';
 import type { Recipe } from '../../services/api/generated';
-import { selectListedFoodIds } from '../../store/recipeActions';
+import { selectListedFoodIds } from '../../store/recipeSelectors';
 import { isMissing } from './ingredients';
 import { useAddMissing } from './useAddMissing';
 

@@ -15,7 +15,7 @@ import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import { Typography } from '../../components/Typography';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useAppSelector } from '../../hooks/useStore';
-import { selectTonightRecipe } from '../../store/recipes';
+import { selectTonightRecipe } from '../../store/recipeSelectors';
 import { TONES, type Tone } from '../../theme/colors';
 import { countIngredients } from './ingredients';
 import { DISH_TONES } from './RecipeScene';

@@ -1,5 +1,5 @@
 import Lock from 'lucide-react-native/icons/lock';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
@@ -11,13 +11,11 @@ import { PageIntro } from '../../components/PageIntro';
 import { ScrollScreen } from '../../components/Screen';
 import { SkeletonRows } from '../../components/Skeleton';
 import { TopBar } from '../../components/TopBar';
-import { useRuntime } from '../../hooks/useRuntime';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/types';
-import { useLazyListRecipeDeductionsQuery } from '../../services/api/generated';
 import { showToast } from '../../services/toast';
 import { selectIsReadOnly, selectPantryId } from '../../store/account';
-import { selectToday } from '../../store/device';
 import {
   getDeductionUpdate,
   getRestoreUpdate,
@@ -26,30 +24,8 @@ import {
 } from '../../store/pantry';
 import { DeductionRow } from './DeductionRow';
 import { buildDeductions, type DeductionEdits } from './deductions';
-
-function useProposedDeductions(recipeId: string, servings: number) {
-  const { sync } = useRuntime();
-  const today = useAppSelector(selectToday);
-  const [fetchDeductions, { currentData, error, isSuccess, isFetching }] =
-    useLazyListRecipeDeductionsQuery();
-
-  const loadProposals = useCallback(async () => {
-    // Unsent edits would make the proposals wrong. If the server is unreachable, the query reports it.
-    await Promise.allSettled([sync.drainQueue()]);
-    await fetchDeductions({ recipeId, servings, today });
-  }, [sync, fetchDeductions, recipeId, servings, today]);
-
-  useEffect(() => {
-    void loadProposals();
-  }, [loadProposals]);
-
-  // The cache may hold the proposals of an earlier visit, made for a different pantry.
-  return {
-    proposals: isSuccess && !isFetching ? currentData : undefined,
-    error,
-    loadProposals,
-  };
-}
+import { RecipeScene } from './RecipeScene';
+import { useProposedDeductions } from './useProposedDeductions';
 
 export function CookedReviewScreen({
   navigation,
@@ -57,6 +33,7 @@ export function CookedReviewScreen({
 }: ScreenProps<'CookedReview'>) {
   const { recipe, servings } = route.params;
   const { t } = useTranslation();
+  const isShortScreen = useIsShortScreen();
   const dispatch = useAppDispatch();
   const { proposals, error, loadProposals } = useProposedDeductions(
     recipe.id,
@@ -94,17 +71,36 @@ export function CookedReviewScreen({
     ]);
   }
 
+  const intro = (
+    <>
+      {!isShortScreen && (
+        <RecipeScene recipe={recipe} height={132} className="rounded-card" />
+      )}
+      <PageIntro
+        title={t('recipes.review.title')}
+        message={t('recipes.review.message', { count: servings })}
+      />
+    </>
+  );
+
   if (!proposals) {
     return (
       <ScrollScreen header={<TopBar />}>
         {error ? (
           <ErrorView error={error} onRetry={loadProposals} />
         ) : (
-          <SkeletonRows />
+          <>
+            {intro}
+            <SkeletonRows />
+          </>
         )}
       </ScrollScreen>
     );
   }
+
+  const doneButton = (
+    <Button label={t('common.done')} onPress={() => navigation.popToTop()} />
+  );
   if (deductions.length === 0) {
     return (
       <ScrollScreen header={<TopBar />}>
@@ -114,10 +110,7 @@ export function CookedReviewScreen({
           title={t('recipes.review.title')}
           message={t('recipes.review.nothing')}
         >
-          <Button
-            label={t('common.done')}
-            onPress={() => navigation.popToTop()}
-          />
+          {doneButton}
         </EmptyView>
       </ScrollScreen>
     );
@@ -127,17 +120,17 @@ export function CookedReviewScreen({
     <ScrollScreen
       header={<TopBar />}
       footer={
-        <Button
-          label={t('recipes.review.apply', { count: selected.length })}
-          isDisabled={isReadOnly || selected.length === 0}
-          onPress={applyDeductions}
-        />
+        isReadOnly || selected.length === 0 ? (
+          doneButton
+        ) : (
+          <Button
+            label={t('recipes.review.apply', { count: selected.length })}
+            onPress={applyDeductions}
+          />
+        )
       }
     >
-      <PageIntro
-        title={t('recipes.review.title')}
-        message={t('recipes.review.message', { count: servings })}
-      />
+      {intro}
       {isReadOnly && (
         <Notice icon={Lock} tone="warning" message={t('errors.read_only')} />
       )}

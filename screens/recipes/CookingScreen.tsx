@@ -1,22 +1,21 @@
-import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, ScrollView, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Columns } from '../../components/Columns';
-import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
-import { Sheet } from '../../components/Sheet';
+import { LabelledGroup } from '../../components/Section';
 import { TopBar } from '../../components/TopBar';
 import { Typography } from '../../components/Typography';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useServices } from '../../hooks/useRuntime';
 import type { ScreenProps } from '../../navigation/types';
 import { IngredientList } from './IngredientList';
-import { RecipeScene } from './RecipeScene';
 
 /** Readable from across a worktop. */
 const STEP_TEXT_STYLE = { fontSize: 24, lineHeight: 36 };
+const SMALL_STEP_TEXT_STYLE = { fontSize: 20, lineHeight: 30 };
 
 function StepProgress({
   stepIndex,
@@ -41,8 +40,8 @@ export function CookingScreen({ navigation, route }: ScreenProps<'Cooking'>) {
   const { recipe, servings } = route.params;
   const { t } = useTranslation();
   const { system } = useServices();
+  const isShortScreen = useIsShortScreen();
   const [stepIndex, setStepIndex] = useState(0);
-  const [isIngredientSheetOpen, setIsIngredientSheetOpen] = useState(false);
   const stepCount = recipe.steps.length;
 
   useEffect(() => {
@@ -58,14 +57,10 @@ export function CookingScreen({ navigation, route }: ScreenProps<'Cooking'>) {
   const header = (
     <>
       <TopBar
-        title={recipe.title}
-        action={
-          <IconButton
-            icon={ListChecks}
-            label={t('recipes.detail.ingredients')}
-            onPress={() => setIsIngredientSheetOpen(true)}
-          />
-        }
+        title={t('recipes.cooking.step', {
+          number: stepIndex + 1,
+          total: stepCount,
+        })}
       />
       <StepProgress stepIndex={stepIndex} stepCount={stepCount} />
     </>
@@ -99,31 +94,25 @@ export function CookingScreen({ navigation, route }: ScreenProps<'Cooking'>) {
       {/* The key starts each step at the top. */}
       <ScrollView
         key={stepIndex}
-        contentContainerClassName="grow gap-3 px-page py-4"
+        contentContainerClassName="grow gap-3 px-page pb-6 pt-3"
       >
-        <Typography role="heading" variant="title" color="primary">
-          {t('recipes.cooking.step', {
-            number: stepIndex + 1,
-            total: stepCount,
-          })}
+        <Typography variant="label" color="primary">
+          {recipe.title}
         </Typography>
         <Typography
           variant="label"
-          style={STEP_TEXT_STYLE}
+          style={isShortScreen ? SMALL_STEP_TEXT_STYLE : STEP_TEXT_STYLE}
           maxFontSizeMultiplier={1.5}
           className="grow"
         >
           {recipe.steps[stepIndex]}
         </Typography>
-        <RecipeScene recipe={recipe} height={132} className="rounded-card" />
+        <LabelledGroup
+          label={t('recipes.cooking.ingredientsFor', { count: servings })}
+        >
+          <IngredientList recipe={recipe} servings={servings} />
+        </LabelledGroup>
       </ScrollView>
-      <Sheet
-        isOpen={isIngredientSheetOpen}
-        onClose={() => setIsIngredientSheetOpen(false)}
-        title={t('recipes.cooking.ingredientsFor', { count: servings })}
-      >
-        <IngredientList recipe={recipe} servings={servings} />
-      </Sheet>
     </Screen>
   );
 }

@@ -1,63 +1,21 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { z } from 'zod/mini';
 
-import { Button } from '../../components/Button';
 import { Checkmark } from '../../components/Checkmark';
 import { FoodPicture } from '../../components/FoodPicture';
-import { QuantityField } from '../../components/QuantityField';
 import { Sheet } from '../../components/Sheet';
 import { Touchable } from '../../components/Touchable';
 import { Typography } from '../../components/Typography';
+import { UsedAmountForm } from '../../components/UsedAmountForm';
 import { useFormat } from '../../hooks/useFormat';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
-import { useLanguage } from '../../hooks/useLanguage';
-import { formatQuantityInput, subtractQuantity } from '../../utils/quantity';
-import { createQuantitySchema } from '../../utils/validation';
-import type { Deduction, DeductionEdits } from './deductions';
-
-function AmountForm({
-  deduction: { item, amount },
-  onSubmit,
-}: {
-  deduction: Deduction;
-  onSubmit(amount: number): void;
-}) {
-  const { t } = useTranslation();
-  const language = useLanguage();
-  const { formatQuantity } = useFormat();
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(z.object({ amount: createQuantitySchema(language) })),
-    defaultValues: {
-      amount: amount === null ? '' : formatQuantityInput(amount, language),
-    },
-  });
-  const submit = handleSubmit(values =>
-    onSubmit(Math.min(values.amount, item.quantity)),
-  );
-
-  return (
-    <>
-      <QuantityField
-        control={control}
-        name="amount"
-        unit={item.unit}
-        label={t('recipes.review.amountUsed', {
-          unit: t(`units.name.${item.unit}`),
-        })}
-        hint={t('recipes.review.held', {
-          amount: formatQuantity(item.quantity, item.unit),
-        })}
-        returnKeyType="done"
-        onSubmitEditing={submit}
-      />
-      <Button label={t('common.done')} onPress={submit} />
-    </>
-  );
-}
+import { subtractQuantity } from '../../utils/quantity';
+import {
+  convertToKitchenUnit,
+  type Deduction,
+  type DeductionEdits,
+} from './deductions';
 
 interface DeductionRowProps {
   deduction: Deduction;
@@ -74,10 +32,10 @@ export function DeductionRow({ deduction, onChange }: DeductionRowProps) {
     item.quantity,
     isSelected ? (amount ?? 0) : 0,
   );
+  const formatAmount = (quantity: number) =>
+    formatQuantity(...convertToKitchenUnit(quantity, item.unit));
   const amountText =
-    amount === null
-      ? t('recipes.review.setAmount')
-      : `−${formatQuantity(amount, item.unit)}`;
+    amount === null ? t('recipes.review.setAmount') : formatAmount(amount);
 
   function submitAmount(newAmount: number): void {
     onChange({ amount: newAmount, isSelected: true });
@@ -103,7 +61,7 @@ export function DeductionRow({ deduction, onChange }: DeductionRowProps) {
           <Typography variant="caption" color="foreground-muted">
             {remainder > 0
               ? t('recipes.review.remainder', {
-                  amount: formatQuantity(remainder, item.unit),
+                  amount: formatAmount(remainder),
                 })
               : t('recipes.review.usedUp')}
           </Typography>
@@ -115,7 +73,7 @@ export function DeductionRow({ deduction, onChange }: DeductionRowProps) {
           amount: amountText,
         })}
         onPress={() => setIsEditing(true)}
-        className="min-h-touch min-w-16 max-w-24 justify-center rounded-input bg-surface-muted px-1.5"
+        className="min-h-touch min-w-16 max-w-28 justify-center rounded-input bg-surface-muted px-2.5"
       >
         <Typography
           variant="captionStrong"
@@ -130,7 +88,12 @@ export function DeductionRow({ deduction, onChange }: DeductionRowProps) {
         onClose={() => setIsEditing(false)}
         title={item.name}
       >
-        <AmountForm deduction={deduction} onSubmit={submitAmount} />
+        <UsedAmountForm
+          item={item}
+          initialAmount={amount}
+          submitLabel={t('common.done')}
+          onSubmit={submitAmount}
+        />
       </Sheet>
     </View>
   );

@@ -6,12 +6,14 @@ import { RowGroup } from '../../components/Card';
 import { Picture, resolvePictureName } from '../../components/Picture';
 import { RowContent } from '../../components/RowContent';
 import { Typography } from '../../components/Typography';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
+import { useLanguage } from '../../hooks/useLanguage';
 import { useAppSelector } from '../../hooks/useStore';
 import type { Recipe, RecipeIngredient } from '../../services/api/generated';
-import { selectListedFoodIds } from '../../store/recipeActions';
+import { selectListedFoodIds } from '../../store/recipeSelectors';
 import type { Tone } from '../../theme/colors';
+import { getFractionValues } from '../../utils/format';
 import {
-  formatFraction,
   getIngredientStatus,
   isMissing,
   scaleAmount,
@@ -36,6 +38,8 @@ export function IngredientList({
   servings: number;
 }) {
   const { t } = useTranslation();
+  const isShortScreen = useIsShortScreen();
+  const language = useLanguage();
   const listedFoodIds = useAppSelector(state =>
     selectListedFoodIds(state, recipe.id),
   );
@@ -45,10 +49,7 @@ export function IngredientList({
       ingredient,
       servings / recipe.servings,
     );
-    const values = {
-      count: Math.max(1, quantity),
-      amount: formatFraction(quantity),
-    };
+    const values = getFractionValues(quantity, language);
     return unit === 'tsp' ||
       unit === 'tbsp' ||
       unit === 'clove' ||
@@ -71,7 +72,6 @@ export function IngredientList({
           <View
             key={index}
             accessible
-
             className="min-h-touch flex-row items-center gap-2.5 py-2"
           >
             <Picture name={resolvePictureName(ingredient.picture)} size={26} />
@@ -83,7 +83,13 @@ export function IngredientList({
                 />
               }
             >
-              <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+              <View
+                className={
+                  isShortScreen
+                    ? 'items-start'
+                    : 'flex-row flex-wrap items-center justify-between gap-x-2'
+                }
+              >
                 <Typography variant="label" className="shrink">
                   {ingredient.name}
                 </Typography>

@@ -6,27 +6,20 @@ import { Typography } from '../../components/Typography';
 import { useFormat } from '../../hooks/useFormat';
 import type { RecipeNutrition } from '../../services/api/generated';
 
+const NUTRIENTS = ['protein', 'fat', 'carbs', 'salt'] as const;
+
 export function NutritionCard({ nutrition }: { nutrition: RecipeNutrition }) {
   const { t } = useTranslation();
   const { formatNumber, formatQuantity } = useFormat();
   const entries = [
-    { label: 'kcal', value: formatNumber(nutrition.kcal) },
     {
-      label: t('recipes.nutrient.protein'),
-      value: formatQuantity(nutrition.proteinG, 'g'),
+      label: t('recipes.nutrient.energyUnit'),
+      value: formatNumber(nutrition.kcal),
     },
-    {
-      label: t('recipes.nutrient.fat'),
-      value: formatQuantity(nutrition.fatG, 'g'),
-    },
-    {
-      label: t('recipes.nutrient.carbs'),
-      value: formatQuantity(nutrition.carbsG, 'g'),
-    },
-    {
-      label: t('recipes.nutrient.salt'),
-      value: formatQuantity(nutrition.saltG, 'g'),
-    },
+    ...NUTRIENTS.map(nutrient => ({
+      label: t(`recipes.nutrient.${nutrient}`),
+      value: formatQuantity(nutrition[`${nutrient}G`], 'g'),
+    })),
   ];
 
   return (

@@ -10,8 +10,9 @@ import { Badge } from '../../components/Badge';
 import { Card, TouchableCard } from '../../components/Card';
 import { SkeletonBlock } from '../../components/Skeleton';
 import { Typography } from '../../components/Typography';
+import { useFormat } from '../../hooks/useFormat';
 import type { Recipe } from '../../services/api/generated';
-import { countIngredients } from './ingredients';
+import { countIngredients, hasAvoidedFood } from './ingredients';
 import { RecipeScene } from './RecipeScene';
 import { SaveButton } from './SaveButton';
 
@@ -30,11 +31,12 @@ export function RecipeCardSkeleton() {
 export function RecipeCard({ recipe }: { recipe: Recipe }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { formatNumber } = useFormat();
   const { haveCount, missingCount, expiringCount } = countIngredients(recipe);
   const facts = [
     t('recipes.minutes', { count: recipe.minutes }),
     t('recipes.servings', { count: recipe.servings }),
-    `${recipe.nutrition.kcal} kcal`,
+    `${formatNumber(recipe.nutrition.kcal)} ${t('recipes.nutrient.energyUnit')}`,
   ];
 
   return (
@@ -55,7 +57,7 @@ export function RecipeCard({ recipe }: { recipe: Recipe }) {
             {facts.join(' · ')}
           </Typography>
           <View className="mt-1 flex-row flex-wrap gap-1.5">
-            {recipe.ingredients.some(ingredient => ingredient.isAvoided) && (
+            {hasAvoidedFood(recipe) && (
               <Badge
                 tone="danger"
                 icon={TriangleAlert}

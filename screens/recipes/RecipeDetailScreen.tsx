@@ -18,11 +18,12 @@ import { Typography } from '../../components/Typography';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/types';
-import { selectRecipe } from '../../store/recipes';
+import { selectRecipe } from '../../store/recipeSelectors';
 import { TONES } from '../../theme/colors';
 import { AddMissingButton } from './AddMissingButton';
 import { HealthNotice } from './HealthNotice';
 import { IngredientList } from './IngredientList';
+import { hasAvoidedFood } from './ingredients';
 import { NutritionCard } from './NutritionCard';
 import { OfflineNotice } from './RecipeNotices';
 import { DISH_TONES, RecipeScene } from './RecipeScene';
@@ -112,7 +113,7 @@ export function RecipeDetailScreen({
           <NutritionCard nutrition={recipe.nutrition} />
         </LabelledGroup>
       </View>
-      {recipe.ingredients.some(ingredient => ingredient.isAvoided) && (
+      {hasAvoidedFood(recipe) && (
         <Notice
           icon={TriangleAlert}
           tone="danger"

@@ -40,7 +40,7 @@ export function SuggestionNotices({
         <Notice
           icon={HeartPulse}
           tone="info"
-          message={`${t('recipes.health.tuned')}\n${t('health.disclaimer')}`}
+          message={`${t('recipes.health.tuned')} ${t('health.disclaimer')}`}
         />
       )}
     </>

@@ -24,12 +24,15 @@ interface RecipeSceneProps {
   className?: string;
 }
 
-/** The dish among its main ingredients. */
+/** The dish among its main ingredients. A single one is drawn on both sides. */
 export function RecipeScene({ recipe, ...props }: RecipeSceneProps) {
+  const pictures = recipe.mainFoodPictures.map(resolvePictureName);
   return (
     <PictureScene
       picture={resolvePictureName(recipe.picture)}
-      sidePictures={recipe.mainFoodPictures.map(resolvePictureName)}
+      sidePictures={
+        pictures.length === 1 ? [...pictures, ...pictures] : pictures
+      }
       tone={DISH_TONES[recipe.dishType]}
       {...props}
     />

@@ -16,7 +16,7 @@ import { useBottomInset } from '../../hooks/useBottomInset';
 import { useRefresh } from '../../hooks/useRefresh';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectEntitlements } from '../../store/account';
-import { selectRecipeLists } from '../../store/recipes';
+import { selectRecipeLists } from '../../store/recipeSelectors';
 import { RecipeCard, RecipeCardSkeleton } from './RecipeCard';
 import { OfflineNotice, SuggestionNotices } from './RecipeNotices';
 import { SuggestionsEmptyView } from './SuggestionsEmptyView';

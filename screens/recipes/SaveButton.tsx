@@ -8,7 +8,7 @@ import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { Recipe } from '../../services/api/generated';
 import { showErrorToast, showToast } from '../../services/toast';
 import { setRecipeSaved } from '../../store/recipeActions';
-import { selectIsRecipeSaved } from '../../store/recipes';
+import { selectIsRecipeSaved } from '../../store/recipeSelectors';
 
 interface SaveButtonProps {
   recipe: Recipe;

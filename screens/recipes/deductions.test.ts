@@ -1,5 +1,5 @@
 import type { PantryItem } from '../../services/api/generated';
-import { buildDeductions } from './deductions';
+import { buildDeductions, convertToKitchenUnit } from './deductions';
 
 const item = { id: 'potatoes', quantity: 2.5, unit: 'kg' } as PantryItem;
 const proposal = { itemId: item.id, quantity: 0.5, unit: item.unit };
@@ -28,4 +28,13 @@ test('an item that has left the pantry is dropped', () => {
 
 test('an item whose unit has changed is dropped', () => {
   expect(buildDeductions([proposal], [{ ...item, unit: 'g' }], {})).toEqual([]);
+});
+
+test.each([
+  [0.015, 'kg', [15, 'g']],
+  [0.25, 'l', [250, 'ml']],
+  [2.05, 'kg', [2.05, 'kg']],
+  [0.5, 'bag', [0.5, 'bag']],
+] as const)('%d %s is shown as %j', (quantity, unit, expected) => {
+  expect(convertToKitchenUnit(quantity, unit)).toEqual(expected);
 });

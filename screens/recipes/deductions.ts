@@ -1,7 +1,10 @@
 import type {
   PantryItem,
   ProposedDeduction,
+  Unit,
 } from '../../services/api/generated';
+
+const THOUSANDTH_UNITS: Partial<Record<Unit, Unit>> = { kg: 'g', l: 'ml' };
 
 /** `amount` is in the item's unit, and null until the user enters one that could not be proposed. */
 export interface Deduction {
@@ -31,4 +34,15 @@ export function buildDeductions(
         ]
       : [];
   });
+}
+
+/** Converts less than 1 kg or 1 L to the grams or millilitres that a recipe gives. */
+export function convertToKitchenUnit(
+  quantity: number,
+  unit: Unit,
+): [quantity: number, unit: Unit] {
+  const smallerUnit = THOUSANDTH_UNITS[unit];
+  return smallerUnit && quantity < 1
+    ? [Math.round(quantity * 1000), smallerUnit]
+    : [quantity, unit];
 }

@@ -14,11 +14,6 @@ export interface Amount {
 
 const MAX_PINCH_TEASPOONS = 0.2;
 const TEASPOONS_PER_TABLESPOON = 3;
-const FRACTION_GLYPHS: Record<number, string> = {
-  0.25: '¼',
-  0.5: '½',
-  0.75: '¾',
-};
 
 export function isMissing(
   ingredient: RecipeIngredient,
@@ -42,6 +37,9 @@ export function getIngredientStatus(
   }
   return ingredient.stockedServings < servings ? 'optional' : 'have';
 }
+
+export const hasAvoidedFood = ({ ingredients }: Recipe) =>
+  ingredients.some(ingredient => ingredient.isAvoided);
 
 /** Counts ingredients at the recipe's own servings. Water, salt, pepper and oil are not counted. */
 export function countIngredients({ ingredients, servings }: Recipe) {
@@ -82,9 +80,4 @@ export function scaleAmount(
     quantity: roundToStep(scaled, 0.25),
     unit: foodId === 'garlic' && unit === 'piece' ? 'clove' : unit,
   };
-}
-
-/** Writes a multiple of 0.25 as a mixed fraction, such as "1½". */
-export function formatFraction(quantity: number): string {
-  return `${Math.floor(quantity) || ''}${FRACTION_GLYPHS[quantity % 1] ?? ''}`;
 }
