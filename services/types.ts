@@ -176,6 +176,8 @@ export interface SocialSignIn {
   providers: SocialProvider[];
   /** Resolves to null on cancellation. */
   signIn(provider: SocialProvider): Promise<SocialIdentity | null>;
+  /** Prompts for the single-use code that revokes an authorization. Resolves to null on cancellation. */
+  requestAppleAuthorizationCode(): Promise<string | null>;
 }
 
 export interface CrashReporter {

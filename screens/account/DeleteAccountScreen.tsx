@@ -14,12 +14,10 @@ import { ScrollScreen } from '../../components/Screen';
 import { TopBar } from '../../components/TopBar';
 import { Typography } from '../../components/Typography';
 import { useOnlineAction } from '../../hooks/useOnlineAction';
-import { useRuntime } from '../../hooks/useRuntime';
 import { useAppSelector } from '../../hooks/useStore';
-import { useDeleteAccountMutation } from '../../services/api/generated';
-import { showToast } from '../../services/toast';
 import { selectProfile } from '../../store/account';
 import { ExportDataRow } from './ExportDataRow';
+import { useDeleteAccount } from './useDeleteAccount';
 
 const CONSEQUENCES = [
   { name: 'data', icon: Trash, tone: 'danger' },
@@ -30,20 +28,13 @@ const CONSEQUENCES = [
 
 export function DeleteAccountScreen() {
   const { t } = useTranslation();
-  const { eraseSession } = useRuntime();
   const { email, familyId } = useAppSelector(selectProfile);
   const runOnline = useOnlineAction();
-  const [requestDeletion] = useDeleteAccountMutation();
+  const { deleteAccount, willPromptApple } = useDeleteAccount();
   const [isConfirming, setIsConfirming] = useState(false);
   const consequences = CONSEQUENCES.filter(
     ({ name }) => name !== 'family' || familyId !== null,
   );
-
-  async function deleteAccount(): Promise<void> {
-    await requestDeletion().unwrap();
-    await eraseSession();
-    showToast(t('account.delete.done'));
-  }
 
   return (
     <ScrollScreen header={<TopBar title={t('account.delete.title')} />}>
@@ -75,7 +66,12 @@ export function DeleteAccountScreen() {
         isOpen={isConfirming}
         onClose={() => setIsConfirming(false)}
         title={t('account.delete.confirmTitle')}
-        message={t('account.delete.confirmMessage', { email })}
+        message={t(
+          willPromptApple
+            ? 'account.delete.confirmMessageWithApple'
+            : 'account.delete.confirmMessage',
+          { email },
+        )}
         confirmLabel={t('account.delete.confirm')}
         onConfirm={deleteAccount}
       />

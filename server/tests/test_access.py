@@ -56,6 +56,7 @@ CASES = {
     "sendVerificationCode": Case(allow_every_user(204)),
     "verifyEmail": Case(allow_every_user(400), {"code": "wrong"}),
     "exportAccount": Case(allow_every_user(200)),
+    "listIdentityProviders": Case(allow_every_user(200)),
     "deleteAccount": Case(allow_every_user(204)),
     "listPantryItems": Case(PANTRY_MEMBERS),
     "putPantryItem": Case(PANTRY_MEMBERS, build_pantry_item()),

@@ -221,11 +221,21 @@ const injectedRtkApi = api.injectEndpoints({
     exportAccount: build.query<ExportAccountApiResponse, ExportAccountApiArg>({
       query: () => ({ url: `/account/export` }),
     }),
+    listIdentityProviders: build.query<
+      ListIdentityProvidersApiResponse,
+      ListIdentityProvidersApiArg
+    >({
+      query: () => ({ url: `/account/identity-providers` }),
+    }),
     deleteAccount: build.mutation<
       DeleteAccountApiResponse,
       DeleteAccountApiArg
     >({
-      query: () => ({ url: `/account`, method: "DELETE" }),
+      query: (queryArg) => ({
+        url: `/account`,
+        method: "DELETE",
+        body: queryArg.body,
+      }),
     }),
     getFamily: build.query<GetFamilyApiResponse, GetFamilyApiArg>({
       query: () => ({ url: `/family` }),
@@ -572,8 +582,13 @@ export type VerifyEmailApiArg = {
 export type ExportAccountApiResponse =
   /** status 200 Successful Response */ AccountExport;
 export type ExportAccountApiArg = void;
+export type ListIdentityProvidersApiResponse =
+  /** status 200 Successful Response */ IdentityProvider[];
+export type ListIdentityProvidersApiArg = void;
 export type DeleteAccountApiResponse = unknown;
-export type DeleteAccountApiArg = void;
+export type DeleteAccountApiArg = {
+  body: AccountDeletion | null;
+};
 export type GetFamilyApiResponse =
   /** status 200 Successful Response */ FamilyDetails;
 export type GetFamilyApiArg = void;
@@ -957,6 +972,11 @@ export type AccountExport = {
     }[];
   };
 };
+export type IdentityProvider = "apple" | "google";
+export type AccountDeletion = {
+  /** A fresh code, with which the server revokes the authorization at Apple. */
+  appleAuthorizationCode?: string | null;
+};
 export type FamilyMemberDetails = {
   uid: string;
   displayName: string;
@@ -1275,6 +1295,8 @@ export const {
   useVerifyEmailMutation,
   useExportAccountQuery,
   useLazyExportAccountQuery,
+  useListIdentityProvidersQuery,
+  useLazyListIdentityProvidersQuery,
   useDeleteAccountMutation,
   useGetFamilyQuery,
   useLazyGetFamilyQuery,

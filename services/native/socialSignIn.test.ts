@@ -23,7 +23,7 @@ jest.mock('@react-native-google-signin/google-signin', () => ({
 }));
 
 const clientIds = { webClientId: 'web', iosClientId: 'ios' };
-const { signIn } = createSocialSignIn(clientIds);
+const { signIn, requestAppleAuthorizationCode } = createSocialSignIn(clientIds);
 
 test.each([
   ['ios', clientIds, ['apple', 'google']],
@@ -63,6 +63,28 @@ describe('Apple', () => {
     appleAuth.performRequest.mockRejectedValue({ code: '1004' });
 
     await expect(signIn('apple')).rejects.toEqual({ code: '1004' });
+  });
+});
+
+describe('an Apple authorization code', () => {
+  test('comes from a new authorization', async () => {
+    appleAuth.performRequest.mockResolvedValue({ authorizationCode: 'code' });
+
+    expect(await requestAppleAuthorizationCode()).toBe('code');
+  });
+
+  test('is null on cancellation', async () => {
+    appleAuth.performRequest.mockRejectedValue({ code: '1001' });
+
+    expect(await requestAppleAuthorizationCode()).toBeNull();
+  });
+
+  test('rejects when the response has none', async () => {
+    appleAuth.performRequest.mockResolvedValue({ authorizationCode: null });
+
+    await expect(requestAppleAuthorizationCode()).rejects.toThrow(
+      'authorizationCode=null',
+    );
   });
 });
 

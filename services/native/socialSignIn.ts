@@ -1,4 +1,8 @@
-import { appleAuth } from '@invertase/react-native-apple-authentication';
+import {
+  appleAuth,
+  type AppleRequestResponse,
+  type AppleRequestScope,
+} from '@invertase/react-native-apple-authentication';
 import {
   GoogleSignin,
   isErrorWithCode,
@@ -22,25 +26,45 @@ function requireToken(
   return idToken;
 }
 
-async function signInWithApple(): Promise<SocialIdentity | null> {
+/** Resolves to null on cancellation. */
+async function authorizeWithApple(
+  requestedScopes: AppleRequestScope[],
+): Promise<AppleRequestResponse | null> {
   try {
-    // The library creates the nonce, sends Apple its SHA-256 digest and returns it raw.
-    const { identityToken, nonce, fullName } = await appleAuth.performRequest({
+    return await appleAuth.performRequest({
       requestedOperation: appleAuth.Operation.LOGIN,
-      requestedScopes: [appleAuth.Scope.FULL_NAME, appleAuth.Scope.EMAIL],
+      requestedScopes,
     });
-    return {
-      idToken: requireToken('apple', identityToken),
-      nonce,
-      // Apple sends the name only with the first authorization.
-      displayName: fullName?.givenName || null,
-    };
   } catch (error) {
     if (isErrorWithCode(error) && error.code === appleAuth.Error.CANCELED) {
       return null;
     }
     throw error;
   }
+}
+
+async function signInWithApple(): Promise<SocialIdentity | null> {
+  const response = await authorizeWithApple([
+    appleAuth.Scope.FULL_NAME,
+    appleAuth.Scope.EMAIL,
+  ]);
+  return (
+    response && {
+      idToken: requireToken('apple', response.identityToken),
+      // The library creates the nonce, sends Apple its SHA-256 digest and returns it raw.
+      nonce: response.nonce,
+      // Apple sends the name only with the first authorization.
+      displayName: response.fullName?.givenName || null,
+    }
+  );
+}
+
+async function requestAppleAuthorizationCode(): Promise<string | null> {
+  const response = await authorizeWithApple([]);
+  if (response && !response.authorizationCode) {
+    throw new Error('Apple returned authorizationCode=null.');
+  }
+  return response && response.authorizationCode;
 }
 
 async function signInWithGoogle(
@@ -72,5 +96,6 @@ export function createSocialSignIn(clientIds: GoogleClientIds): SocialSignIn {
     providers,
     signIn: provider =>
       provider === 'apple' ? signInWithApple() : signInWithGoogle(clientIds),
+    requestAppleAuthorizationCode,
   };
 }

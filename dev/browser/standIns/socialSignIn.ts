@@ -1,4 +1,4 @@
-import type { SocialSignIn } from '../../../services/types';
+import type { SocialProvider, SocialSignIn } from '../../../services/types';
 import { network } from './network';
 import { createPanelSetting } from './panelSetting';
 
@@ -18,16 +18,20 @@ export const identityEmail = createPanelSetting<string>(
 );
 export const identityName = createPanelSetting<string>('identityName', 'Sam');
 
+/** Returns false when the user cancels. */
+function simulatePrompt(provider: SocialProvider): boolean {
+  if (signInOutcome.get() === 'fails') {
+    throw new Error(`Simulated sign-in failure: provider=${provider}`);
+  }
+  return signInOutcome.get() !== 'cancelled';
+}
+
 /** The dev server signs the tokens with a local key, and verifies them as it does real ones. */
 export const socialSignIn: SocialSignIn = {
   providers: ['apple', 'google'],
   async signIn(provider) {
-    const outcome = signInOutcome.get();
-    if (outcome === 'cancelled') {
+    if (!simulatePrompt(provider)) {
       return null;
-    }
-    if (outcome === 'fails') {
-      throw new Error(`Simulated sign-in failure: provider=${provider}`);
     }
     // As on the phone, only Apple's library uses a nonce.
     const nonce = provider === 'apple' ? crypto.randomUUID() : null;
@@ -39,7 +43,11 @@ export const socialSignIn: SocialSignIn = {
     });
     const { identityToken } = await response.json();
     const idToken =
-      outcome === 'invalid token' ? identityToken.slice(0, -8) : identityToken;
+      signInOutcome.get() === 'invalid token'
+        ? identityToken.slice(0, -8)
+        : identityToken;
     return { idToken, nonce, displayName };
   },
+  requestAppleAuthorizationCode: async () =>
+    simulatePrompt('apple') ? crypto.randomUUID() : null,
 };

@@ -39,6 +39,8 @@ def transfer_list_to_first_guest(session: Session, container: Container) -> None
 def delete_account(session: Session, storage: FileStorage, *, user_id: UUID) -> None:
     """Delete the user's rows and files. What they shared stays with the other people."""
     lock_user(session, user_id)
+    # Before any other event: a sync prompted by one could get its 401 ahead of this response.
+    revoke_sessions(session, user_id=user_id)
     announce_state_change(session, user_ids=containers.list_peer_ids(session, user_id=user_id))
 
     family = families.lock_family_of(session, user_id)
@@ -53,7 +55,6 @@ def delete_account(session: Session, storage: FileStorage, *, user_id: UUID) -> 
         if container.user_id == user_id:
             transfer_list_to_first_guest(session, container)
 
-    revoke_sessions(session, user_id=user_id)
     # Every table that holds a user's records cascades from this row.
     session.exec(delete(User).filter_by(id=user_id))
     # Before the commit: if storage is down, the account remains and the user can retry.

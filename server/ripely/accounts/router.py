@@ -1,11 +1,18 @@
 """The routes of a signed-in user's own account."""
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Response
 
-from ripely.accounts import deletion, export, recovery, service
+from ripely.accounts import apple_revocation, deletion, export, recovery, service, social
 from ripely.accounts.dependencies import CurrentUser
-from ripely.accounts.schemas import AccountExport, EmailVerification, Profile, ProfileUpdate
-from ripely.core.dependencies import AppResources, DatabaseSession
+from ripely.accounts.models import IdentityProvider
+from ripely.accounts.schemas import (
+    AccountDeletion,
+    AccountExport,
+    EmailVerification,
+    Profile,
+    ProfileUpdate,
+)
+from ripely.core.dependencies import AppResources, DatabaseSession, commit_and_respond
 from ripely.core.rate_limits import DAY, HOUR, RateLimit
 
 VERIFICATION_MAIL_LIMIT = RateLimit("verification_mails_per_user", 8, DAY)
@@ -34,14 +41,26 @@ def verify_email(
     return recovery.verify_email(session, resources.settings, user, body.code)
 
 
-@router.get("/account/export")
+@router.get("/account/export", response_model=AccountExport)
 def export_account(
     user: CurrentUser, session: DatabaseSession, resources: AppResources
-) -> AccountExport:
+) -> Response:
     resources.rate_limiter.enforce(EXPORT_LIMIT, user.id)
-    return export.export_account(session, user)
+    return commit_and_respond(session, export.export_account_json(session, user))
+
+
+@router.get("/account/identity-providers")
+def list_identity_providers(user: CurrentUser, session: DatabaseSession) -> list[IdentityProvider]:
+    return social.list_providers(session, user)
 
 
 @router.delete("/account", status_code=204)
-def delete_account(user: CurrentUser, session: DatabaseSession, resources: AppResources) -> None:
+def delete_account(
+    user: CurrentUser,
+    session: DatabaseSession,
+    resources: AppResources,
+    body: AccountDeletion | None = None,
+) -> None:
+    if body is not None and body.apple_authorization_code is not None:
+        apple_revocation.request_revocation(session, user, body.apple_authorization_code)
     deletion.delete_account(session, resources.storage, user_id=user.id)

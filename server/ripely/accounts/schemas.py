@@ -73,6 +73,15 @@ class ProfileUpdate(RequestModel):
     notifications_on: bool | None = None
 
 
+class AccountDeletion(RequestModel):
+    apple_authorization_code: str | None = Field(
+        default=None,
+        min_length=1,
+        max_length=1024,
+        description="A fresh code, with which the server revokes the authorization at Apple.",
+    )
+
+
 class Profile(ResponseModel):
     uid: UUID
     email: str

@@ -1,10 +1,10 @@
 """Finds, links or creates the account of a verified Apple or Google identity."""
 
-from sqlmodel import Session
+from sqlmodel import Session, select
 
 from ripely.accounts import service
 from ripely.accounts.identity_tokens import IdentityClaims, create_invalid_token_error
-from ripely.accounts.models import Identity, User
+from ripely.accounts.models import Identity, IdentityProvider, User
 from ripely.accounts.schemas import AuthResponse, SocialSignInRequest
 from ripely.core.errors import ApiError, ErrorCode
 from ripely.core.schemas import MAX_NAME_LENGTH
@@ -45,3 +45,8 @@ def find_or_create_user(
             "An account has this email, and linking needs it verified on both sides.",
         )
     return user
+
+
+def list_providers(session: Session, user: User) -> list[IdentityProvider]:
+    identities = session.exec(select(Identity).filter_by(user_id=user.id))
+    return sorted({identity.provider for identity in identities})

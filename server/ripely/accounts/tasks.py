@@ -1,6 +1,6 @@
 from sqlmodel import col, delete
 
-from ripely.accounts import codes, service
+from ripely.accounts import apple_revocation, codes, service
 from ripely.accounts.models import AccountCode, AuthSession, CodePurpose
 from ripely.accounts.recovery import SEND_RESET_CODE_TASK
 from ripely.core.clock import get_current_time
@@ -24,5 +24,12 @@ def delete_expired_credentials(resources: Resources) -> None:
 
 TASKS = [
     TaskDefinition(SEND_RESET_CODE_TASK, send_reset_code, retry_count=3),
+    # The retries end within the five minutes for which an authorization code is valid.
+    TaskDefinition(
+        apple_revocation.EXCHANGE_CODE_TASK, apple_revocation.exchange_code, retry_count=5
+    ),
+    TaskDefinition(
+        apple_revocation.REVOKE_TOKEN_TASK, apple_revocation.revoke_token, retry_count=10
+    ),
     TaskDefinition("accounts.delete_expired", delete_expired_credentials, interval_seconds=3600),
 ]

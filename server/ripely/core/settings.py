@@ -1,9 +1,20 @@
 """Configuration from environment variables. `.env.example` describes each one."""
 
 import sys
+from pathlib import Path
 from typing import Annotated, Literal, TypeVar
 
-from pydantic import BeforeValidator, EmailStr, Field, SecretStr, StringConstraints, ValidationError
+from pydantic import (
+    BeforeValidator,
+    EmailStr,
+    Field,
+    FilePath,
+    SecretStr,
+    StringConstraints,
+    ValidationError,
+    ValidationInfo,
+    field_validator,
+)
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 
@@ -45,9 +56,21 @@ class Settings(DatabaseSettings):
 
     apple_client_ids: CommaSeparatedList = []
     google_client_ids: CommaSeparatedList = []
+    apple_api_url: HttpUrlText = "https://appleid.apple.com"
+    apple_team_id: str = ""
+    apple_key_id: str = ""
+    apple_private_key_file: FilePath | None = None
 
     model_server_url: HttpUrlText | None = None
     model_server_model: str = ""
+
+    @field_validator("apple_private_key_file")
+    @classmethod
+    def require_apple_identifiers(cls, path: Path | None, info: ValidationInfo) -> Path | None:
+        names = ("apple_client_ids", "apple_team_id", "apple_key_id")
+        if path is not None and not all(info.data.get(name) for name in names):
+            raise ValueError("it needs APPLE_CLIENT_IDS, APPLE_TEAM_ID and APPLE_KEY_ID")
+        return path
 
 
 SettingsType = TypeVar("SettingsType", bound=DatabaseSettings)

@@ -123,3 +123,10 @@ def test_deleted_guest_leaves_the_list_whole(client, user, shared_list_guest):
     client.delete("/account", headers=shared_list_guest.headers)
 
     assert list_item_names(client, user, "lists", user.list_id) == ["Salt"]
+
+
+def test_deletion_closes_the_socket_without_prompting_a_sync(user, client):
+    with client.websocket_connect("/live", headers=user.headers) as socket:
+        client.delete("/account", headers=user.headers)
+
+        assert socket.receive()["type"] == "websocket.close"
