@@ -3,12 +3,11 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod/mini';
 
-import { useFormat } from '../hooks/useFormat';
-import { getErrorCode } from '../services/api/errors';
+import { useShowFormError } from '../hooks/useShowFormError';
 import { showToast } from '../services/toast';
 import { emailSchema } from '../utils/validation';
-import { Button } from './Button';
 import { EmailField } from './EmailField';
+import { SubmitButton } from './SubmitButton';
 
 const schema = z.object({ email: emailSchema });
 
@@ -19,11 +18,11 @@ interface InviteEmailFormProps {
 
 export function InviteEmailForm({ onSend, onSent }: InviteEmailFormProps) {
   const { t } = useTranslation();
-  const { formatError } = useFormat();
   const { control, handleSubmit, setError, formState } = useForm({
     resolver: zodResolver(schema),
     defaultValues: { email: '' },
   });
+  const showError = useShowFormError(setError, { validation_failed: 'email' });
 
   const submit = handleSubmit(async ({ email }) => {
     try {
@@ -31,11 +30,7 @@ export function InviteEmailForm({ onSend, onSent }: InviteEmailFormProps) {
       onSent();
       showToast(t('family.invite.sent', { email }));
     } catch (error) {
-      const message =
-        getErrorCode(error) === 'validation_failed'
-          ? t('validation.emailInvalid')
-          : formatError(error);
-      setError('email', { type: 'server', message });
+      showError(error);
     }
   });
 
@@ -49,9 +44,9 @@ export function InviteEmailForm({ onSend, onSent }: InviteEmailFormProps) {
         returnKeyType="send"
         onSubmitEditing={() => submit()}
       />
-      <Button
+      <SubmitButton
         label={t('family.invite.send')}
-        isLoading={formState.isSubmitting}
+        formState={formState}
         onPress={submit}
       />
     </>

@@ -19,6 +19,7 @@ export function PasswordField<Values extends FieldValues, Output>(
       secureTextEntry={!isVisible}
       autoCapitalize="none"
       autoCorrect={false}
+      returnKeyType="go"
       trailing={
         <IconButton
           variant="plain"

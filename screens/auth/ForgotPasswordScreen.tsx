@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod/mini';
 
 import { EmailField } from '../../components/EmailField';
-import { PictureIntro } from '../../components/PictureIntro';
 import { ScrollScreen } from '../../components/Screen';
 import { SubmitButton } from '../../components/SubmitButton';
 import { TopBar } from '../../components/TopBar';
@@ -12,6 +11,7 @@ import { useShowFormError } from '../../hooks/useShowFormError';
 import type { ScreenProps } from '../../navigation/types';
 import { useRequestPasswordResetMutation } from '../../services/api/generated';
 import { emailSchema } from '../../utils/validation';
+import { FormIntro } from './FormIntro';
 
 const schema = z.object({ email: emailSchema });
 
@@ -35,7 +35,7 @@ export function ForgotPasswordScreen({
 
   return (
     <ScrollScreen header={<TopBar />}>
-      <PictureIntro
+      <FormIntro
         picture="key"
         title={t('auth.forgot.title')}
         message={t('auth.forgot.message')}

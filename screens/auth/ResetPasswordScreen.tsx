@@ -4,21 +4,20 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod/mini';
 
 import { PasswordField } from '../../components/PasswordField';
-import { PictureIntro } from '../../components/PictureIntro';
 import { ScrollScreen } from '../../components/Screen';
 import { SubmitButton } from '../../components/SubmitButton';
 import { TopBar } from '../../components/TopBar';
-import { useShowFormError } from '../../hooks/useShowFormError';
 import type { ScreenProps } from '../../navigation/types';
 import {
   useRequestPasswordResetMutation,
   useResetPasswordMutation,
 } from '../../services/api/generated';
 import { newPasswordSchema } from '../../utils/validation';
+import { FormIntro } from './FormIntro';
 import { mailedCodeSchema } from './mailedCode';
 import { MailedCodeField } from './MailedCodeField';
 import { ResendCodeButton } from './ResendCodeButton';
-import { useStartSession } from './useStartSession';
+import { useSignInSubmit } from './useSignInSubmit';
 
 const schema = z.object({
   code: mailedCodeSchema,
@@ -30,23 +29,25 @@ export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>) {
   const { t } = useTranslation();
   const [requestReset] = useRequestPasswordResetMutation();
   const [resetPassword] = useResetPasswordMutation();
-  const startSession = useStartSession();
-  const { control, handleSubmit, setError, setFocus, formState } = useForm({
+  const form = useForm({
     resolver: zodResolver(schema),
     defaultValues: { code: '', password: '' },
   });
-  const showError = useShowFormError(setError, { invalid_code: 'code' });
-  const submit = handleSubmit(values =>
-    resetPassword({ passwordResetConfirmation: { email, ...values } })
-      .unwrap()
-      .then(startSession)
-      .catch(showError),
+  const { control, formState, setFocus } = form;
+  const submit = useSignInSubmit(
+    form,
+    values =>
+      resetPassword({
+        passwordResetConfirmation: { email, ...values },
+      }).unwrap(),
+    { invalid_code: 'code' },
   );
 
   return (
     <ScrollScreen header={<TopBar />}>
-      <PictureIntro
+      <FormIntro
         picture="envelope"
+        tone="info"
         title={t('auth.reset.title')}
         message={t('auth.reset.message', { email })}
       />
@@ -63,8 +64,7 @@ export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>) {
         label={t('auth.reset.password')}
         hint={t('auth.reset.passwordHint')}
         autoComplete="new-password"
-        returnKeyType="go"
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={submit}
       />
       <SubmitButton
         label={t('auth.reset.submit')}

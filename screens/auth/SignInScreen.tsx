@@ -15,7 +15,6 @@ import { SubmitButton } from '../../components/SubmitButton';
 import { TextButton } from '../../components/TextButton';
 import { Typography } from '../../components/Typography';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
-import { useShowFormError } from '../../hooks/useShowFormError';
 import { useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/types';
 import { useLogInMutation } from '../../services/api/generated';
@@ -23,7 +22,7 @@ import { getTextStyle } from '../../theme/typography';
 import { currentPasswordSchema, emailSchema } from '../../utils/validation';
 import { LegalLinks } from './LegalLinks';
 import { SocialSignInButtons } from './SocialSignInButtons';
-import { useStartSession } from './useStartSession';
+import { useSignInSubmit } from './useSignInSubmit';
 
 const schema = z.object({
   email: emailSchema,
@@ -44,15 +43,13 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
     state => state.session.status === 'expired',
   );
   const [logIn] = useLogInMutation();
-  const startSession = useStartSession();
-  const { control, getValues, handleSubmit, setError, setFocus, formState } =
-    useForm({
-      resolver: zodResolver(schema),
-      defaultValues: { email: '', password: '' },
-    });
-  const showError = useShowFormError(setError);
-  const submit = handleSubmit(logInRequest =>
-    logIn({ logInRequest }).unwrap().then(startSession).catch(showError),
+  const form = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: { email: '', password: '' },
+  });
+  const { control, formState, getValues, setFocus } = form;
+  const submit = useSignInSubmit(form, logInRequest =>
+    logIn({ logInRequest }).unwrap(),
   );
 
   return (
@@ -89,8 +86,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         name="password"
         label={t('auth.password')}
         autoComplete="current-password"
-        returnKeyType="go"
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={submit}
       />
       <TextButton
         label={t('auth.forgot.link')}

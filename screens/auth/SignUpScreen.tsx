@@ -14,7 +14,6 @@ import { TextField } from '../../components/TextField';
 import { TopBar } from '../../components/TopBar';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useLanguage } from '../../hooks/useLanguage';
-import { useShowFormError } from '../../hooks/useShowFormError';
 import { useSignUpMutation } from '../../services/api/generated';
 import {
   emailSchema,
@@ -22,7 +21,7 @@ import {
   newPasswordSchema,
 } from '../../utils/validation';
 import { LegalLinks } from './LegalLinks';
-import { useStartSession } from './useStartSession';
+import { useSignInSubmit } from './useSignInSubmit';
 
 const schema = z.object({
   displayName: nameSchema,
@@ -35,17 +34,15 @@ export function SignUpScreen() {
   const language = useLanguage();
   const isShortScreen = useIsShortScreen();
   const [signUp] = useSignUpMutation();
-  const startSession = useStartSession();
-  const { control, handleSubmit, setError, setFocus, formState } = useForm({
+  const form = useForm({
     resolver: zodResolver(schema),
     defaultValues: { displayName: '', email: '', password: '' },
   });
-  const showError = useShowFormError(setError, { email_taken: 'email' });
-  const submit = handleSubmit(values =>
-    signUp({ signUpRequest: { ...values, language } })
-      .unwrap()
-      .then(startSession)
-      .catch(showError),
+  const { control, formState, setFocus } = form;
+  const submit = useSignInSubmit(
+    form,
+    values => signUp({ signUpRequest: { ...values, language } }).unwrap(),
+    { email_taken: 'email' },
   );
 
   return (
@@ -93,8 +90,7 @@ export function SignUpScreen() {
         label={t('auth.password')}
         hint={t('auth.passwordHint')}
         autoComplete="new-password"
-        returnKeyType="go"
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={submit}
       />
       <SubmitButton
         label={t('auth.signUp')}

@@ -3,7 +3,6 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod/mini';
 
-import { PictureIntro } from '../../components/PictureIntro';
 import { ScrollScreen } from '../../components/Screen';
 import { SubmitButton } from '../../components/SubmitButton';
 import { TopBar } from '../../components/TopBar';
@@ -17,6 +16,7 @@ import {
 } from '../../services/api/generated';
 import { showToast } from '../../services/toast';
 import { profileReceived, selectProfile } from '../../store/account';
+import { FormIntro } from './FormIntro';
 import { mailedCodeSchema } from './mailedCode';
 import { MailedCodeField } from './MailedCodeField';
 import { ResendCodeButton } from './ResendCodeButton';
@@ -52,8 +52,9 @@ export function VerifyEmailScreen({ navigation }: ScreenProps<'VerifyEmail'>) {
 
   return (
     <ScrollScreen header={<TopBar />}>
-      <PictureIntro
+      <FormIntro
         picture="envelope"
+        tone="info"
         title={t('auth.verify.title')}
         message={t('auth.verify.message', { email })}
       />
