@@ -78,16 +78,18 @@ export function InviteControls({
           onPress={() => sharing.shareText(shareMessage)}
         />
       </Columns>
-      <View className="flex-row flex-wrap justify-around gap-x-4">
+      <Columns>
         <TextButton
+          variant="captionStrong"
           label={t('family.invite.byEmail')}
           onPress={() => runOnline(() => setOpenSheet('email'))}
         />
         <TextButton
+          variant="captionStrong"
           label={t('family.invite.newCode')}
           onPress={() => runOnline(() => setOpenSheet('regenerate'))}
         />
-      </View>
+      </Columns>
       <Sheet
         isOpen={openSheet === 'email'}
         onClose={closeSheet}

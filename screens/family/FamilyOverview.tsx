@@ -55,11 +55,13 @@ export function FamilyOverview({ familyId }: { familyId: string }) {
       <Section
         title={t('family.members')}
         action={
-          <Typography variant="captionStrong" color="foreground-muted">
-            {family.freeSlotCount > 0
-              ? t('family.placesLeft', { count: family.freeSlotCount })
-              : t('errors.family_full')}
-          </Typography>
+          !family.readOnlyUntil && (
+            <Typography variant="captionStrong" color="foreground-muted">
+              {family.freeSlotCount > 0
+                ? t('family.freeSlots', { count: family.freeSlotCount })
+                : t('family.full')}
+            </Typography>
+          )
         }
       >
         <RowGroup>

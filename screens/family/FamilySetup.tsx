@@ -10,55 +10,29 @@ import { PictureCard } from '../../components/PictureCard';
 import { Section } from '../../components/Section';
 import { useFormat } from '../../hooks/useFormat';
 import { useOnlineAction } from '../../hooks/useOnlineAction';
-import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import { useSyncedRequest } from '../../hooks/useSyncedRequest';
+import { useAppSelector } from '../../hooks/useStore';
 import {
   useCreateFamilyMutation,
   useJoinFamilyMutation,
 } from '../../services/api/generated';
 import { showErrorToast } from '../../services/toast';
 import { selectProfile } from '../../store/account';
-import { selectIsOnline } from '../../store/device';
-import { selectActiveItems } from '../../store/pantry';
-import { preferencesChanged } from '../../store/preferences';
 import { MergeSheet } from './MergeSheet';
-
-/** Null when the user dismisses the offer, which cancels the request. */
-type MergeChoice = boolean | null;
+import { useEnterFamily } from './useEnterFamily';
 
 /** The Family screen of a user who is in no family. */
 export function FamilySetup() {
   const { t } = useTranslation();
   const { formatError } = useFormat();
   const navigation = useNavigation();
-  const dispatch = useAppDispatch();
   const runOnline = useOnlineAction();
-  const runSynced = useSyncedRequest();
+  const { enterFamily, mergeOffer } = useEnterFamily();
   const [createFamily] = useCreateFamilyMutation();
   const [joinFamily] = useJoinFamilyMutation();
   const hasFamilyPlan = useAppSelector(
     state => selectProfile(state).tier === 'family',
   );
-  const shouldOfferMerge = useAppSelector(
-    state => selectIsOnline(state) && selectActiveItems(state).length > 0,
-  );
-  const [mergeOffer, setMergeOffer] = useState<{
-    resolve(choice: MergeChoice): void;
-  } | null>(null);
   const [isCreating, setIsCreating] = useState(false);
-
-  async function enterFamily(
-    request: (mergePantry: boolean) => Promise<unknown>,
-  ): Promise<void> {
-    const mergePantry =
-      shouldOfferMerge &&
-      (await new Promise<MergeChoice>(resolve => setMergeOffer({ resolve })));
-    setMergeOffer(null);
-    if (mergePantry !== null) {
-      await runSynced(() => request(mergePantry));
-      dispatch(preferencesChanged({ selectedListId: null }));
-    }
-  }
 
   async function createOwnFamily(): Promise<void> {
     setIsCreating(true);
