@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { RowGroup } from '../../components/Card';
 import { Section } from '../../components/Section';
 import { Typography } from '../../components/Typography';
-import { CREDITS } from './legalDocuments';
+import { CREDITS } from './credits';
 
 export function CreditList() {
   const { t } = useTranslation();

@@ -3,12 +3,14 @@ import { View } from 'react-native';
 
 import { Picture } from '../../components/Picture';
 import { Typography } from '../../components/Typography';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useAppSelector } from '../../hooks/useStore';
 import type { PaywallReason } from '../../navigation/routes/sharing';
 import { selectEntitlements } from '../../store/account';
 
 export function PaywallHeader({ reason }: { reason: PaywallReason }) {
   const { t } = useTranslation();
+  const isShortScreen = useIsShortScreen();
   const { scanLimit, recipeLimit } = useAppSelector(selectEntitlements);
   const limit = reason === 'scans' ? scanLimit : recipeLimit;
   const isAllowanceLifted =
@@ -19,11 +21,15 @@ export function PaywallHeader({ reason }: { reason: PaywallReason }) {
         <Picture name="carrot" size={42} />
         <Picture
           name={reason === 'family' ? 'house_with_garden' : 'sparkles'}
-          size={64}
+          size={isShortScreen ? 48 : 72}
         />
         <Picture name="avocado" size={42} />
       </View>
-      <Typography role="heading" variant="display" className="text-center">
+      <Typography
+        role="heading"
+        variant={isShortScreen ? 'headline' : 'display'}
+        className="text-center"
+      >
         {t('paywall.title')}
       </Typography>
       <Typography color="foreground-muted" className="text-center">

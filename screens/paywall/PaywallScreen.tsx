@@ -10,15 +10,13 @@ import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
 import { ScrollScreen } from '../../components/Screen';
-import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
-import { TextButton } from '../../components/TextButton';
-import { Typography } from '../../components/Typography';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/types';
 import { selectProfile } from '../../store/account';
-import { OfferCard } from './OfferCard';
+import { OfferList } from './OfferList';
 import { PaywallHeader } from './PaywallHeader';
+import { PaywallLinks } from './PaywallLinks';
 import { PlanBenefits } from './PlanBenefits';
 import { PurchaseSuccess } from './PurchaseSuccess';
 import { useOffers } from './useOffers';
@@ -27,7 +25,6 @@ import { usePurchases, type PurchaseOutcome } from './usePurchases';
 export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
   const { t } = useTranslation();
   const { reason } = route.params;
-  // On a short screen the offers come before the benefits, so that a price is in view.
   const isShortScreen = useIsShortScreen();
   const topInset = useSafeAreaInsets().top;
   const { tier } = useAppSelector(selectProfile);
@@ -49,6 +46,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
     return <PurchaseSuccess title={outcome.message} />;
   }
 
+  const benefits = <PlanBenefits hasFamily={reason === 'family'} />;
   const footer = (
     <>
       {outcome && (
@@ -76,28 +74,10 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
           onPress={navigation.goBack}
         />
       )}
-      <View className="-my-1 flex-row flex-wrap justify-center gap-x-4">
-        <TextButton
-          variant="caption"
-          color="foreground-muted"
-          label={t(
-            pendingAction === 'restore'
-              ? 'paywall.restoring'
-              : 'paywall.restoreLink',
-          )}
-          isDisabled={pendingAction !== null}
-          onPress={() => showOutcome(restore())}
-        />
-        {(['terms', 'privacy'] as const).map(document => (
-          <TextButton
-            variant="caption"
-            color="foreground-muted"
-            key={document}
-            label={t(`paywall.${document}`)}
-            onPress={() => navigation.navigate('Legal', { document })}
-          />
-        ))}
-      </View>
+      <PaywallLinks
+        pendingAction={pendingAction}
+        onRestore={() => showOutcome(restore())}
+      />
     </>
   );
 
@@ -105,43 +85,15 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
     <View className="flex-1">
       <ScrollScreen footer={footer}>
         <PaywallHeader reason={reason} />
-        {!isShortScreen && <PlanBenefits />}
-        {status === 'loading' && (
-          <Skeleton>
-            <SkeletonBlock className="h-16" />
-            <SkeletonBlock className="h-16" />
-          </Skeleton>
-        )}
-        {(status === 'unavailable' || status === 'unreachable') && (
-          <Notice
-            icon={Info}
-            tone="warning"
-            message={t(`paywall.store.${status}`)}
-          />
-        )}
-        {status === 'ready' && (
-          <>
-            <View role="radiogroup" className="gap-2.5">
-              {offers.map(offer => (
-                <OfferCard
-                  key={offer.id}
-                  offer={offer}
-                  isSelected={offer === selectedOffer}
-                  isCurrent={offer.tier === tier}
-                  onSelect={() => setSelectedTier(offer.tier)}
-                />
-              ))}
-            </View>
-            <Typography
-              variant="caption"
-              color="foreground-muted"
-              className="text-center"
-            >
-              {t('paywall.renewalTerms')}
-            </Typography>
-          </>
-        )}
-        {isShortScreen && <PlanBenefits />}
+        {/* On a short screen the offers come first, so that a price is in view. */}
+        {!isShortScreen && benefits}
+        <OfferList
+          status={status}
+          offers={offers}
+          selectedOffer={selectedOffer}
+          onSelect={offer => setSelectedTier(offer.tier)}
+        />
+        {isShortScreen && benefits}
       </ScrollScreen>
       <View className="absolute right-page mt-2" style={{ top: topInset }}>
         <IconButton

@@ -1,11 +1,14 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
-import { EmptyView } from '../../components/EmptyView';
+import { Card } from '../../components/Card';
+import { PictureIntro } from '../../components/PictureIntro';
 import { ScrollScreen } from '../../components/Screen';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectProfile } from '../../store/account';
+import { PlanBenefits } from './PlanBenefits';
 
 export function PurchaseSuccess({ title }: { title: string }) {
   const { t } = useTranslation();
@@ -31,13 +34,19 @@ export function PurchaseSuccess({ title }: { title: string }) {
 
   return (
     <ScrollScreen footer={footer}>
-      <EmptyView
-        picture="party_popper"
-        title={title}
-        message={t(
-          `paywall.success.${tier === 'family' ? 'family' : 'premium'}`,
-        )}
-      />
+      <View className="grow justify-center gap-5">
+        <PictureIntro
+          discSize={144}
+          picture="party_popper"
+          title={title}
+          message={t(
+            `paywall.success.${tier === 'family' ? 'family' : 'premium'}`,
+          )}
+        />
+        <Card className="p-3">
+          <PlanBenefits hasFamily={tier === 'family'} />
+        </Card>
+      </View>
     </ScrollScreen>
   );
 }

@@ -3,7 +3,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { useServices } from '../../hooks/useRuntime';
 import type { Offer } from '../../services/types';
 
-interface OffersState {
+export interface OffersState {
   status: 'loading' | 'ready' | 'unavailable' | 'unreachable';
   offers: Offer[];
 }

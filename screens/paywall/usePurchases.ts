@@ -10,6 +10,8 @@ import type { Offer } from '../../services/types';
 import { restorePurchases, submitReceipt } from '../../store/billing';
 import { selectIsOnline } from '../../store/device';
 
+export type PurchaseAction = 'purchase' | 'restore';
+
 export interface PurchaseOutcome {
   tone: 'success' | 'info' | 'warning' | 'danger';
   message: string;
@@ -23,12 +25,12 @@ export function usePurchases() {
   const dispatch = useAppDispatch();
   const runSynced = useSyncedRequest();
   const isOnline = useAppSelector(selectIsOnline);
-  const [pendingAction, setPendingAction] = useState<
-    'purchase' | 'restore' | null
-  >(null);
+  const [pendingAction, setPendingAction] = useState<PurchaseAction | null>(
+    null,
+  );
 
   async function runAction(
-    name: 'purchase' | 'restore',
+    name: PurchaseAction,
     action: () => Promise<PurchaseOutcome>,
   ): Promise<PurchaseOutcome> {
     if (!isOnline) {

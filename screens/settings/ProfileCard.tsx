@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Avatar } from '../../components/Avatar';
 import { Badge } from '../../components/Badge';
 import { TouchableCard } from '../../components/Card';
 import { NameSheet } from '../../components/NameSheet';
-import { RowContent } from '../../components/RowContent';
 import { Typography } from '../../components/Typography';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { profileChanged, selectProfile } from '../../store/account';
@@ -24,12 +24,13 @@ export function ProfileCard() {
         className="flex-row items-center gap-3 p-4"
       >
         <Avatar name={displayName} size="large" />
-        <RowContent
-          detail={<Badge tone="primary" label={t(`common.tier.${tier}`)} />}
-        >
-          <Typography variant="title" numberOfLines={1}>
-            {displayName}
-          </Typography>
+        <View className="flex-1 gap-0.5">
+          <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-0.5">
+            <Typography variant="title" numberOfLines={2} className="shrink">
+              {displayName}
+            </Typography>
+            <Badge tone="primary" label={t(`common.tier.${tier}`)} />
+          </View>
           <Typography
             variant="caption"
             color="foreground-muted"
@@ -37,7 +38,7 @@ export function ProfileCard() {
           >
             {email}
           </Typography>
-        </RowContent>
+        </View>
       </TouchableCard>
       <NameSheet
         isOpen={isEditing}

@@ -13,16 +13,16 @@ import { useServices } from '../../hooks/useRuntime';
 import { useAppSelector } from '../../hooks/useStore';
 import type { TabScreenProps } from '../../navigation/types';
 import { selectContainer, selectPantryId } from '../../store/account';
-import { AboutSettings } from '../account/AboutSettings';
-import { AccountSettings } from '../account/AccountSettings';
 import { ExportDataRow } from '../account/ExportDataRow';
-import { VerifyEmailRow } from '../account/VerifyEmailRow';
 import { PlanSettings } from '../paywall/PlanSettings';
 import { FoodsToAvoidRow } from '../recipes/FoodsToAvoidRow';
 import { FoodSavedRow } from '../savings/FoodSavedRow';
+import { AboutSettings } from './AboutSettings';
+import { AccountSettings } from './AccountSettings';
 import { LanguageRow } from './LanguageRow';
 import { ProfileCard } from './ProfileCard';
 import { ReminderSettings } from './ReminderSettings';
+import { VerifyEmailRow } from './VerifyEmailRow';
 
 export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>) {
   const { t } = useTranslation();

@@ -6,7 +6,7 @@ import { RowGroup } from '../../components/Card';
 import { IconTile } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { LabelledGroup } from '../../components/Section';
-import { SignOutRow } from '../settings/SignOutRow';
+import { SignOutRow } from './SignOutRow';
 
 export function AccountSettings() {
   const { t } = useTranslation();

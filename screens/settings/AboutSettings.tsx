@@ -8,7 +8,7 @@ import { RowGroup } from '../../components/Card';
 import { IconTile } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { LabelledGroup } from '../../components/Section';
-import { LEGAL_DOCUMENTS } from './legalDocuments';
+import { LEGAL_DOCUMENTS } from '../account/legalDocuments';
 
 const ICONS = {
   terms: FileText,
