@@ -2,8 +2,8 @@ import { readFile } from 'node:fs/promises';
 
 import type { Page } from '@playwright/test';
 
-import { addCalendarMonths, getToday } from '../utils/dates';
-import { createEmail, PASSWORD, type ApiClient } from './support/api';
+import { openSettingsRow, signIn } from './support/account';
+import { createEmail, type ApiClient } from './support/api';
 import { expect, test } from './support/fixtures';
 import {
   getButton,
@@ -11,8 +11,8 @@ import {
   getText,
   openTab,
   setPanelSetting,
-  swipeRow,
 } from './support/phone';
+import { pressSheetButton, readStorage } from './support/sharing';
 
 const RESET_SUBJECT = 'Reset your Ripely password';
 const VERIFICATION_SUBJECT = 'Confirm your email for Ripely';
@@ -52,25 +52,20 @@ async function continueWith(phone: Page, provider: string, email: string) {
   await getButton(phone, `Continue with ${provider}`).click();
 }
 
-async function openSettingsRow(phone: Page, title: string) {
-  await openTab(phone, 'You');
-  await getButton(phone, new RegExp(`^${title}`)).click();
-}
-
-async function confirmInSheet(phone: Page, label: string) {
-  await phone.getByRole('dialog').getByRole('button', { name: label }).click();
-}
-
 async function signOut(phone: Page) {
   await openSettingsRow(phone, 'Sign out');
-  await confirmInSheet(phone, 'Sign out');
+  await pressSheetButton(phone, 'Sign out');
   await getButton(phone, 'Sign in').waitFor();
 }
 
-async function deleteAccount(phone: Page) {
+async function confirmDeletion(phone: Page) {
   await openSettingsRow(phone, 'Delete account');
   await getButton(phone, 'Delete my account').click();
-  await confirmInSheet(phone, 'Delete permanently');
+  await pressSheetButton(phone, 'Delete permanently');
+}
+
+async function deleteAccount(phone: Page) {
+  await confirmDeletion(phone);
   await getText(phone, 'Your account has been deleted').waitFor();
 }
 
@@ -186,6 +181,8 @@ test('a resent code verifies the email', async ({ api, openPhone }) => {
   const user = await api.signUp();
   const phone = await openPhone(user);
   await openSettingsRow(phone, 'Confirm your email');
+  // The worker sends mail concurrently, so the second mail could otherwise arrive first.
+  await readMailedCode(api, user.email, VERIFICATION_SUBJECT);
   await getButton(phone, 'Send a new code').click();
   const code = await readMailedCode(api, user.email, VERIFICATION_SUBJECT, 2);
 
@@ -220,9 +217,7 @@ test.describe('deletion', () => {
 
     await deleteAccount(phone);
 
-    await getField(phone, 'Email').fill(user.email);
-    await phone.getByLabel('Password', { exact: true }).fill(PASSWORD);
-    await getButton(phone, 'Sign in').click();
+    await signIn(phone, user.email);
     await expect(getAlert(phone)).toHaveText('The email or password is wrong.');
   });
 
@@ -233,12 +228,55 @@ test.describe('deletion', () => {
     const user = await api.signUp();
     await api.addPantryItems(user, [{ name: 'Milk' }]);
     const phone = await openPhone(user);
-    const readStorage = () => phone.evaluate('JSON.stringify(localStorage)');
-    await expect.poll(readStorage).toContain(user.email);
+    await expect.poll(() => readStorage(phone)).toContain(user.email);
 
     await deleteAccount(phone);
 
-    expect(await readStorage()).not.toContain(user.uid);
+    expect(await readStorage(phone)).not.toContain(user.uid);
+  });
+});
+
+test.describe('deleting an account made with Apple', () => {
+  /** Signs in, then gives Apple's next prompt `outcome`. Returns the bodies of the deletion requests. */
+  async function arrangeDeletion(phone: Page, outcome: string) {
+    await continueWith(phone, 'Apple', createEmail());
+    await phone.getByRole('tablist').waitFor();
+    await setPanelSetting(phone, 'Sign-in', outcome);
+    const bodies: unknown[] = [];
+    phone.on('request', request => {
+      if (request.url().endsWith('/api/account')) {
+        bodies.push(request.postDataJSON());
+      }
+    });
+    return bodies;
+  }
+
+  test('sends a new authorization code', async ({ openPhone }) => {
+    const phone = await openPhone(null);
+    const bodies = await arrangeDeletion(phone, 'succeeds');
+
+    await deleteAccount(phone);
+
+    expect(bodies).toEqual([{ appleAuthorizationCode: expect.any(String) }]);
+  });
+
+  test('succeeds without a code when Apple fails', async ({ openPhone }) => {
+    const phone = await openPhone(null);
+    const bodies = await arrangeDeletion(phone, 'fails');
+
+    await deleteAccount(phone);
+
+    expect(bodies).toEqual([{}]);
+  });
+
+  test('stops when Apple’s prompt is cancelled', async ({ openPhone }) => {
+    const phone = await openPhone(null);
+    const bodies = await arrangeDeletion(phone, 'cancelled');
+
+    await confirmDeletion(phone);
+
+    await expect(phone.getByRole('dialog')).toBeHidden();
+    expect(bodies).toEqual([]);
   });
 });
 
@@ -270,72 +308,5 @@ test.describe('legal documents', () => {
     await openSettingsRow(phone, 'Credits');
 
     await expect(getText(phone, 'Open Food Facts')).toBeVisible();
-  });
-});
-
-test.describe('Food saved', () => {
-  const createArchivedItem = (
-    name: string,
-    status: 'used' | 'discarded',
-    monthOffset = 0,
-  ) => ({
-    name,
-    status,
-    quantity: 0,
-    archiveDate: addCalendarMonths(getToday(), monthOffset),
-  });
-
-  const HISTORY = [
-    createArchivedItem('Milk', 'used'),
-    createArchivedItem('Eggs', 'used'),
-    createArchivedItem('Rice', 'used'),
-    createArchivedItem('Spinach', 'discarded'),
-    createArchivedItem('Spinach', 'discarded', -1),
-  ];
-
-  test('labels each bar with its figures', async ({ api, openPhone }) => {
-    const user = await api.signUp();
-    await api.addPantryItems(user, HISTORY);
-    const phone = await openPhone(user);
-
-    await openSettingsRow(phone, 'Food saved');
-
-    await expect(phone.getByRole('radio').last()).toHaveAccessibleName(
-      'This month: 75% used. 3 items used, 1 thrown away',
-    );
-  });
-
-  test('shows the figures of a tapped month', async ({ api, openPhone }) => {
-    const user = await api.signUp();
-    await api.addPantryItems(user, HISTORY);
-    const phone = await openPhone(user);
-    await openSettingsRow(phone, 'Food saved');
-
-    await phone.getByRole('radio', { name: /: 0% used/ }).click();
-
-    await expect(getText(phone, '0 items used, 1 thrown away')).toBeVisible();
-  });
-
-  test('counts an item that was just tossed', async ({ api, openPhone }) => {
-    const user = await api.signUp();
-    await api.addPantryItems(user, [...HISTORY, { name: 'Spinach' }]);
-    const phone = await openPhone(user);
-    await openTab(phone, 'Pantry');
-
-    await swipeRow(getButton(phone, /Spinach/), 'Tossed');
-
-    await openSettingsRow(phone, 'Food saved');
-    await expect(getText(phone, '3 times in 6 months')).toBeVisible();
-  });
-
-  test('leads to the pantry while it is empty', async ({ api, openPhone }) => {
-    const phone = await openPhone(await api.signUp());
-    await openSettingsRow(phone, 'Food saved');
-
-    await getButton(phone, 'Open the pantry').click();
-
-    await expect(phone.getByRole('tab', { selected: true })).toHaveText(
-      'Pantry',
-    );
   });
 });
