@@ -1,3 +1,5 @@
+import type { Invite } from '../../../services/api/generated';
+import { addFamilyMember, shareDefaultList } from '../../support/sharing';
 import type { Tour } from '../tour';
 
 export const visitShopping: Tour = async ({ households, openPhone }) => {
@@ -32,8 +34,110 @@ export const visitShopping: Tour = async ({ households, openPhone }) => {
   await phone.inspect('review-basket');
 };
 
-export const visitFamily: Tour = async ({ households, openPhone }) => {
-  const { code } = await households.createStockedFamily();
+export const visitListOwner: Tour = async ({ api, households, openPhone }) => {
+  const owner = await households.signUp();
+  const phone = await openPhone(owner);
+  await phone.openTab('Shopping');
+  await phone.press('shopping.switchLabel', {
+    name: phone.t('shopping.title'),
+  });
+  await phone.press('shopping.newList');
+  await phone.fillField('shopping.listName', 'BBQ');
+  await phone.inspect('list-new');
+  await phone.press('common.save');
+  await phone.page.getByRole('dialog').waitFor({ state: 'hidden' });
+
+  await phone.press('shopping.share.title');
+  await phone.waitForText('family.invite.copy');
+  const { containers } = await api.getSyncState(owner);
+  const listId = containers.find(({ name }) => name === 'BBQ')?.id;
+  const { code } = await api.send<Invite>(
+    owner,
+    'POST',
+    `/lists/${listId}/invite`,
+  );
+  await api.send(await households.signUp('Noa'), 'POST', '/lists/join', {
+    code,
+  });
+  await phone.press('family.member.removeLabel', { name: 'Noa' });
+  await phone.inspect('list-guest-removal');
+  await phone.closeSheet();
+  await phone.scrollToEnd();
+  await phone.inspect('list-details');
+  await phone.press('shopping.rename');
+  await phone.inspect('list-rename');
+  await phone.closeSheet();
+  await phone.press('shopping.delete.label');
+  await phone.inspect('list-deletion');
+};
+
+export const visitListGuest: Tour = async ({ api, households, openPhone }) => {
+  const owner = await households.signUp('Anna');
+  const guest = await households.signUp();
+  const code = await shareDefaultList(api, owner);
+  const phone = await openPhone(guest);
+  await phone.openTab('Shopping');
+  await phone.press('shopping.switchLabel', {
+    name: phone.t('shopping.title'),
+  });
+  await phone.fillField('shopping.joinList', 'AAAAAA');
+  await phone.press('family.invite.join');
+  await phone.waitForText('errors.code_not_found');
+  await phone.inspect('list-code-not-found');
+  await phone.fillField('shopping.joinList', code);
+  await phone.press('family.invite.join');
+
+  await phone.press('shopping.people');
+  await phone.waitForText('shopping.guest');
+  await phone.inspect('list-guest');
+  await phone.press('shopping.leave.label');
+  await phone.inspect('list-leave');
+  await phone.closeSheet();
+
+  const { defaultListId } = await api.getSyncState(owner);
+  await api.send(
+    owner,
+    'DELETE',
+    `/lists/${defaultListId}/members/${guest.uid}`,
+  );
+  await phone.waitForText('shopping.lostAccess.title');
+  await phone.inspect('list-access-lost');
+};
+
+export const visitFamilyOwner: Tour = async ({
+  api,
+  households,
+  openPhone,
+}) => {
+  const { owner, code } = await households.createStockedFamily();
+  const phone = await openPhone(owner);
+  await phone.openTab('Settings');
+  const failRequests = await phone.holdRequests('**/api/family');
+  await phone.press('settings.family');
+  await phone.inspect('family-loading');
+  failRequests();
+  await phone.waitForText('common.loadFailed');
+  await phone.inspect('family-error');
+  await phone.page.unrouteAll();
+  await phone.press('common.retry');
+
+  await phone.press('family.invite.newCode');
+  await phone.inspect('invite-new-code');
+  await phone.closeSheet();
+  for (const name of ['Noa', 'Marie-Charlotte de la Fontaine', 'Yui']) {
+    await addFamilyMember(api, code, name);
+  }
+  await phone.waitForText('family.full');
+  await phone.inspect('family-full');
+  await phone.press('family.member.removeLabel', { name: 'Ken' });
+  await phone.inspect('family-member-removal');
+  await phone.closeSheet();
+  await phone.press('family.end.label');
+  await phone.inspect('family-end');
+};
+
+export const visitFamily: Tour = async ({ api, households, openPhone }) => {
+  const { owner, code } = await households.createStockedFamily();
   const user = await households.signUp('Noa');
   await households.stockPantry(user);
   const phone = await openPhone(user);
@@ -47,4 +151,13 @@ export const visitFamily: Tour = async ({ households, openPhone }) => {
   await phone.press('family.merge.decline');
   await phone.waitForText('family.members');
   await phone.inspect('family-member');
+  await phone.press('family.leave.label');
+  await phone.inspect('family-leave');
+  await phone.closeSheet();
+
+  await api.send(owner, 'POST', '/dev/plan-expiry', { daysFromNow: -1 });
+  await phone.waitForText('family.lapsed.member', { name: 'Mika' });
+  await phone.inspect('family-member-read-only');
+  await phone.setPanelSetting('Network', 'offline');
+  await phone.inspect('family-offline');
 };
