@@ -1,32 +1,53 @@
+from functools import cache
+
 from pydantic.alias_generators import to_camel
-from sqlalchemy import select
+from sqlalchemy import Select, Table, Text, bindparam, cast, func, select
 from sqlmodel import Session, SQLModel, col
 
 from ripely.accounts.models import AccountCode, AuthSession, User
-from ripely.accounts.schemas import AccountExport
 from ripely.accounts.service import get_profile
 from ripely.core.clock import get_current_time
+from ripely.core.schemas import format_timestamp
+from ripely.core.sql_json import build_json_object
 from ripely.sync.models import ContainerMember, Tombstone
 
 EXCLUDED_TABLES = {AuthSession.__tablename__, AccountCode.__tablename__, Tombstone.__tablename__}
+CONTAINER_IDS = (
+    select(col(ContainerMember.container_id))
+    .filter_by(user_id=bindparam("user_id"))
+    .correlate(None)
+)
 
 
-def export_account(session: Session, user: User) -> AccountExport:
-    """Return the user's rows of every table, and the items of the containers that they can read."""
-    container_ids = select(col(ContainerMember.container_id)).filter_by(user_id=user.id)
-    records = {}
-    for name, table in sorted(SQLModel.metadata.tables.items()):
-        if name in EXCLUDED_TABLES:
-            continue
-        if "user_id" in table.c:
-            condition = table.c.user_id == user.id
-        elif "container_id" in table.c:
-            condition = table.c.container_id.in_(container_ids)
-        else:
-            continue
-        columns = [column.label(to_camel(column.name)) for column in table.c]
-        rows = session.connection().execute(select(*columns).where(condition)).mappings()
-        records[to_camel(name)] = [dict(row) for row in rows]
-    return AccountExport(
-        exported_at=get_current_time(), profile=get_profile(session, user), records=records
+def export_account_json(session: Session, user: User) -> str:
+    """Return the JSON of an `AccountExport`.
+
+    It holds the user's rows of every table, and the items of the containers that they can read.
+    """
+    exported_at = format_timestamp(get_current_time())
+    profile = get_profile(session, user).model_dump_json()
+    row = session.connection().execute(_build_export_query(), {"user_id": user.id}).one()
+    records = ",".join(f'"{name}":[{rows or ""}]' for name, rows in row._asdict().items())
+    return f'{{"exportedAt":"{exported_at}","profile":{profile},"records":{{{records}}}}}'
+
+
+# The metadata is complete only after every feature has been imported.
+@cache
+def _build_export_query() -> Select[str]:
+    return select(
+        *(
+            _select_rows_json(table).label(to_camel(name))
+            for name, table in sorted(SQLModel.metadata.tables.items())
+            if name not in EXCLUDED_TABLES and ("user_id" in table.c or "container_id" in table.c)
+        )
     )
+
+
+def _select_rows_json(table: Table) -> Select[str]:
+    """Select the JSON objects of the exported rows, joined by commas."""
+    if "user_id" in table.c:
+        condition = table.c.user_id == bindparam("user_id")
+    else:
+        condition = table.c.container_id.in_(CONTAINER_IDS)
+    row_json = cast(build_json_object(dict(table.c)), Text)
+    return select(func.string_agg(row_json, ",", type_=Text)).where(condition)

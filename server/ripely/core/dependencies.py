@@ -42,7 +42,7 @@ async def get_session(connection: HTTPConnection) -> AsyncIterator[Session]:
 
 
 def commit_and_respond(session: Session, body_json: str) -> Response:
-    """End a frequent route in its own thread.
+    """End a route in its own thread, with a body that is already JSON.
 
     Returning a model costs two more thread hops, to validate and to commit, with row locks held.
     """

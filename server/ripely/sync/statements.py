@@ -4,10 +4,8 @@ These routes carry most requests, so their statements are built once and bypass 
 PostgreSQL writes the JSON of their records.
 """
 
-from collections.abc import Mapping
 from typing import Any
 
-from pydantic.alias_generators import to_camel
 from sqlalchemy import (
     BindParameter,
     ColumnElement,
@@ -20,7 +18,6 @@ from sqlalchemy import (
     cast,
     delete,
     func,
-    literal_column,
     null,
     select,
     union_all,
@@ -29,6 +26,7 @@ from sqlalchemy import (
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import SQLModel
 
+from ripely.core.sql_json import build_json_object
 from ripely.families.lapse import FAMILY_PLAN_EXPIRY
 from ripely.families.models import Family
 from ripely.sync.containers import IS_REQUESTED_CONTAINER, MEMBER_IDS
@@ -38,9 +36,6 @@ from ripely.sync.models import Container, ContainerKind, SyncedRow, Tombstone
 def get_table(row_class: type[SQLModel]) -> Table:
     return SQLModel.metadata.tables[str(row_class.__tablename__)]
 
-
-# The format of `core.schemas.format_timestamp`.
-TIMESTAMP_FORMAT = 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'
 
 CONTAINERS = get_table(Container)
 TOMBSTONES = get_table(Tombstone)
@@ -57,17 +52,9 @@ ADVANCE_CONTAINER = (
 )
 
 
-def build_json_object(values: Mapping[str, ColumnElement[Any]]) -> ColumnElement[Any]:
-    arguments: list[ColumnElement[Any]] = []
-    for name, value in values.items():
-        arguments += [literal_column(f"'{to_camel(name)}'"), value]
-    return func.json_build_object(*arguments)
-
-
 def build_item_json(table: Table) -> ColumnElement[Any]:
     fields: dict[str, ColumnElement[Any]] = dict(table.c)
     del fields["container_id"], fields["revision"]
-    fields["updated_at"] = func.to_char(func.timezone("UTC", table.c.updated_at), TIMESTAMP_FORMAT)
     return build_json_object(fields)
 
 

@@ -29,3 +29,13 @@ def test_export_of_a_member_holds_no_record_of_the_owner(client, resources):
 
     user_ids = {row["userId"] for rows in records.values() for row in rows if "userId" in row}
     assert user_ids == {login.json()["profile"]["uid"]}
+
+
+def test_export_writes_an_item_as_the_item_routes_do(client, factory, user):
+    factory.create_pantry_item(user, name='"卵" \\ 🥚', quantity=0.1)
+    page = client.get(f"/pantries/{user.pantry_id}/items", headers=user.headers).json()
+
+    records = client.get("/account/export", headers=user.headers).json()["records"]
+
+    item = page["records"][0]["item"]
+    assert records["pantryItems"] == [{**item, "containerId": str(user.pantry_id), "revision": 1}]
