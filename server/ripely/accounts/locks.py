@@ -1,8 +1,12 @@
 from uuid import UUID
 
+from sqlalchemy import bindparam
 from sqlmodel import Session, select
 
 from ripely.accounts.models import User
+
+# FOR NO KEY UPDATE does not block inserts that reference the user.
+LOCK_USER = select(User.id).where(User.id == bindparam("user_id")).with_for_update(key_share=True)
 
 
 def lock_user(session: Session, user_id: UUID) -> None:
@@ -10,5 +14,4 @@ def lock_user(session: Session, user_id: UUID) -> None:
 
     Locks are taken in this order: user, family, containers.
     """
-    # FOR NO KEY UPDATE does not block inserts that reference the user.
-    session.exec(select(User.id).where(User.id == user_id).with_for_update(key_share=True))
+    session.exec(LOCK_USER, params={"user_id": user_id})

@@ -3,7 +3,8 @@
 import math
 from collections.abc import Collection, Sequence
 from dataclasses import dataclass
-from functools import cached_property
+from functools import cached_property, partial
+from typing import NamedTuple
 
 from ripely.catalog.vocabulary import Language
 from ripely.recipes.library import LibraryIngredient, LibraryRecipe
@@ -26,8 +27,7 @@ class CookingContext:
     reminder_days: int = 3
 
 
-@dataclass(frozen=True)
-class AdaptedIngredient:
+class AdaptedIngredient(NamedTuple):
     """`stocked_servings` is how many servings the pantry covers, at most MAX_SERVINGS."""
 
     source: LibraryIngredient
@@ -68,6 +68,15 @@ class AdaptedRecipe:
         ]
         return sorted(ingredients, key=lambda ingredient: -ingredient.portion.grams)
 
+    @cached_property
+    def stocked_weight_fraction(self) -> float:
+        """The share of the main ingredients' weight that the pantry holds."""
+        total_grams = stocked_grams = 0.0
+        for ingredient in self.main_ingredients:
+            total_grams += ingredient.portion.grams
+            stocked_grams += min(ingredient.portion.grams, ingredient.stock.grams)
+        return stocked_grams / total_grams if total_grams else 0
+
     @property
     def has_avoided_food(self) -> bool:
         return any(ingredient.is_avoided for ingredient in self.ingredients)
@@ -92,6 +101,7 @@ def adapt_recipe(
     """
     # An equivalent that the recipe also lists elsewhere would count the same stock twice.
     reserved_food_ids = {ingredient.food_id for ingredient in recipe.ingredients}
+    rank_option = partial(_rank_option, recipe.servings, preferred_food_ids)
     ingredients = []
     for source in recipe.ingredients:
         options = [
@@ -101,9 +111,7 @@ def adapt_recipe(
             or portion.is_assumed
             or portion.food.id not in reserved_food_ids
         ]
-        choice = max(
-            options, key=lambda option: _rank_option(option, recipe.servings, preferred_food_ids)
-        )
+        choice = options[0] if len(options) == 1 else max(options, key=rank_option)
         is_usable = not choice.is_avoided and choice.stocked_servings >= recipe.servings
         if is_usable or not source.optional:
             ingredients.append(choice)
@@ -114,22 +122,19 @@ def adapt_recipe(
 def _adapt_ingredient(
     source: LibraryIngredient, portion: Portion, servings: int, context: CookingContext
 ) -> AdaptedIngredient:
-    stock = context.stock.get(portion.food.id, EMPTY_FOOD_STOCK)
+    food_id, avoided_food_ids = portion.food.id, context.avoided_food_ids
+    stock = context.stock.get(food_id, EMPTY_FOOD_STOCK)
     grams = math.inf if portion.is_assumed else stock.grams
-    stocked_servings = grams * servings / (portion.grams * SUFFICIENT_FRACTION)
-    return AdaptedIngredient(
-        source=source,
-        portion=portion,
-        stock=stock,
-        stocked_servings=int(min(stocked_servings, MAX_SERVINGS)),
-        # The steps must not name an avoided food either, even if an equivalent replaces it.
-        is_avoided=not context.avoided_food_ids.isdisjoint((portion.food.id, portion.text_food_id)),
-        is_expiring=not portion.is_assumed and stock.days_left <= context.reminder_days,
-    )
+    exact_servings = grams * servings / (portion.grams * SUFFICIENT_FRACTION)
+    stocked_servings = MAX_SERVINGS if exact_servings > MAX_SERVINGS else int(exact_servings)
+    # The steps must not name an avoided food either, even if an equivalent replaces it.
+    is_avoided = food_id in avoided_food_ids or portion.text_food_id in avoided_food_ids
+    is_expiring = not portion.is_assumed and stock.days_left <= context.reminder_days
+    return AdaptedIngredient(source, portion, stock, stocked_servings, is_avoided, is_expiring)
 
 
 def _rank_option(
-    option: AdaptedIngredient, servings: int, preferred_food_ids: Collection[str]
+    servings: int, preferred_food_ids: Collection[str], option: AdaptedIngredient
 ) -> tuple[float, ...]:
     """Return a sort key in which higher is better. A tie keeps the recipe's own order."""
     return (

@@ -1,7 +1,8 @@
 """Nutrition per serving, computed from the catalog."""
 
-from collections.abc import Sequence
+from collections.abc import Iterable
 from dataclasses import dataclass
+from functools import lru_cache
 
 from ripely.recipes.portions import Portion
 
@@ -24,9 +25,13 @@ class Nutrition:
     salt_g: float
 
 
-def compute_nutrition(portions: Sequence[Portion], servings: int) -> Nutrition:
+def compute_nutrition(portions: Iterable[Portion], servings: int) -> Nutrition:
     """Return the nutrients in one serving, rounded as the app displays them."""
+    return _compute_cached_nutrition(tuple(portions), servings)
 
+
+@lru_cache(maxsize=4096)
+def _compute_cached_nutrition(portions: tuple[Portion, ...], servings: int) -> Nutrition:
     def sum_nutrient(name: str) -> float:
         total: float = sum(
             getattr(portion.food.nutrients, name) * portion.grams / 100 for portion in portions

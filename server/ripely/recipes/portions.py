@@ -1,13 +1,20 @@
 """The amounts of the foods that can serve as a recipe ingredient."""
 
+from collections.abc import Iterable
 from dataclasses import dataclass
-from functools import lru_cache
+from functools import cache, cached_property, lru_cache
 
 from ripely.catalog.foods import Food, load_foods
 from ripely.catalog.units import convert_quantity
 from ripely.catalog.vocabulary import Category, Unit
 from ripely.recipes.food_relations import ASSUMED_FOOD_IDS, EQUIVALENT_FOOD_IDS
-from ripely.recipes.library import MILLILITERS_PER_SPOON, LibraryIngredient, RecipeUnit
+from ripely.recipes.library import (
+    MILLILITERS_PER_SPOON,
+    LibraryIngredient,
+    LibraryRecipe,
+    RecipeUnit,
+    load_library,
+)
 
 COUNT_UNITS = frozenset({RecipeUnit.PIECE, RecipeUnit.SLICE})
 SEASONING_CATEGORIES = frozenset({Category.CONDIMENTS, Category.SPICES})
@@ -17,7 +24,8 @@ class InvalidIngredientError(ValueError):
     """An ingredient names no catalog food, or has a unit for which the food has no weight."""
 
 
-@dataclass(frozen=True)
+# Comparing by identity makes portions cheap cache keys: `list_portions` creates each one once.
+@dataclass(frozen=True, eq=False)
 class Portion:
     """An amount of `food`. `text_food_id` is the food that the recipe's text names for it."""
 
@@ -27,11 +35,11 @@ class Portion:
     grams: float
     text_food_id: str
 
-    @property
+    @cached_property
     def is_assumed(self) -> bool:
         return self.food.id in ASSUMED_FOOD_IDS
 
-    @property
+    @cached_property
     def is_seasoning(self) -> bool:
         return self.food.category in SEASONING_CATEGORIES or self.unit in MILLILITERS_PER_SPOON
 
@@ -51,6 +59,21 @@ def list_portions(ingredient: LibraryIngredient) -> tuple[Portion, ...]:
         _create_portion(ingredient, _get_food(food_id), text_food_id)
         for food_id, text_food_id in text_food_ids.items()
     )
+
+
+def find_usable_food_ids(recipes: Iterable[LibraryRecipe]) -> set[str]:
+    """Return every food that can serve as an ingredient of `recipes`."""
+    return {
+        portion.food.id
+        for recipe in recipes
+        for ingredient in recipe.ingredients
+        for portion in list_portions(ingredient)
+    }
+
+
+@cache
+def find_library_food_ids() -> frozenset[str]:
+    return frozenset(find_usable_food_ids(load_library().values()))
 
 
 def _create_portion(ingredient: LibraryIngredient, food: Food, text_food_id: str) -> Portion:

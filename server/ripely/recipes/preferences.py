@@ -1,5 +1,6 @@
 """Loads and stores what personalises a user's recipes."""
 
+from collections.abc import Set
 from datetime import date
 from uuid import UUID
 
@@ -7,6 +8,7 @@ from sqlmodel import Session
 
 from ripely.accounts.locks import lock_user
 from ripely.accounts.models import User
+from ripely.catalog.foods import load_foods
 from ripely.checkups.service import get_latest_values
 from ripely.pantries.service import list_active_items
 from ripely.recipes.adaptation import CookingContext
@@ -36,8 +38,12 @@ def set_foods_to_avoid(
     return FoodsToAvoid.model_validate(session.merge(row))
 
 
-def load_cooking_context(session: Session, *, user: User, today: date) -> CookingContext:
-    items = list_active_items(session, user_id=user.id)
+def load_cooking_context(
+    session: Session, *, user: User, today: date, food_ids: Set[str] | None = None
+) -> CookingContext:
+    """With `food_ids`, the stock may omit every other food."""
+    other_food_ids = () if food_ids is None else load_foods().keys() - food_ids
+    items = list_active_items(session, user_id=user.id, excluded_food_ids=other_food_ids)
     foods = get_foods_to_avoid(session, user_id=user.id)
     return CookingContext(
         stock=build_stock(items, today=today, language=user.language),

@@ -33,10 +33,13 @@ SAME_MAIN_FOOD_PENALTY = 1.0
 SAME_CUISINE_PENALTY = 0.1
 
 
-@dataclass(frozen=True)
+@dataclass(eq=False)
 class ScoredRecipe:
+    """`similarity` is the sum of its penalties against the recipes selected so far."""
+
     recipe: AdaptedRecipe
     score: float
+    similarity: float = 0
 
 
 def select_suggestions(
@@ -45,8 +48,9 @@ def select_suggestions(
     steering_rules: Sequence[SteeringRule] = (),
     current_ids: Collection[str] = (),
     recent_ids: Collection[str] = (),
+    max_count: int = MAX_SUGGESTION_COUNT,
 ) -> list[AdaptedRecipe]:
-    """Return up to MAX_SUGGESTION_COUNT varied recipes, best first.
+    """Return up to `max_count` varied recipes, best first.
 
     `current_ids`, the suggestions on display, only fill the slots that no other recipe can.
     `recent_ids` lose RECENT_SUGGESTION_PENALTY.
@@ -67,13 +71,15 @@ def select_suggestions(
         return (
             recipe.source.id not in current_ids,
             len(recipe.missing_ingredients) <= PREFERRED_MAX_MISSING_COUNT,
-            candidate.score - sum(_score_similarity(recipe, other) for other in selection),
+            candidate.score - candidate.similarity,
         )
 
-    while candidates and len(selection) < MAX_SUGGESTION_COUNT:
+    while candidates and len(selection) < max_count:
         best = max(candidates, key=rank_candidate)
         selection.append(best.recipe)
-        candidates = [candidate for candidate in candidates if candidate is not best]
+        candidates.remove(best)
+        for candidate in candidates:
+            candidate.similarity += _score_similarity(candidate.recipe, best.recipe)
     return selection
 
 
@@ -81,14 +87,14 @@ def select_best_recipe(
     recipes: Iterable[AdaptedRecipe], steering_rules: Sequence[SteeringRule] = ()
 ) -> AdaptedRecipe | None:
     """Return the recipe for "Cook tonight", or None if the pantry suits none of `recipes`."""
-    return next(iter(select_suggestions(recipes, steering_rules=steering_rules)), None)
+    return next(iter(select_suggestions(recipes, steering_rules=steering_rules, max_count=1)), None)
 
 
 def is_suggestible(recipe: AdaptedRecipe) -> bool:
     return (
         not recipe.has_avoided_food
         and len(recipe.missing_ingredients) <= MAX_MISSING_COUNT
-        and _compute_stocked_weight_fraction(recipe) >= MIN_STOCKED_WEIGHT_FRACTION
+        and recipe.stocked_weight_fraction >= MIN_STOCKED_WEIGHT_FRACTION
     )
 
 
@@ -98,7 +104,7 @@ def score_recipe(recipe: AdaptedRecipe, steering_rules: Sequence[SteeringRule]) 
     )
     return (
         expiry_bonus
-        + STOCKED_WEIGHT_BONUS * _compute_stocked_weight_fraction(recipe)
+        + STOCKED_WEIGHT_BONUS * recipe.stocked_weight_fraction
         - _score_purchases(recipe)
         - sum(map(_score_nutrient, create_nutrient_notes(recipe.nutrition, steering_rules)))
         - (SWEET_DISH_PENALTY if recipe.source.dish_type == DishType.SWEET else 0)
@@ -123,21 +129,12 @@ def _score_nutrient(note: NutrientNote) -> float:
 def _score_purchases(recipe: AdaptedRecipe) -> float:
     """The first and the heaviest ingredient define the dish, so lacking them costs extra."""
     key_ingredients = [recipe.ingredients[0], *recipe.main_ingredients[:1]]
+    key_portions = [ingredient.portion for ingredient in key_ingredients]
     return sum(
         (MISSING_SEASONING_PENALTY if ingredient.portion.is_seasoning else MISSING_FOOD_PENALTY)
-        + (MISSING_KEY_FOOD_PENALTY if ingredient in key_ingredients else 0)
+        + (MISSING_KEY_FOOD_PENALTY if ingredient.portion in key_portions else 0)
         for ingredient in recipe.missing_ingredients
     )
-
-
-def _compute_stocked_weight_fraction(recipe: AdaptedRecipe) -> float:
-    """Return the share of the main ingredients' weight that the pantry holds."""
-    ingredients = recipe.main_ingredients
-    total_grams = sum(ingredient.portion.grams for ingredient in ingredients)
-    stocked_grams = sum(
-        min(ingredient.portion.grams, ingredient.stock.grams) for ingredient in ingredients
-    )
-    return stocked_grams / total_grams if total_grams else 0
 
 
 def _score_similarity(recipe: AdaptedRecipe, other: AdaptedRecipe) -> float:

@@ -14,6 +14,7 @@ from ripely.core.tasks import enqueue_task
 from ripely.recipes.adaptation import AdaptedRecipe, adapt_recipe
 from ripely.recipes.library import LibraryRecipe, load_library
 from ripely.recipes.models import RecipeRow, RecipeRunRow, RecipeRunState
+from ripely.recipes.portions import find_library_food_ids, find_usable_food_ids
 from ripely.recipes.preferences import load_cooking_context, load_steering_rules
 from ripely.recipes.ranking import select_suggestions
 from ripely.recipes.service import list_recipe_rows
@@ -33,7 +34,7 @@ def start_run(session: Session, *, user: User, today: date, has_model_server: bo
         return latest_run
 
     run = session.merge(RecipeRunRow(user_id=user.id, state=RecipeRunState.PROCESSING, today=today))
-    if has_model_server and load_cooking_context(session, user=user, today=today).stock:
+    if has_model_server and _has_stock(session, user=user, today=today):
         enqueue_task(session, GENERATE_TASK, str(user.id), str(run.id))
     else:
         complete_run(session, user=user, run=run)
@@ -65,7 +66,8 @@ def complete_run(
     generated_recipes: Sequence[LibraryRecipe] = (),
 ) -> None:
     """Rank the library with `generated_recipes`. The caller holds the user's row lock."""
-    context = load_cooking_context(session, user=user, today=run.today)
+    food_ids = find_library_food_ids() | find_usable_food_ids(generated_recipes)
+    context = load_cooking_context(session, user=user, today=run.today, food_ids=food_ids)
     rows = list_recipe_rows(session, user_id=user.id)
     current_ids = {row.id for row in rows if row.suggestion_index is not None}
     sources = [*load_library().values(), *generated_recipes]
@@ -76,10 +78,9 @@ def complete_run(
         recent_ids={row.id for row in rows if _is_recent(row)},
     )
 
-    if not context.stock:
-        run.state = RecipeRunState.EMPTY_PANTRY
-    elif not suggestions:
-        run.state = RecipeRunState.NO_MATCH
+    if not suggestions:
+        has_stock = _has_stock(session, user=user, today=run.today)
+        run.state = RecipeRunState.NO_MATCH if has_stock else RecipeRunState.EMPTY_PANTRY
     elif all(recipe.source.id in current_ids for recipe in suggestions):
         run.state = RecipeRunState.NO_NEW_MATCH
     else:
@@ -106,6 +107,10 @@ def _replace_suggestions(
         row.suggestion_index = None
         if row.saved_at is None and not _is_recent(row):
             session.delete(row)
+
+
+def _has_stock(session: Session, *, user: User, today: date) -> bool:
+    return bool(load_cooking_context(session, user=user, today=today).stock)
 
 
 def _is_overdue(run: RecipeRunRow) -> bool:

@@ -14,6 +14,7 @@ from ripely.core.errors import ApiError, ErrorCode
 from ripely.recipes.adaptation import MAX_SERVINGS, AdaptedIngredient, AdaptedRecipe, adapt_recipe
 from ripely.recipes.library import LibraryRecipe, load_library
 from ripely.recipes.models import RecipeRow
+from ripely.recipes.portions import find_usable_food_ids
 from ripely.recipes.preferences import load_cooking_context, load_steering_rules
 from ripely.recipes.proposals import propose_deductions, propose_purchases
 from ripely.recipes.ranking import select_best_recipe
@@ -37,16 +38,22 @@ def list_recipe_rows(session: Session, *, user_id: UUID) -> Sequence[RecipeRow]:
 
 def get_collection(session: Session, *, user: User, today: date) -> RecipeCollection:
     """A suggestion with an avoided food is left out. A saved one stays, and is marked."""
-    context = load_cooking_context(session, user=user, today=today)
+    rows = [
+        row
+        for row in list_recipe_rows(session, user_id=user.id)
+        if row.suggestion_index is not None or row.saved_at is not None
+    ]
+    sources = {row.id: source for row in rows if (source := _find_source(row))}
+    food_ids = find_usable_food_ids(sources.values())
+    context = load_cooking_context(session, user=user, today=today, food_ids=food_ids)
     steering_rules = load_steering_rules(session, user_id=user.id)
     recipes = []
     suggested_ids = []
     saved_times = {}
-    for row in list_recipe_rows(session, user_id=user.id):
-        source = _find_source(row)
-        if source is None or (row.suggestion_index is None and row.saved_at is None):
+    for row in rows:
+        if row.id not in sources:
             continue
-        recipe = adapt_recipe(source, context, row.chosen_food_ids)
+        recipe = adapt_recipe(sources[row.id], context, row.chosen_food_ids)
         if recipe.has_avoided_food and row.saved_at is None:
             continue
         recipes.append(recipe)
@@ -100,7 +107,8 @@ def _load_adapted_recipe(
     session: Session, *, user: User, recipe_id: str, today: date
 ) -> AdaptedRecipe:
     row, source = _get_recipe(session, user_id=user.id, recipe_id=recipe_id)
-    context = load_cooking_context(session, user=user, today=today)
+    food_ids = find_usable_food_ids([source])
+    context = load_cooking_context(session, user=user, today=today, food_ids=food_ids)
     return adapt_recipe(source, context, row.chosen_food_ids)
 
 

@@ -3,9 +3,10 @@
 import math
 from collections import defaultdict
 from collections.abc import Iterable, Mapping, Sequence
-from dataclasses import dataclass
 from datetime import date
 from functools import lru_cache
+from operator import attrgetter
+from typing import NamedTuple
 
 from ripely.catalog.foods import Food, load_foods
 from ripely.catalog.matching import match_food
@@ -17,8 +18,7 @@ from ripely.pantries.service import ActiveItem
 MIN_NAME_MATCH_SCORE = 0.85
 
 
-@dataclass(frozen=True)
-class Lot:
+class Lot(NamedTuple):
     """An unexpired item.
 
     `grams` is infinite when the catalog has no weight for the item's unit, and `days_left` is
@@ -30,8 +30,7 @@ class Lot:
     days_left: float
 
 
-@dataclass(frozen=True)
-class FoodStock:
+class FoodStock(NamedTuple):
     """The lots of one food, earliest expiry first. `days_left` is that of the first lot."""
 
     lots: Sequence[Lot]
@@ -46,12 +45,13 @@ EMPTY_FOOD_STOCK = FoodStock(lots=(), grams=0, days_left=math.inf)
 
 def build_stock(items: Iterable[ActiveItem], *, today: date, language: Language) -> Stock:
     """Group `items` by food ID, without those that are expired or name no catalog food."""
+    foods = load_foods()
     lots_by_food_id: defaultdict[str, list[Lot]] = defaultdict(list)
     for item in items:
         days_left = (item.expiry_date - today).days if item.expiry_date else math.inf
         if days_left < 0:
             continue
-        food = load_foods().get(item.food_id or "") or _find_named_food(item.name, language)
+        food = foods.get(item.food_id or "") or _find_named_food(item.name, language)
         if food is None:
             continue
         grams = convert_quantity(item.quantity, item.unit, Unit.G, food)
@@ -66,5 +66,5 @@ def _find_named_food(name: str, language: Language) -> Food | None:
 
 
 def _combine_lots(lots: list[Lot]) -> FoodStock:
-    sorted_lots = sorted(lots, key=lambda lot: (lot.days_left, lot.grams))
+    sorted_lots = sorted(lots, key=attrgetter("days_left", "grams"))
     return FoodStock(sorted_lots, sum(lot.grams for lot in lots), sorted_lots[0].days_left)

@@ -30,6 +30,20 @@ SELECT_ACCESS = (
 LOCK_CONTAINER = (
     select(Container.id).where(Container.id == bindparam("container_id")).with_for_update()
 )
+FAMILY_ID = select(FamilyMember.family_id).where(FamilyMember.user_id == bindparam("user_id"))
+SELECT_DEFAULT_CONTAINER_ID = (
+    select(Container.id)
+    .where(
+        or_(
+            Container.user_id == bindparam("user_id"),
+            Container.family_id == FAMILY_ID.scalar_subquery(),
+        ),
+        Container.kind == bindparam("kind"),
+        col(Container.name).is_(None),
+    )
+    .order_by(col(Container.family_id).nulls_last())
+    .limit(1)
+)
 
 
 @dataclass(frozen=True)
@@ -89,17 +103,8 @@ def create_default_containers(session: Session, *, user_id: UUID) -> None:
 
 def get_default_container_id(session: Session, *, user_id: UUID, kind: ContainerKind) -> UUID:
     """Return the family's container while the user is in one, and otherwise the user's own."""
-    family_id = select(FamilyMember.family_id).where(FamilyMember.user_id == user_id)
-    return session.exec(
-        select(Container.id)
-        .where(
-            or_(Container.user_id == user_id, Container.family_id == family_id.scalar_subquery()),
-            Container.kind == kind,
-            col(Container.name).is_(None),
-        )
-        .order_by(col(Container.family_id).nulls_last())
-        .limit(1)
-    ).one()
+    parameters = {"user_id": user_id, "kind": kind}
+    return session.exec(SELECT_DEFAULT_CONTAINER_ID, params=parameters).one()
 
 
 def list_peer_ids(session: Session, *, user_id: UUID) -> Sequence[UUID]:

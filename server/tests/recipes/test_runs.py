@@ -1,5 +1,7 @@
 from datetime import timedelta
 
+import pytest
+
 from ripely.catalog.foods import load_foods
 from tests.recipes.api_client import RecipeClient
 from tests.recipes.builders import TODAY
@@ -87,3 +89,11 @@ def test_run_of_another_user_is_not_found(cook, client, factory):
     other_cook = RecipeClient(client, factory, factory.create_user())
 
     assert get_error(other_cook.send_request("GET", f"/recipe-runs/{run_id}")) == (404, "not_found")
+
+
+@pytest.mark.parametrize("food_id", [None, "removed_from_the_catalog"])
+def test_item_without_a_catalog_food_is_matched_by_name(client, factory, user, food_id):
+    cook = RecipeClient(client, factory, user)
+    cook.stock_pantry(["egg"], foodId=food_id)
+
+    assert cook.start_run().json()["state"] == "ready"
