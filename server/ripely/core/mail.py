@@ -7,7 +7,7 @@ from jinja2 import Environment, PackageLoader, StrictUndefined
 from sqlmodel import Session
 
 from ripely.core.resources import Resources
-from ripely.core.tasks import TaskDefinition, enqueue_task
+from ripely.core.tasks import TaskDefinition, enqueue_task_before_commit
 
 SEND_MAIL_TASK = "mail.send"
 SMTP_TIMEOUT_SECONDS = 20
@@ -20,12 +20,12 @@ templates = Environment(
 def enqueue_mail(
     session: Session, *, recipient: str, template_name: str, language: str, **values: object
 ) -> None:
-    """Send mail after the commit. The first line of a template is the subject."""
+    """Enqueue mail, or fail the transaction. The first line of a template is the subject."""
     # A line break in a user's text must not start a header or a paragraph.
     single_line_values = {name: " ".join(str(value).split()) for name, value in values.items()}
     text = templates.get_template(f"{language}/{template_name}.txt").render(single_line_values)
     subject, body = text.split("\n\n", maxsplit=1)
-    enqueue_task(session, SEND_MAIL_TASK, recipient, subject, body)
+    enqueue_task_before_commit(session, SEND_MAIL_TASK, recipient, subject, body)
 
 
 def send_mail(resources: Resources, recipient: str, subject: str, body: str) -> None:

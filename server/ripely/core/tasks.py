@@ -22,6 +22,15 @@ class TaskDefinition:
     interval_seconds: int | None = None
 
 
+def enqueue_task_before_commit(session: Session, name: str, *arguments: str) -> None:
+    """Send the task now. If Redis is unreachable this raises, so the transaction rolls back.
+
+    The task can run before the commit or without one, so it must not read the database.
+    """
+    session.flush()
+    session.info["resources"].task_queue.enqueue(name, *arguments)
+
+
 def enqueue_task(session: Session, name: str, *arguments: str) -> None:
     """Send the task once the transaction has committed. It is lost if Redis is unreachable."""
     run_after_commit(session, lambda resources: resources.task_queue.enqueue(name, *arguments))
