@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
 import { useRef, useState, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Columns } from '../../components/Columns';
@@ -12,7 +11,6 @@ import { EmptyView } from '../../components/EmptyView';
 import { IconButton } from '../../components/IconButton';
 import { ScrollScreen } from '../../components/Screen';
 import { SharedBadge } from '../../components/SharedBadge';
-import { SyncNotices } from '../../components/SyncNotices';
 import { TopBar } from '../../components/TopBar';
 import { useDraftForm, type DraftFields } from '../../hooks/useDraftForm';
 import { usePantryActions } from '../../hooks/usePantryActions';
@@ -20,6 +18,7 @@ import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { PantryItem } from '../../services/api/generated';
 import { selectIsReadOnly, selectPantryId } from '../../store/account';
 import { selectPantryItem, updatePantryItems } from '../../store/pantry';
+import { ReadOnlyItem } from './ReadOnlyItem';
 import { UseSomeSheet } from './UseSomeSheet';
 
 /** Only changed fields are saved, so another member's edit of a different field survives. */
@@ -45,7 +44,6 @@ function ActiveItemForm({ item, closeAfter, isSavedRef }: ActiveItemFormProps) {
   const dispatch = useAppDispatch();
   const { archiveItem, deductFromItem, deleteItem } = usePantryActions();
   const pantryId = useAppSelector(selectPantryId);
-  const isReadOnly = useAppSelector(state => selectIsReadOnly(state, pantryId));
   const [original] = useState(item);
   const [editedItem, setEditedItem] = useState(item);
   const [isUsing, setIsUsing] = useState(false);
@@ -80,33 +78,26 @@ function ActiveItemForm({ item, closeAfter, isSavedRef }: ActiveItemFormProps) {
         <TopBar
           title={t('pantry.form.editTitle')}
           action={
-            !isReadOnly && (
-              <IconButton
-                icon={Trash}
-                label={t('common.delete')}
-                onPress={() => closeAfter(() => deleteItem(item))}
-              />
-            )
+            <IconButton
+              icon={Trash}
+              label={t('common.delete')}
+              onPress={() => closeAfter(() => deleteItem(item))}
+            />
           }
         />
       }
       footer={
-        !isReadOnly && (
-          <Columns>
-            <Button
-              variant="secondary"
-              label={t('pantry.useSome.title')}
-              onPress={startUsing}
-            />
-            <Button label={t('common.save')} onPress={save} />
-          </Columns>
-        )
+        <Columns>
+          <Button
+            variant="secondary"
+            label={t('pantry.useSome.title')}
+            onPress={startUsing}
+          />
+          <Button label={t('common.save')} onPress={save} />
+        </Columns>
       }
     >
-      {isReadOnly && <SyncNotices containerId={pantryId} />}
-      <View className="gap-4" pointerEvents={isReadOnly ? 'none' : 'auto'}>
-        <DraftFormFields draftForm={draftForm} />
-      </View>
+      <DraftFormFields draftForm={draftForm} />
       <SharedBadge containerId={pantryId} />
       <UseSomeSheet
         isOpen={isUsing}
@@ -129,6 +120,9 @@ export function EditItemForm({ itemId }: { itemId: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const item = useAppSelector(state => selectPantryItem(state, itemId));
+  const isReadOnly = useAppSelector(state =>
+    selectIsReadOnly(state, selectPantryId(state)),
+  );
   const isSavedRef = useRef(false);
   // Keeps the form on screen while it slides away after its item was deleted or used up.
   const [closingItem, setClosingItem] = useState<PantryItem>();
@@ -156,6 +150,9 @@ export function EditItemForm({ itemId }: { itemId: string }) {
         </EmptyView>
       </ScrollScreen>
     );
+  }
+  if (isReadOnly) {
+    return <ReadOnlyItem item={displayedItem} />;
   }
   return (
     <ActiveItemForm
