@@ -38,6 +38,7 @@ body {
 body {
   font-synthesis: none;
   -webkit-font-smoothing: antialiased;
+  text-rendering: geometricPrecision;
 }
 
 /* Text without a bundled font is Japanese, Chinese or Korean, set in the phone's system font. */

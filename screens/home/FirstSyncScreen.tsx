@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { ErrorView } from '../../components/ErrorView';
 import { ScrollScreen } from '../../components/Screen';
@@ -28,9 +27,7 @@ export function FirstSyncScreen() {
           <TextButton label={t('settings.signOut')} onPress={signOut} />
         </ErrorView>
       ) : (
-        <View className="pt-24">
-          <HomeSkeleton />
-        </View>
+        <HomeSkeleton hasHeader />
       )}
     </ScrollScreen>
   );

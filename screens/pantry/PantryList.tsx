@@ -63,6 +63,8 @@ export const PantryList = memo(function PantryListContent({
     [searchText, location, sortOrder],
   );
 
+  const searchHint = location ? 'searchInLocation' : 'search';
+
   return (
     <FlashList<PantryRow>
       ref={listRef}
@@ -86,9 +88,7 @@ export const PantryList = memo(function PantryListContent({
             tone="info"
             title={t('pantry.noMatch.title')}
             message={t(
-              searchText.trim()
-                ? 'pantry.noMatch.search'
-                : 'pantry.noMatch.location',
+              `pantry.noMatch.${searchText.trim() ? searchHint : 'location'}`,
             )}
           />
         </View>

@@ -108,7 +108,7 @@ export function PantryScreen({ navigation, route }: TabScreenProps<'Pantry'>) {
           contentContainerStyle={{ flexGrow: 1, paddingBottom: bottomInset }}
         >
           <PantryNotices />
-          <View className="grow px-page pt-2">
+          <View className="grow px-page pt-4">
             {isLoading ? (
               <SkeletonRows />
             ) : (

@@ -51,7 +51,7 @@ export function EmptyList({
         message={t(isReadOnly ? 'errors.read_only' : 'shopping.empty.message')}
       >
         {!isReadOnly && (
-          <View className="flex-row flex-wrap justify-center gap-2">
+          <View className="-mx-2 flex-row flex-wrap justify-center gap-2">
             {staples.map(entry => (
               <Chip
                 key={entry.foodId}
