@@ -24,7 +24,7 @@ export interface TestUser {
 export const getDateIn = (dayCount: number) =>
   addCalendarDays(getToday(), dayCount);
 
-export const createEmail = () => `${randomUUID()}@example.com`;
+export const createEmail = () => `mika.${randomUUID().slice(0, 8)}@example.com`;
 
 /** Arranges and inspects server state without the app. */
 export function createApiClient(request: APIRequestContext) {

@@ -38,8 +38,7 @@ export async function pressPanelButton(
     .dispatchEvent('click');
 }
 
-/** Swipes `row` to the left and taps the action labelled `label`. */
-export async function swipeRow(row: Locator, label: string): Promise<void> {
+export async function revealSwipeActions(row: Locator): Promise<void> {
   const { mouse } = row.page();
   await row.hover();
   const box = await row.boundingBox();
@@ -51,6 +50,11 @@ export async function swipeRow(row: Locator, label: string): Promise<void> {
   await mouse.down();
   await mouse.move(box.x + 60, y, { steps: 12 });
   await mouse.up();
+}
+
+/** Swipes `row` to the left and taps the action labelled `label`. */
+export async function swipeRow(row: Locator, label: string): Promise<void> {
+  await revealSwipeActions(row);
   await row
     .locator('xpath=ancestor::*[.//*[@aria-hidden="true"]//button][1]')
     .getByText(label, { exact: true })

@@ -1,5 +1,5 @@
 import { getDateIn } from '../../support/api';
-import { swipeRow } from '../../support/phone';
+import { revealSwipeActions, swipeRow } from '../../support/phone';
 import type { Tour } from '../tour';
 
 const LONG_PERSON_NAME = 'Maximiliane Featherstonehaugh-Watanabe';
@@ -50,6 +50,31 @@ export const visitPantry: Tour = async ({ households, openPhone }) => {
   await phone.closeSheet();
   await phone.page.getByRole('textbox').fill('zzz');
   await phone.inspect('pantry-no-match');
+};
+
+export const visitNewItem: Tour = async ({ households, openPhone }) => {
+  const phone = await openPhone(await households.signUp());
+  const name = households.getFoodName('carrot');
+  await phone.press('pantry.empty.action');
+  await phone.press('pantry.byHand');
+  await phone.fillField('pantry.form.name', name.slice(0, -1));
+  await phone.findButton(name).waitFor();
+  await phone.inspect('item-new-suggestions');
+  await phone.findButton(name).click();
+  await phone.inspect('item-new');
+  await phone.press('pantry.form.saveAndAddAnother');
+  await phone.waitForText('pantry.toast.added', { name });
+  await phone.inspect('item-new-another');
+  await phone.goBack();
+  await phone.waitForText('home.allFresh');
+  await phone.inspect('home-nothing-urgent');
+
+  await phone.openTab('Pantry');
+  await revealSwipeActions(phone.findButton(name));
+  await phone.inspect('pantry-swiped');
+  await phone.openTab('Shopping');
+  await phone.fillField('shopping.addLabel', name.slice(0, -1));
+  await phone.inspect('shopping-suggestions');
 };
 
 export const visitLargePantry: Tour = async ({

@@ -62,6 +62,46 @@ export const visitLoading: Tour = async ({ households, openPhone }) => {
   await phone.inspect('pantry-error');
 };
 
+export const visitSyncFailures: Tour = async ({
+  api,
+  households,
+  openPhone,
+}) => {
+  const user = await households.signUp();
+  const name = households.getFoodName('tofu');
+  await api.addPantryItems(user, [{ name, foodId: 'tofu' }]);
+  const phone = await openPhone(user);
+  const otherPhone = await openPhone(user);
+  for (const { openTab, findButton } of [phone, otherPhone]) {
+    await openTab('Pantry');
+    await findButton(name).click();
+  }
+  await otherPhone.press('common.delete');
+  await phone.waitForText('pantry.gone.title');
+  await phone.inspect('item-gone');
+  await phone.goBack();
+
+  await phone.page.route('**/api/pantries/*/items/*', route =>
+    route.fulfill({ status: 403, json: { code: 'read_only', fields: [] } }),
+  );
+  await phone.openTab('Home');
+  await phone.findButton(households.getFoodName('rice')).click();
+  await phone.waitForText('sync.recover');
+  await phone.inspect('home-change-refused');
+  await phone.press('sync.dismiss');
+
+  await phone.setPanelSetting('Network', 'offline');
+  await phone.page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new Error('storage quota exceeded');
+    };
+  });
+  await phone.openTab('Shopping');
+  await phone.findButton(households.getFoodName('milk')).click();
+  await phone.waitForText('sync.storageFailed');
+  await phone.inspect('shopping-offline-storage-failed');
+};
+
 export const visitReadOnly: Tour = async ({ api, households, openPhone }) => {
   const { owner } = await households.createStockedFamily();
   const phone = await openPhone(owner);
