@@ -3,8 +3,8 @@
 from collections.abc import Sequence
 from uuid import UUID
 
+from sqlalchemy import bindparam
 from sqlmodel import Session, col, func, select
-from sqlmodel.sql.expression import SelectOfScalar
 
 from ripely.accounts.locks import lock_user
 from ripely.checkups.models import CheckupRow, CheckupSource
@@ -18,18 +18,25 @@ from ripely.subscriptions.entitlements import require_premium
 
 MAX_CHECKUP_COUNT = 2000
 
+IS_OWN = col(CheckupRow.user_id) == bindparam("user_id")
+SELECT_CHECKUPS = (
+    select(CheckupRow)
+    .where(IS_OWN)
+    .order_by(col(CheckupRow.date).desc(), col(CheckupRow.created_at).desc())
+)
+SELECT_LATEST_CHECKUPS = SELECT_CHECKUPS.where(
+    CheckupRow.date == select(func.max(CheckupRow.date)).where(IS_OWN).scalar_subquery()
+)
+
 
 def list_checkups(session: Session, *, user_id: UUID) -> Sequence[CheckupRow]:
     """Return the user's checkups, latest visit first."""
-    return session.exec(_select_checkups(user_id)).all()
+    return session.exec(SELECT_CHECKUPS, params={"user_id": user_id}).all()
 
 
 def get_latest_values(session: Session, *, user_id: UUID) -> CheckupValues | None:
     """Return the values of the latest visit, whose reports may be several records of one date."""
-    latest_date = select(func.max(CheckupRow.date)).where(CheckupRow.user_id == user_id)
-    rows = session.exec(
-        _select_checkups(user_id).where(CheckupRow.date == latest_date.scalar_subquery())
-    ).all()
+    rows = session.exec(SELECT_LATEST_CHECKUPS, params={"user_id": user_id}).all()
     values = {}
     for row in reversed(rows):
         values.update(row.model_dump(include=set(CheckupValues.model_fields), exclude_none=True))
@@ -60,14 +67,6 @@ def delete_checkup(session: Session, *, user_id: UUID, checkup_id: UUID) -> None
         raise ApiError(ErrorCode.NOT_FOUND, f"No checkup has the ID {checkup_id}.")
     release_file(session, row.file_id)
     session.delete(row)
-
-
-def _select_checkups(user_id: UUID) -> SelectOfScalar[CheckupRow]:
-    return (
-        select(CheckupRow)
-        .where(CheckupRow.user_id == user_id)
-        .order_by(col(CheckupRow.date).desc(), col(CheckupRow.created_at).desc())
-    )
 
 
 def _check_capacity(session: Session, user_id: UUID) -> None:

@@ -2,6 +2,7 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
+from sqlalchemy import bindparam
 from sqlmodel import Session, col, select
 from sqlmodel.sql.expression import SelectOfScalar
 
@@ -20,6 +21,16 @@ from ripely.sync.models import Container, ContainerKind
 
 # The owner and five others.
 MAX_FAMILY_SIZE = 6
+
+SELECT_PLAN_EXPIRY = (
+    select(FAMILY_PLAN_EXPIRY).select_from(Family).where(Family.id == bindparam("family_id"))
+)
+SELECT_MEMBERS = (
+    select(User.id, User.display_name, FamilyMember.joined_at)
+    .join(FamilyMember)
+    .where(FamilyMember.family_id == bindparam("family_id"))
+    .order_by(col(FamilyMember.joined_at))
+)
 
 
 def select_family_of(user_id: UUID) -> SelectOfScalar[Family]:
@@ -44,18 +55,11 @@ def lock_owned_family(session: Session, user_id: UUID) -> Family:
 
 
 def get_plan_expiry(session: Session, family: Family) -> datetime:
-    return session.exec(
-        select(FAMILY_PLAN_EXPIRY).select_from(Family).where(Family.id == family.id)
-    ).one()
+    return session.exec(SELECT_PLAN_EXPIRY, params={"family_id": family.id}).one()
 
 
 def list_members(session: Session, family: Family) -> list[FamilyMemberDetails]:
-    rows = session.exec(
-        select(User.id, User.display_name, FamilyMember.joined_at)
-        .join(FamilyMember)
-        .where(FamilyMember.family_id == family.id)
-        .order_by(col(FamilyMember.joined_at))
-    )
+    rows = session.exec(SELECT_MEMBERS, params={"family_id": family.id})
     return [
         FamilyMemberDetails(uid=uid, display_name=display_name, joined_at=joined_at)
         for uid, display_name, joined_at in rows

@@ -11,19 +11,18 @@ from ripely.accounts.models import User
 from ripely.core.clock import get_current_time
 from ripely.core.errors import ApiError, ErrorCode
 from ripely.core.tasks import enqueue_task
-from ripely.recipes.adaptation import AdaptedRecipe, adapt_recipe
+from ripely.recipes.adaptation import adapt_recipe
 from ripely.recipes.library import LibraryRecipe, load_library
-from ripely.recipes.models import RecipeRow, RecipeRunRow, RecipeRunState
+from ripely.recipes.models import RecipeRunRow, RecipeRunState
 from ripely.recipes.portions import find_library_food_ids, find_usable_food_ids
 from ripely.recipes.preferences import load_cooking_context, load_steering_rules
 from ripely.recipes.ranking import select_suggestions
-from ripely.recipes.service import list_recipe_rows
+from ripely.recipes.suggestions import load_history, replace_suggestions
 from ripely.subscriptions.entitlements import Allowance, admit_job, record_usage
 
 GENERATE_TASK = "recipes.generate_candidates"
 # After this, a run completes from the library alone, whatever happened to its task.
 RUN_TIMEOUT = timedelta(seconds=75)
-RECENT_SUGGESTION_PERIOD = timedelta(days=7)
 
 
 def start_run(session: Session, *, user: User, today: date, has_model_server: bool) -> RecipeRunRow:
@@ -68,45 +67,24 @@ def complete_run(
     """Rank the library with `generated_recipes`. The caller holds the user's row lock."""
     food_ids = find_library_food_ids() | find_usable_food_ids(generated_recipes)
     context = load_cooking_context(session, user=user, today=run.today, food_ids=food_ids)
-    rows = list_recipe_rows(session, user_id=user.id)
-    current_ids = {row.id for row in rows if row.suggestion_index is not None}
+    history = load_history(session, user_id=user.id)
     sources = [*load_library().values(), *generated_recipes]
     suggestions = select_suggestions(
         (adapt_recipe(source, context) for source in sources),
         steering_rules=load_steering_rules(session, user_id=user.id),
-        current_ids=current_ids,
-        recent_ids={row.id for row in rows if _is_recent(row)},
+        current_ids=history.current_ids,
+        recent_ids=history.recent_ids,
     )
 
     if not suggestions:
         has_stock = _has_stock(session, user=user, today=run.today)
         run.state = RecipeRunState.NO_MATCH if has_stock else RecipeRunState.EMPTY_PANTRY
-    elif all(recipe.source.id in current_ids for recipe in suggestions):
+    elif all(recipe.source.id in history.current_ids for recipe in suggestions):
         run.state = RecipeRunState.NO_NEW_MATCH
     else:
         run.state = RecipeRunState.READY
-        _replace_suggestions(session, user_id=user.id, rows=rows, suggestions=suggestions)
+        replace_suggestions(session, user_id=user.id, recipes=suggestions)
         record_usage(session, user_id=user.id, allowance=Allowance.RECIPES)
-
-
-def _replace_suggestions(
-    session: Session, *, user_id: UUID, rows: Sequence[RecipeRow], suggestions: list[AdaptedRecipe]
-) -> None:
-    other_rows = {row.id: row for row in rows}
-    for index, recipe in enumerate(suggestions):
-        source = recipe.source
-        row = other_rows.pop(source.id, None) or RecipeRow(user_id=user_id, id=source.id)
-        if source.id not in load_library():
-            row.generated_content = source.model_dump(mode="json")
-        row.chosen_food_ids = [ingredient.portion.food.id for ingredient in recipe.ingredients]
-        row.suggestion_index = index
-        row.suggested_at = get_current_time()
-        session.add(row)
-
-    for row in other_rows.values():
-        row.suggestion_index = None
-        if row.saved_at is None and not _is_recent(row):
-            session.delete(row)
 
 
 def _has_stock(session: Session, *, user: User, today: date) -> bool:
@@ -115,7 +93,3 @@ def _has_stock(session: Session, *, user: User, today: date) -> bool:
 
 def _is_overdue(run: RecipeRunRow) -> bool:
     return get_current_time() - run.created_at > RUN_TIMEOUT
-
-
-def _is_recent(row: RecipeRow) -> bool:
-    return get_current_time() - row.suggested_at < RECENT_SUGGESTION_PERIOD

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from datetime import date
 from uuid import UUID
 
-from sqlmodel import Session, col, select
+from sqlmodel import Session
 
 from ripely.accounts.locks import lock_user
 from ripely.accounts.models import User
@@ -28,21 +28,12 @@ from ripely.recipes.schemas import (
     RecipeNutrition,
 )
 from ripely.recipes.steering import SteeringRule, create_nutrient_notes
-
-
-def list_recipe_rows(session: Session, *, user_id: UUID) -> Sequence[RecipeRow]:
-    """Return the current suggestions in order, then the other rows."""
-    query = select(RecipeRow).where(RecipeRow.user_id == user_id)
-    return session.exec(query.order_by(col(RecipeRow.suggestion_index), col(RecipeRow.id))).all()
+from ripely.recipes.suggestions import list_displayed_rows
 
 
 def get_collection(session: Session, *, user: User, today: date) -> RecipeCollection:
     """A suggestion with an avoided food is left out. A saved one stays, and is marked."""
-    rows = [
-        row
-        for row in list_recipe_rows(session, user_id=user.id)
-        if row.suggestion_index is not None or row.saved_at is not None
-    ]
+    rows = list_displayed_rows(session, user_id=user.id)
     sources = {row.id: source for row in rows if (source := _find_source(row))}
     food_ids = find_usable_food_ids(sources.values())
     context = load_cooking_context(session, user=user, today=today, food_ids=food_ids)

@@ -9,6 +9,7 @@ from sqlalchemy import and_, bindparam
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import Session, col, delete, func, or_, select
 
+from ripely.core.clock import get_current_time
 from ripely.core.errors import ApiError, ErrorCode
 from ripely.families.models import FamilyMember
 from ripely.sync.models import Container, ContainerKind, ContainerMember
@@ -44,6 +45,7 @@ SELECT_DEFAULT_CONTAINER_ID = (
     .order_by(col(Container.family_id).nulls_last())
     .limit(1)
 )
+INSERT_MEMBER = insert(ContainerMember).on_conflict_do_nothing()
 
 
 @dataclass(frozen=True)
@@ -127,8 +129,9 @@ def list_member_ids(session: Session, container_ids: Collection[UUID]) -> Sequen
 
 def add_member(session: Session, *, container_id: UUID, user_id: UUID) -> None:
     """Give the user access, unless they have it. The caller holds the container's row lock."""
-    member = ContainerMember(container_id=container_id, user_id=user_id)
-    session.exec(insert(ContainerMember).values(member.model_dump()).on_conflict_do_nothing())
+    member = {"container_id": container_id, "user_id": user_id, "joined_at": get_current_time()}
+    session.flush()
+    session.connection().execute(INSERT_MEMBER, member)
 
 
 def remove_member(session: Session, *, container_id: UUID, user_id: UUID) -> None:

@@ -1,8 +1,13 @@
 from datetime import timedelta
 
 import pytest
+import time_machine
+from sqlmodel import select
 
 from ripely.catalog.foods import load_foods
+from ripely.core.clock import get_current_time
+from ripely.recipes.models import RecipeRow
+from ripely.recipes.suggestions import RECENT_SUGGESTION_PERIOD
 from tests.recipes.api_client import RecipeClient
 from tests.recipes.builders import TODAY
 from tests.support import get_error, run_concurrently
@@ -97,3 +102,13 @@ def test_item_without_a_catalog_food_is_matched_by_name(client, factory, user, f
     cook.stock_pantry(["egg"], foodId=food_id)
 
     assert cook.start_run().json()["state"] == "ready"
+
+
+def test_run_deletes_old_suggestions_unless_they_are_saved(cook, session):
+    saved_id = cook.suggest_recipes()[0]["id"]
+    cook.set_saved(saved_id)
+
+    with time_machine.travel(get_current_time() + RECENT_SUGGESTION_PERIOD):
+        suggested_ids = {recipe["id"] for recipe in cook.suggest_recipes()}
+
+    assert set(session.exec(select(RecipeRow.id))) == {saved_id, *suggested_ids}
