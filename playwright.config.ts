@@ -12,6 +12,7 @@ const {
   CHROMIUM_PATH,
 } = process.env;
 
+const apiUrl = `http://127.0.0.1:${E2E_API_PORT}`;
 const previewUrl = `http://127.0.0.1:${E2E_PREVIEW_PORT}`;
 const serverOptions = {
   timeout: 300_000,
@@ -25,6 +26,7 @@ export default defineConfig({
     { name: 'screenshots', testMatch: '*.capture.ts', timeout: 900_000 },
     { name: 'benchmark', testMatch: '*.benchmark.ts', timeout: 900_000 },
   ],
+  metadata: { apiUrl },
   outputDir: E2E_OUTPUT_DIRECTORY,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
@@ -44,7 +46,7 @@ export default defineConfig({
       ...serverOptions,
       name: 'server',
       command: 'poetry -C server run python -m dev --reset',
-      url: `http://127.0.0.1:${E2E_API_PORT}/health`,
+      url: `${apiUrl}/health`,
       env: {
         API_PORT: E2E_API_PORT,
         DATABASE_URL: E2E_DATABASE_URL,
