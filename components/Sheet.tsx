@@ -14,7 +14,10 @@ import {
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, View } from 'react-native';
 import { hideMessage } from 'react-native-flash-message';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 import { v4 as createUuid } from 'uuid';
 
 import { useSafeBottom } from '../hooks/useBottomInset';
@@ -24,6 +27,9 @@ import { Typography } from './Typography';
 
 /** A spring comes to rest after 1.5 times its nominal duration. */
 const CLOSE_DURATION_MS = SPRING.duration * 1.5;
+
+/** Not part of `topInset`, because after a resize `BottomSheet` ignores a position of 0. */
+const TOP_GAP = 12;
 
 export interface SheetControlProps {
   isOpen: boolean;
@@ -65,6 +71,7 @@ function SheetPanel({
   const sheetRef = useRef<BottomSheet>(null);
   const colors = useColors();
   const topInset = useSafeAreaInsets().top;
+  const frameHeight = useSafeAreaFrame().height;
   const safeBottom = useSafeBottom();
 
   useEffect(() => {
@@ -94,7 +101,8 @@ function SheetPanel({
       ref={sheetRef}
       enablePanDownToClose
       onClose={isOpen ? onClose : undefined}
-      topInset={topInset + 12}
+      topInset={topInset}
+      maxDynamicContentSize={frameHeight - topInset - TOP_GAP}
       accessible={false}
       accessibilityRole="none"
       accessibilityLabel={null}
