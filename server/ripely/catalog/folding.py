@@ -55,7 +55,7 @@ def fold_words(text: str, language: Language) -> list[str]:
     text = restore_letters(text).lower()
     text = _KATAKANA_LOOKALIKE.sub(lambda match: match[0].translate(_LOOKALIKES_TO_KATAKANA), text)
     text = text.replace("1/2", " demi ") if language is Language.FR else text
-    expansions = _load_expansions(Language.FR if language is Language.FR else Language.EN)
+    expansions = _load_expansions(language)
     return [
         _fold_word(word)
         for printed_word in _WORD.findall(_APOSTROPHE_BEFORE_S.sub("", text))
@@ -84,8 +84,15 @@ def _fold_word(word: str) -> str:
 
 @cache
 def _load_expansions(language: Language) -> dict[str, str]:
-    word_lists = read_word_lists(LEXICON_DIRECTORY / f"abbreviations_{language}.yaml")
-    return {short: word for word, abbreviations in word_lists.items() for short in abbreviations}
+    """CJK text uses the longer English abbreviations: its "PB" is a private brand."""
+    is_latin = language in (Language.EN, Language.FR)
+    file_name = f"abbreviations_{language if is_latin else Language.EN}.yaml"
+    return {
+        short: word
+        for word, abbreviations in read_word_lists(LEXICON_DIRECTORY / file_name).items()
+        for short in abbreviations
+        if is_latin or len(short) > 2
+    }
 
 
 @cache

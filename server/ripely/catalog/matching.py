@@ -2,7 +2,7 @@
 
 import re
 from collections.abc import Iterator
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from functools import cache
 
 from ripely.catalog.folding import LEXICON_DIRECTORY, fold_words, read_word_lists
@@ -16,11 +16,13 @@ MIN_SCORE = 0.55
 BASE_SCORE = 0.64
 COVERAGE_SCORE = 0.34
 FOREIGN_TERM_QUALITY = 0.9
+BRAND_QUALITY = 0.9
+BRAND_LANGUAGES = (Language.EN, Language.FR)
 
 # In "strawberry yogurt" or "yaourt fraise" the product is the more processed of the two foods.
 CATEGORY_RANKS = {
     Category.VEGETABLES: 0.0,
-    Category.FRUIT: 0.0,
+    Category.FRUIT: -0.3,
     Category.SPICES: 0.0,
     Category.MEAT: 0.4,
     Category.SEAFOOD: 0.4,
@@ -33,6 +35,26 @@ CATEGORY_RANKS = {
     Category.BAKERY: 0.8,
     Category.CHILLED: 0.9,
     Category.FROZEN: 0.9,
+}
+# These ranks replace the category's, for foods that are often a flavour or come in many.
+FOOD_RANKS = {
+    **dict.fromkeys(
+        (
+            *("almond", "hazelnut", "peanut", "walnut", "pecan", "pistachio", "mixed_nut"),
+            *("raisin", "honey", "vanilla_extract", "cinnamon", "mint", "salt", "sugar"),
+        ),
+        -0.3,
+    ),
+    **dict.fromkeys(
+        (
+            *("potato_chip", "tortilla_chip", "corn_snack", "cracker", "rice_cracker", "cookie"),
+            *("candy", "gummy_candy", "chewing_gum", "cereal_bar", "breakfast_cereal", "granola"),
+            *("yogurt", "greek_yogurt", "yogurt_drink", "pudding", "ice_cream", "ice_pop"),
+            *("instant_noodle", "rice_ball", "baby_food", "salad_dressing", "coffee_creamer"),
+            *("sports_drink", "energy_drink", "canned_cocktail"),
+        ),
+        1.3,
+    ),
 }
 # A food after one of these words, or before one of these suffixes, is only a flavour.
 FLAVOR_PREPOSITIONS = frozenset({"in", "with", "w", "a", "au", "aux", "avec", "gout", "saveur"})
@@ -59,10 +81,26 @@ def match_food(text: str, language: Language) -> FoodMatch | None:
     text that is left unexplained and with every guess at a shortened or misread word.
     """
     words = fold_words(text[:MAX_TEXT_LENGTH], language)
+    food_hits = build_food_index().find_hits(words)
+    return _select_match(food_hits, words, language) or _match_brand(words, language)
+
+
+def _match_brand(words: list[str], language: Language) -> FoodMatch | None:
+    """Guess the best-known food of a brand: "Tillamook medium" is cheddar."""
+    hits = [
+        hit
+        for hit in _build_brand_index().find_hits(words)
+        if hit.quality == 1 and hit.term.language is language
+    ]
+    match = _select_match(hits, words, language)
+    return replace(match, score=BRAND_QUALITY * match.score) if match else None
+
+
+def _select_match(term_hits: list[_Hit], words: list[str], language: Language) -> FoodMatch | None:
     length = sum(map(len, words))
     hits = [
         TermHit(hit.term, hit.offsets, quality)
-        for hit in build_food_index().find_hits(words)
+        for hit in term_hits
         if (quality := hit.quality * _rate_language(hit, language, length))
     ]
     candidates = [hit for hit in hits if hit.term.value and not _is_shadowed(hit, hits)]
@@ -111,14 +149,14 @@ def _rank_hit(hit: _Hit, words: list[str], language: Language) -> float:
         word in FLAVOR_PREPOSITIONS and 0 < sum(map(len, words[:index])) < start
         for index, word in enumerate(words)
     )
-    category = load_foods()[str(hit.term.value)].category
+    food = load_foods()[str(hit.term.value)]
     return (
         4 * hit.quality
-        + CATEGORY_RANKS[category]
+        + FOOD_RANKS.get(food.id, CATEGORY_RANKS[food.category])
         + (1.0 if language is Language.FR else 0.6) * head_position
         + 0.5 * len(hit.offsets) / len(text)
         + 0.2 * (len(hit.term.words) > 1)
-        - is_flavor
+        - 1.5 * is_flavor
     )
 
 
@@ -134,7 +172,20 @@ def _score_hit(best: _Hit, hits: list[_Hit], words: list[str]) -> float:
 
 @cache
 def build_food_index() -> TermIndex[str | None]:
-    return TermIndex(_iterate_terms())
+    return TermIndex(_iterate_terms(), other_words=_build_brand_index().list_latin_words())
+
+
+@cache
+def _build_brand_index() -> TermIndex[str | None]:
+    return TermIndex(
+        term for language in BRAND_LANGUAGES for term in _read_terms("brands", language)
+    )
+
+
+def _read_terms(file_prefix: str, language: Language) -> Iterator[tuple[str, Language, str]]:
+    word_lists = read_word_lists(LEXICON_DIRECTORY / f"{file_prefix}_{language}.yaml")
+    for food_id, terms in word_lists.items():
+        yield from ((term, language, food_id) for term in terms)
 
 
 def _iterate_terms() -> Iterator[tuple[str, Language, str | None]]:
@@ -148,7 +199,5 @@ def _iterate_terms() -> Iterator[tuple[str, Language, str | None]]:
             yield from ((alias, language, food.id) for alias in aliases)
     descriptors = read_word_lists(LEXICON_DIRECTORY / "descriptors.yaml")
     for language in Language:
-        products = read_word_lists(LEXICON_DIRECTORY / f"products_{language}.yaml")
-        for food_id in products:
-            yield from ((product, language, food_id) for product in products[food_id])
+        yield from _read_terms("products", language)
         yield from ((descriptor, language, None) for descriptor in descriptors[language])

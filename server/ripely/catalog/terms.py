@@ -21,6 +21,8 @@ Value = TypeVar("Value")
 CONNECTING_WORDS = frozenset({"a", "and", "au", "aux", "d", "de", "du", "en", "l", "la", "n", "of"})
 MIN_CJK_SIMILARITY = 0.79
 MIN_PREFIX_SHARE = 0.65
+# Each end of a term that is also the end of a word counts as one more character.
+MIN_SIMILAR_KANA_LENGTH = 4
 MAX_MISSPELLED_LETTER_COUNT = 2
 
 # The quality of each kind of inexact match. An exact match has a quality of 1.
@@ -142,7 +144,8 @@ class TermIndex(Generic[Value]):
                 for term in self._terms_by_key.get(key[start:end], ()):
                     quality = _rate_position(term.text, start in boundaries, end in boundaries)
                     if term.text != text[start:end]:
-                        is_distinctive = end - start >= 3 or quality == 1
+                        edge_count = (start in boundaries) + (end in boundaries)
+                        is_distinctive = end - start + edge_count >= MIN_SIMILAR_KANA_LENGTH
                         quality *= SIMILAR_KANA_QUALITY if is_distinctive else 0
                     if quality:
                         yield TermHit(term, frozenset(range(start, end)), quality)

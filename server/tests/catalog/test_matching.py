@@ -69,10 +69,24 @@ def test_misread_names_match(text, language, expected_id):
         ("CHIPS AU FROMAGE", "fr", "potato_chip"),
         ("いちごジャム", "ja", "jam"),
         ("乐事黄瓜味", "zh", "potato_chip"),
+        ("CHOBANI STRAWBERRY", "en", "greek_yogurt"),
+        ("DORITOS NACHO CHEESE", "en", "tortilla_chip"),
+        ("PEACHES IN JUICE", "en", "peach"),
     ],
 )
 def test_the_product_wins_over_its_flavor(text, language, expected_id):
     assert find_food_id(text, language) == expected_id
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_id"), [("AMORA FINE 265G", "mustard"), ("AMORA KETCHUP", "ketchup")]
+)
+def test_a_brand_of_several_foods_counts_only_when_no_food_is_named(text, expected_id):
+    assert find_food_id(text, "fr") == expected_id
+
+
+def test_a_short_english_abbreviation_is_not_expanded_in_korean():
+    assert find_food_id("PB)우유", "ko") == "milk"
 
 
 @pytest.mark.parametrize(("language", "expected_id"), [("en", "raisin"), ("fr", "grape")])
@@ -105,8 +119,10 @@ def test_every_catalog_name_matches_a_food_exactly(language):
     assert [food_id for food_id, match in matches.items() if not match or match.score < 1] == []
 
 
-@pytest.mark.parametrize("language", Language)
-def test_every_product_names_a_catalog_food(language):
-    products = read_word_lists(LEXICON_DIRECTORY / f"products_{language}.yaml")
-
-    assert products.keys() <= load_foods().keys()
+@pytest.mark.parametrize(
+    "path",
+    [*LEXICON_DIRECTORY.glob("products_*.yaml"), *LEXICON_DIRECTORY.glob("brands_*.yaml")],
+    ids=lambda path: path.name,
+)
+def test_every_product_and_brand_names_a_catalog_food(path):
+    assert read_word_lists(path).keys() <= load_foods().keys()
