@@ -24,6 +24,7 @@ _ENGLISH_SIGNS = re.compile(
     r"|for|and|of|lb)\b"
 )
 _DECIMAL_PRICE = re.compile(r"(?<![\d.,])\d+[.,](?:\d\d(?![\d.,]| ?%)|\d$)")
+_JIN_COLUMN_TITLE = re.compile(r"(?:单价|[重数]量)\W*元?\W*斤")
 _WHOLE_PRICE = re.compile(r"(?:[¥₩ ]\d{2,4}|\d[.,]\d{3})\D{0,3}$")
 
 
@@ -31,6 +32,8 @@ _WHOLE_PRICE = re.compile(r"(?:[¥₩ ]\d{2,4}|\d[.,]\d{3})\D{0,3}$")
 class Conventions:
     language: Language
     has_decimal_prices: bool
+    # The column titles give weights in 斤, which is half a kilogram.
+    weighs_in_jin: bool = False
 
 
 def detect_conventions(rows: Sequence[TextRow], default_language: Language) -> Conventions:
@@ -41,7 +44,8 @@ def detect_conventions(rows: Sequence[TextRow], default_language: Language) -> C
     if language in (Language.JA, Language.KO):
         return Conventions(language, decimal_count > whole_count)
     # Telephone and card numbers look like whole prices, so a few decimal ones settle it.
-    return Conventions(language, decimal_count >= min(2, whole_count))
+    weighs_in_jin = any(_JIN_COLUMN_TITLE.search(line) for line in lines)
+    return Conventions(language, decimal_count >= min(2, whole_count), weighs_in_jin)
 
 
 def _detect_language(text: str, default_language: Language) -> Language:

@@ -7,14 +7,15 @@ from dataclasses import dataclass
 from ripely.catalog.folding import restore_letters
 from ripely.catalog.vocabulary import Language
 from ripely.recognition.layout import TextRow
+from ripely.recognition.receipt.columns import find_factor, infer_quantity, list_merged_cells
 from ripely.recognition.receipt.conventions import Conventions
 from ripely.recognition.receipt.quantities import (
     MAX_COUNT,
     NUMBER,
     Quantity,
     extract_quantity,
-    infer_quantity,
     parse_number,
+    read_unit_price,
 )
 from ripely.recognition.receipt.vocabulary import Meaning, interpret_name
 
@@ -32,11 +33,14 @@ _OCR_REPAIRS = [
         (r"(?<=\d)([.,]) (?=\d{2,3}(?![\dA-Za-z]))", r"\1"),
         (r"\(([$£]?\d+\.\d\d)\)", r"-\1"),
         (r"(?<=\d)€(?=\d\d\b)", ","),
+        (r"(?<=\s\d)\?", ""),
+        (r"\((?=@)", ""),
         # "@" read as a zero or a letter.
         (r"(?<=[\dgbT]\s)(\s*)[0OQe©®](?=\s*[$£€]\d|\s+\d+[.,]\d\d|\d/\$)", r"\1@"),
         (r"(?<=[^\s\-(@単单])(?=[$£¥₩]\d)", " "),
     ]
 ]
+_MISREAD_YEN_SIGN = re.compile(r"(?<![A-Za-z])[VWY](?=\d[\d.,]+(?![\d.,]*[a-zGLM]))")
 # What may follow an amount: a minus sign, a currency, and a tax mark of a few characters.
 _SUFFIX = r"(?: ?(?:€|EUR|[$円元원]))?(?P<minus> ?-)?(?P<mark>(?:\s*[^\s/%:]){0,3})\s*$"
 _PREFIX = r"(?P<sign>(?<![-\w])- ?)?[$£€¥₩]? ?-?"
@@ -45,16 +49,16 @@ _DECIMAL_AMOUNT = re.compile(
     + _SUFFIX
 )
 _SHORT_DECIMAL_AMOUNT = re.compile(
-    rf"{_PREFIX}(?<![^\s¥-])(?P<number>\d{{1,4}}\.\d)(?!\w){_SUFFIX}"
+    rf"{_PREFIX}(?<![^\s¥-])(?P<number>\d{{1,4}}\.\d)(?!\w|\s+\d){_SUFFIX}"
 )
 _MARKED_WHOLE_AMOUNT = re.compile(
     rf"{_PREFIX}(?<![\d.,:/])(?P<number>\d{{1,3}}[.,]\d{{3}}|(?<=[¥₩$])\d{{1,6}}|\d{{1,6}}(?=[円원]))"
     rf"(?![\d.,]| ?[km]?[gl]){_SUFFIX}"
 )
 _BARE_WHOLE_AMOUNT = re.compile(
-    rf"{_PREFIX}(?<![^\s*-])(?<!\d-)(?P<number>[1-9]\d{{1,4}})(?=$|[\s*※#外内軽込非A-FT-]){_SUFFIX}"
+    rf"{_PREFIX}(?<![^\s*-])(?<!\d-)(?P<number>[1-9]\d{{1,4}})(?=$|[\s*※米#外内軽込非A-FT-]){_SUFFIX}"
 )
-_TRAILING_CELL = re.compile(rf"(?:^|\s)[$£€¥₩@]? ?({NUMBER})(?: ?[€円元원@e]|\s[A-Z])?\s*$")
+_TRAILING_CELL = re.compile(rf"(?:^|(?<! x)\s)[$£€¥₩@]? ?({NUMBER})(?: ?[€円元원@e]|\s[A-Z])?\s*$")
 _PRODUCT_CODE = re.compile(r"[A-Z]?\d{6,}(?:JAN|[A-Z]{1,2}\b)?")
 _TRAILING_FLAG = re.compile(r"\s\s(?:[A-Z特]|[BFGHJMNPQRTWX]{2,4})\s*$")
 _LEADING_COUNT = re.compile(
@@ -68,7 +72,8 @@ _JAPANESE_REDUCED_RATE = re.compile(r"[※*★☆＊◆]|[軽轻]|^[外内]\d?8|
 # Words that accompany numbers and do not make a line a product name.
 _NUMERIC_WORDS = re.compile(
     r"(?i)\b(?:qty|qt[eé]|quantity|each|ea|net|wt|kg|lbs?|for|at|pcs?|pce|eur|jan|x|unit|price|pu"
-    r"|poids|prix|manual|weight|art|plu|upc|sku|ean)\b|数量|[単单][価价]|단가|수량|[点個个コ単单円元원개件袋盒瓶包份外内軽特]"
+    r"|poids|prix|manual|weight|gross|brut|tare|art|plu|upc|sku|ean)\b"
+    r"|数量|[単单][価价]|단가|수량|[点個个コ単单円元원개件袋盒瓶包份外内軽特]"
 )
 
 
@@ -81,19 +86,28 @@ class ReceiptLine:
     confidence: float
     amount: float | None
     quantity: Quantity | None
+    unit_price: float | None
     # A bare number beside the name. It is a count only if the receipt has such a column.
     possible_count: int | None
     tax_mark: str
     has_product_code: bool
+
+    @property
+    def is_blank(self) -> bool:
+        """True for a line that holds only codes or ornaments."""
+        return not (self.name or self.quantity or self.unit_price) and self.amount is None
 
 
 def parse_line(row: TextRow, conventions: Conventions, is_right_aligned: bool) -> ReceiptLine:
     """Parse `row`. A number with no price format is an amount only if `is_right_aligned`."""
     printed_text = unicodedata.normalize("NFKC", COLUMN_SEPARATOR.join(b.text for b in row.boxes))
     text = printed_text = printed_text[:MAX_LINE_LENGTH]
+    if conventions.language is Language.JA:
+        text = _MISREAD_YEN_SIGN.sub("¥", text)
     for pattern, replacement in _OCR_REPAIRS:
         text = pattern.sub(replacement, text)
     has_decimals = conventions.has_decimal_prices
+    unit_price = read_unit_price(text, has_decimals)
     quantity, text = extract_quantity(text, has_decimals)
     text = _drop_stray_columns(text) if has_decimals else text
     amount, tax_mark, possible_count = None, "", None
@@ -101,8 +115,13 @@ def parse_line(row: TextRow, conventions: Conventions, is_right_aligned: bool) -
         is_negative = match["minus"] or "-" in text[match.start() : match.start("number")]
         amount = parse_number(match["number"], has_decimals) * (-1 if is_negative else 1)
         tax_mark = "".join(match["mark"].split())
+        merged_cells = list_merged_cells(text[: match.start()])
         text, cells = _split_trailing_cells(text[: match.start()])
-        quantity = quantity or infer_quantity(cells, amount, has_decimals)
+        quantity = (
+            quantity
+            or infer_quantity(cells, amount, conventions)
+            or find_factor(merged_cells, amount, conventions)
+        )
         possible_count = next((int(cell) for cell in cells if _is_count(cell)), None)
     text = restore_letters(text)
     if leading_count := _LEADING_COUNT.match(text):
@@ -121,6 +140,7 @@ def parse_line(row: TextRow, conventions: Conventions, is_right_aligned: bool) -
         confidence=max(name_boxes, key=lambda box: box.width).confidence,
         amount=amount,
         quantity=quantity,
+        unit_price=unit_price,
         possible_count=possible_count,
         tax_mark=tax_mark,
         has_product_code=bool(_PRODUCT_CODE.search(printed_text)),

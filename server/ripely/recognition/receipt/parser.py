@@ -13,14 +13,17 @@ from ripely.recognition.receipt.dates import find_purchase_date
 from ripely.recognition.receipt.lines import REDUCED_RATE_MARK, parse_line
 from ripely.recognition.receipt.packages import measure_packages
 from ripely.recognition.receipt.purchases import Purchase
-from ripely.recognition.receipt.quantities import Quantity
+from ripely.recognition.receipt.quantities import Quantity, correct_count
 from ripely.recognition.receipt.sections import find_purchases
-from ripely.recognition.receipt.vocabulary import UNPRICED_FOOD_SCORE, Kind
+from ripely.recognition.receipt.vocabulary import CERTAIN_FOOD_SCORE, Kind
 
 # Amounts end within this fraction of the text's width from its right edge.
 AMOUNT_COLUMN_WIDTH = 0.3
 UNKNOWN_FOOD_CONFIDENCE = 0.5
 UNPRICED_CONFIDENCE = 0.6
+# An unknown product at or below these prices is a bag or a deposit.
+MAX_DECIMAL_FEE = 0.1
+MAX_WHOLE_FEE = 10
 
 
 def parse_receipt(
@@ -37,6 +40,7 @@ def parse_receipt(
         [parse_line(row, conventions, row.boxes[-1].right > amount_column_left) for row in rows]
     )
     non_food_marks = _find_non_food_tax_marks(purchases)
+    max_fee = MAX_DECIMAL_FEE if conventions.has_decimal_prices else MAX_WHOLE_FEE
     result = RecognitionResult(
         draft_items=[],
         purchase_date=find_purchase_date(
@@ -44,7 +48,7 @@ def parse_receipt(
         ),
     )
     for purchase in purchases:
-        if _is_food(purchase, non_food_marks):
+        if _is_food(purchase, non_food_marks, max_fee):
             result.draft_items.append(_create_draft(purchase, language))
         else:
             result.skipped_lines.append(purchase.name[:MAX_NAME_LENGTH].strip())
@@ -60,19 +64,22 @@ def _find_non_food_tax_marks(purchases: list[Purchase]) -> set[str]:
     return non_food_marks - set(food_marks) if food_marks.total() >= 2 else set()
 
 
-def _is_food(purchase: Purchase, non_food_marks: set[str]) -> bool:
+def _is_food(purchase: Purchase, non_food_marks: set[str], max_fee: float) -> bool:
     score = purchase.match.score if purchase.match else 0
     if purchase.is_non_food:
         return False
-    if purchase.department is Kind.NON_FOOD_DEPARTMENT or not purchase.is_charged:
-        return score >= UNPRICED_FOOD_SCORE
-    return score > 0 or (purchase.amount != 0 and purchase.tax_mark not in non_food_marks)
+    if purchase.department is Kind.NON_FOOD_DEPARTMENT:
+        return score >= CERTAIN_FOOD_SCORE
+    if not purchase.is_charged:
+        return score > 0
+    is_fee = purchase.amount is not None and purchase.amount <= max_fee
+    return score > 0 or (not is_fee and purchase.tax_mark not in non_food_marks)
 
 
 def _create_draft(purchase: Purchase, language: Language) -> DraftItem:
     match = purchase.match
     food = match.food if match else None
-    quantity = purchase.quantity or Quantity(1)
+    quantity = correct_count(purchase.quantity or Quantity(1), purchase.amount)
     value, unit = (
         (quantity.value, quantity.unit)
         if quantity.unit

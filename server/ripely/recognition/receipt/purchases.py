@@ -4,6 +4,7 @@ import re
 from dataclasses import dataclass, field
 
 from ripely.catalog.matching import FoodMatch
+from ripely.recognition.receipt.columns import divide_amount
 from ripely.recognition.receipt.lines import ReceiptLine
 from ripely.recognition.receipt.quantities import Quantity, is_same_amount
 from ripely.recognition.receipt.vocabulary import Kind
@@ -42,8 +43,12 @@ class Purchase:
             self.name_lines.append(line)
         if self.amount is None:
             self.amount = line.amount
-        if self.quantity is None or self.quantity.value == 1:
+        # A weight with a rate is the net weight, which may follow the gross one.
+        is_net_weight = line.quantity and line.quantity.unit and line.quantity.expected_amount
+        if self.quantity is None or self.quantity.value == 1 or is_net_weight:
             self.quantity = line.quantity or self.quantity
+        if self.quantity is None and self.amount and line.unit_price:
+            self.quantity = divide_amount(self.amount, line.unit_price)
         self.possible_count = self.possible_count or line.possible_count
         self.tax_mark = self.tax_mark or line.tax_mark
 

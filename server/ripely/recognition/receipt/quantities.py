@@ -1,16 +1,12 @@
-"""Reads how much was bought: weights, multi-buys and the numeric columns of a line."""
+"""Reads how much was bought: the weights, multi-buys and counts that a line states."""
 
 import math
 import re
 from dataclasses import dataclass
-from itertools import permutations
 
 from ripely.catalog.vocabulary import Unit
 
 MAX_COUNT = 60
-MAX_KILOGRAMS = 30
-# Some tills round the amount of a weighed line to one decimal.
-ROUNDING_TOLERANCE = 0.051
 
 NUMBER = r"(?:\d{1,6}(?:[.,]\d{1,3}){0,2}|\.\d{1,3})"
 _PRICE = rf"[$£€¥₩]? ?{NUMBER}(?: ?(?:€|eur[o0]?\b|円|원|元))?"
@@ -19,18 +15,18 @@ _COUNTER = r"(?:[点個个コヶケ本袋枚件개]|pcs?\b|ea\b)"
 _WEIGHT_UNIT = r"(?:k[g9]|[l1i]bs?|oz|g|公斤|千克|斤)(?![a-wyz])"
 _RATE = re.compile(
     rf"(?:[@x*]|\bat\b)?\s*(?:{_PRICE} ?(?:/|per|le) ?(?:100 ?|500 ?|1 )?{_WEIGHT_UNIT}"
-    rf"|1 ?{_WEIGHT_UNIT} ?/ ?{_PRICE})",
+    rf"|1 ?{_WEIGHT_UNIT} ?/ ?{_PRICE}|100 ?g ?(?:当た?り|あたり|당) ?{_PRICE})",
     re.IGNORECASE,
 )
-_UNIT_PRICE = re.compile(rf"^\W*{_PRICE} ?/?(?:each|ea)\b", re.IGNORECASE)
+_UNIT_PRICE = re.compile(rf"^\W*(?P<price>{_PRICE}) ?/?(?:each|ea)\b", re.IGNORECASE)
 _WEIGHT = re.compile(
     rf"(?<![\d.,])(?P<value>\d{{0,2}}[.,]\d{{1,3}}|\d{{1,4}}?)\s*(?P<unit>{_WEIGHT_UNIT})"
     rf"(?:\s*net)?(?P<rate>\s*[@x*]\s*[$£€¥]?\d+[.,]\d\d\b)?",
     re.IGNORECASE,
 )
 _MULTI_BUY = re.compile(
-    rf"(?<![a-z\d.,])(?:[@単单]価? ?)?(?P<first>{_PRICE})\.?\s*(?P<first_counter>{_COUNTER})?\s*"
-    rf"(?P<operator>[@x*à]|\bat\b)\s*(?:[@単单][価价]? ?)?(?:(?P<deal>\d) ?(?:/|for) ?)?"
+    rf"(?<![a-z\d.,])(?:[@単单]価? ?)?(?P<first>{_PRICE})\.?\s*(?P<first_counter>{_COUNTER})?\.?\s*"
+    rf"(?P<operator>[@x*à]|\bat\b)\s*(?:[@単单][価价]? ?)?(?:(?P<deal>\d)\s*(?:/|for)\s*)?"
     rf"(?P<second>{_PRICE})(?: ?/?(?P<second_counter>{_COUNTER})|(?![\d/%]| ?(?:[kmc]?[gl]|oz)\b))",
     re.IGNORECASE,
 )
@@ -38,10 +34,11 @@ _DEAL = re.compile(r"(?<![\d.,/])(?P<count>\d) ?(?:/|for) ?(?P<price>[$£€]?\d
 _LABELLED_COUNT = re.compile(
     r"(?:\b(?:qty|quantity|qt[eé])|数量|수량)\W*(\d{1,2})(?![\d.,]|\s*[@x])"
     r"|(?<![\d.,])(\d{1,2}) ?(?:点|qty\b|@(?=\s\s))"
-    r"|(?:^|\s\s)(?:x ?(\d{1,2})|(\d{1,2}) ?[個コ개])(?=\s\s|$)",
+    r"|(?:^|\s\s|(?<=[一-鿿]) )x ?(\d{1,2})(?=\s\s|$)"
+    r"|(?:^|\s\s|(?<=\d) )(\d{1,2}) ?[個コ개](?=\s\s|$)",
     re.IGNORECASE,
 )
-_KILOGRAMS_PER_JIN = 0.5
+KILOGRAMS_PER_JIN = 0.5
 
 
 @dataclass(frozen=True)
@@ -83,32 +80,22 @@ def extract_quantity(text: str, has_decimal_prices: bool) -> tuple[Quantity | No
     )
 
 
-def infer_quantity(cells: list[str], amount: float, has_decimal_prices: bool) -> Quantity | None:
-    """Find the quantity among the unlabelled numeric `cells` that precede a line's `amount`."""
-    values = {cell: parse_number(cell, has_decimal_prices) for cell in cells}
-    # Of two factors, the quantity is the whole one, or the one with three decimals, or the smaller.
-    factors = [
-        (not first.isdigit(), not _is_weight(first), values[first] % 1 > 0, values[first])
-        for first, second in permutations(cells, 2)
-        if 0 < values[first] <= MAX_COUNT
-        and is_same_amount(values[first] * values[second], amount, ROUNDING_TOLERANCE)
-    ]
-    if factors:
-        value = min(factors)[-1]
-        return Quantity(value, Unit.KG if value % 1 else None)
-    for cell, value in values.items():
-        if has_decimal_prices and _is_weight(cell) and 0 < value < MAX_KILOGRAMS and value % 1:
-            return Quantity(value, Unit.KG)
-    # OCR often misses a lone digit, but the unit price still divides the amount.
-    for cell in reversed(cells):
-        is_price = not cell.isdigit() or (not has_decimal_prices and values[cell] > MAX_COUNT)
-        count = round(amount / values[cell]) if is_price and values[cell] else 0
-        if 1 <= count <= 12 and is_same_amount(count * values[cell], amount):
-            return Quantity(count)
-    return None
+def read_unit_price(text: str, has_decimal_prices: bool) -> float | None:
+    """Return the price of a line such as "0.47 each"."""
+    match = _UNIT_PRICE.match(text)
+    return parse_number(match["price"], has_decimal_prices) if match else None
 
 
-def _is_weight(cell: str) -> bool:
+def correct_count(quantity: Quantity, amount: float | None) -> Quantity:
+    """Drop a count's last digit if `amount` shows it to be a misread counter: 2コ read as 23."""
+    count = quantity.value // 10
+    if quantity.unit or not count or quantity.expected_amount is None:
+        return quantity
+    unit_price = quantity.expected_amount / quantity.value
+    return Quantity(count) if is_same_amount(count * unit_price, amount) else quantity
+
+
+def is_scale_weight(cell: str) -> bool:
     return bool(re.fullmatch(r"\d{1,2}[.,]\d{3}", cell))
 
 
@@ -116,27 +103,27 @@ def _extract_weight(text: str, has_decimal_prices: bool) -> tuple[Quantity, str]
     rate = _RATE.search(text)
     remainder = _RATE.sub("  ", text)
     weights = list(_WEIGHT.finditer(remainder))
-    if not weights or re.match(r"\W*tare", text, re.IGNORECASE):
+    if not weights or re.search(r"^\W*tare|\btare\W*$", text, re.IGNORECASE):
         return None
     weight = next((weight for weight in weights if weight["rate"]), weights[-1])
     unit_text = weight["unit"].lower()
     unit = {"g": Unit.G, "oz": Unit.OZ}.get(unit_text, Unit.LB if "b" in unit_text else Unit.KG)
     value = parse_measure(weight["value"], unit)
-    is_scale_reading = unit is not Unit.G and _is_weight(weight["value"])
+    is_scale_reading = unit is not Unit.G and is_scale_weight(weight["value"])
     is_alone = not remainder[: weight.start()].strip() and unit in (Unit.KG, Unit.LB)
     # Anything else is a package size in a product's name.
     if not value or not (rate or weight["rate"] or is_alone or is_scale_reading):
         return None
     prices = re.findall(r"\d*[.,]\d\d", rate[0] if rate else weight["rate"] or "")
     expected_amount = value * parse_number(prices[0], has_decimal_prices) if prices else None
-    value *= _KILOGRAMS_PER_JIN if unit_text == "斤" else 1
+    value *= KILOGRAMS_PER_JIN if unit_text == "斤" else 1
     return Quantity(value, unit, expected_amount), _remove_match(weight)
 
 
 def _extract_multi_buy(text: str, has_decimal_prices: bool) -> tuple[Quantity, str] | None:
     for match in _MULTI_BUY.finditer(text):
         first, second = (parse_number(match[n], has_decimal_prices) for n in ("first", "second"))
-        is_weighed = has_decimal_prices and _is_weight(match["first"].strip())
+        is_weighed = has_decimal_prices and is_scale_weight(match["first"].strip())
         is_first_count = match["first"].strip().isdigit() and (
             not match["second"].strip().isdigit() or first <= second
         )

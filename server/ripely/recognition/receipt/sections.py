@@ -6,23 +6,25 @@ from dataclasses import replace
 from ripely.recognition.receipt.lines import ReceiptLine
 from ripely.recognition.receipt.purchases import Purchase, group_purchases
 from ripely.recognition.receipt.quantities import Quantity, is_same_amount
-from ripely.recognition.receipt.vocabulary import CONFIDENT_FOOD_SCORE, UNPRICED_FOOD_SCORE, Kind
+from ripely.recognition.receipt.vocabulary import CERTAIN_FOOD_SCORE, CONFIDENT_FOOD_SCORE, Kind
 
 MIN_COUNT_COLUMN_SHARE = 0.5
+# A subtotal is at least this share of the total with tax.
+MIN_SUBTOTAL_SHARE = 0.85
 
 _DATE_TIME_OR_TELEPHONE = re.compile(
-    r"\d:\d\d\b|\d ?年 ?\d|\d{1,4}([-/.])\d{1,4}\1\d{2,4}|\d\d \d\d \d\d \d\d"
+    r"\d:\d\d\b|\d ?年 ?\d|\d([-/])\d{1,4}\1\d\d|\d\.\d{1,3}\.\d\d|\d\d \d\d \d\d \d\d"
 )
 
 
 def find_purchases(lines: list[ReceiptLine]) -> list[Purchase]:
-    sections = _split_at_totals(_drop_header(lines))
+    sections = _split_at_totals([line for line in _drop_header(lines) if not line.is_blank])
     purchases = group_purchases(sections[0])
     # After a subtotal the purchases may go on, but so may tax tables and advertising.
     for section in sections[1:]:
         if any(_is_priced_food(purchase) for purchase in group_purchases(section)):
             purchases += group_purchases(section)
-    purchases = _drop_unlabelled_total(_trim_uncharged(purchases))
+    purchases = _drop_unlabelled_total(_trim_uncharged(purchases), lines)
     if _agrees_with_total(purchases, lines):
         # No price was lost, so an unpriced line is the rest of a name or a remark.
         purchases = [purchase for purchase in purchases if purchase.is_charged]
@@ -68,19 +70,26 @@ def _is_priced_food(purchase: Purchase) -> bool:
 
 def _trim_uncharged(purchases: list[Purchase]) -> list[Purchase]:
     """Drop greetings and addresses: unpriced lines above and below the products."""
-    indexes = [
+    first_indexes = _find_product_indexes(purchases, CERTAIN_FOOD_SCORE)
+    last_indexes = _find_product_indexes(purchases, CONFIDENT_FOOD_SCORE)
+    return purchases[first_indexes[0] : last_indexes[-1] + 1] if first_indexes else []
+
+
+def _find_product_indexes(purchases: list[Purchase], min_score: float) -> list[int]:
+    return [
         index
         for index, purchase in enumerate(purchases)
-        if purchase.is_charged or (purchase.match and purchase.match.score >= UNPRICED_FOOD_SCORE)
+        if purchase.is_charged or (purchase.match and purchase.match.score >= min_score)
     ]
-    return purchases[indexes[0] : indexes[-1] + 1] if indexes else []
 
 
-def _drop_unlabelled_total(purchases: list[Purchase]) -> list[Purchase]:
-    """Cut at a line whose label was misread but whose amount is the sum of the lines above."""
+def _drop_unlabelled_total(purchases: list[Purchase], lines: list[ReceiptLine]) -> list[Purchase]:
+    """Cut at a line whose label was misread but whose amount is that of the whole receipt."""
+    total = max((line.amount or 0 for line in lines if line.meaning.kind is Kind.TOTAL), default=0)
     running_total = 0.0
     for index, purchase in enumerate(purchases):
-        is_total = index >= 2 and is_same_amount(purchase.amount, running_total)
+        is_near_total = 0 < MIN_SUBTOTAL_SHARE * total <= min(purchase.amount or 0, running_total)
+        is_total = index >= 2 and (is_near_total or is_same_amount(purchase.amount, running_total))
         if is_total and not any(map(_is_priced_food, purchases[index:])):
             return purchases[:index]
         running_total += purchase.amount or 0

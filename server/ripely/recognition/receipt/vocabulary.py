@@ -13,8 +13,8 @@ from ripely.catalog.vocabulary import Language
 DATA_DIRECTORY = Path(__file__).parent / "data"
 MIN_FOOD_SCORE = 0.58
 CONFIDENT_FOOD_SCORE = 0.66
-# What a name needs to count as a food with no price, or among household goods.
-UNPRICED_FOOD_SCORE = 0.78
+# What a name needs to count as a food in the header, or among household goods.
+CERTAIN_FOOD_SCORE = 0.78
 MIN_INEXACT_QUALITY = 0.8
 MIN_INEXACT_COVERAGE = 0.5
 MIN_NOTE_COVERAGE = 0.3
@@ -88,6 +88,8 @@ def interpret_name(name: str, language: Language) -> Meaning:
 def _is_credible(hit: TermHit[Kind], name_length: int) -> bool:
     if hit.quality == 1:
         return True
+    if hit.term.value is Kind.AMBIGUOUS_NON_FOOD:
+        return False
     is_long_product = hit.term.value is Kind.NON_FOOD and len(hit.offsets) >= 4
     return hit.quality >= MIN_INEXACT_QUALITY and (
         is_long_product or len(hit.offsets) >= MIN_INEXACT_COVERAGE * name_length

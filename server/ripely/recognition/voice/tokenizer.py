@@ -95,7 +95,7 @@ class Lattice:
         # For each atom index, the cheapest path for each role that its first token can have.
         paths = {atom_count: {Role.SEPARATOR: Path(0, atom_count, PUNCTUATION, None, False)}}
         for index in reversed(readings):
-            paths[index] = best_paths = {}
+            best_paths = paths.setdefault(index, {})
             for end_index, meaning, token_cost in readings[index]:
                 role = meaning.role
                 for rest in paths[end_index].values():

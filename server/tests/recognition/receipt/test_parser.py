@@ -65,6 +65,7 @@ def list_counts(text):
         JAPANESE_HEADER + "外8  1004 牛乳|¥249外",
         JAPANESE_HEADER + "000221*牛乳¥1,249",
         JAPANESE_HEADER + "牛乳|249※",
+        JAPANESE_HEADER + "牛乳V249外",
         "상품명 단가 수량 금액\n001 우유\n8801114111154|2,490  1  2,490",
         "品名 数量 单价 金额\n1.牛奶|1  12.9  12.9",
     ],
@@ -86,6 +87,11 @@ def test_separates_the_name_from_codes_prices_and_tax_marks(line):
         ("BANANE|1,86€\n0,936kg x 1,99€/kg", (0.936, "kg")),
         ("LYCHEES\n1,250g @ 1.20/100g|15.00", (1250, "g")),
         ("品名 数量 单价 金额\n香蕉|7.96  0.52  4.14", (0.52, "kg")),
+        ("品名 单价(元/斤) 重量(斤) 金额\n香蕉|3.50  0.80  2.80", (0.4, "kg")),
+        ("品名 数量 单价 金额\n香蕉\n2100345 0.4109.96|4.1", (0.41, "kg")),
+        ("OKRA|1.25  2.99  3.74", (1.25, "lb")),
+        ("BANANE\n0,630 kg Brut\n0,010 kg Tare\n0,620 kg Net @ 4,39 $/kg|2,72", (0.62, "kg")),
+        (JAPANESE_HEADER + "豚ひき肉\n312g 100g当り 128円|399", (312, "g")),
         ("品名 数量 单价 金额\n香蕉  5.98*1.204|7.20", (1.204, "kg")),
     ],
 )
@@ -101,6 +107,9 @@ def test_reads_a_weight(text, expected_quantity):
         "TOFU|4.50\n3EA @ 1.50/EA",
         "TOFU\n3 AT 1 FOR 1.50|4.50",
         "TOFU 3/$4.00|4.00",
+        "TOFU\n3 Ea. @  1/  1.50|4.50",
+        "TOFU|4.50\n($1.50 each)",
+        "TOFU\n054100931-130\n3 @ 1.50|4.50",
         "3 x TOFU|4.50",
         "3 QTY TOFU|4.50",
         "TOFU|3*1,50  4,50",
@@ -108,7 +117,10 @@ def test_reads_a_weight(text, expected_quantity):
         JAPANESE_HEADER + "豆腐\n3コX単88|¥264",
         JAPANESE_HEADER + "豆腐\n¥88X 3点|¥264",
         JAPANESE_HEADER + "豆腐|264※\n(3個 X 単88)",
+        JAPANESE_HEADER + "豆腐\n33X単88|¥264",
         "상품명 단가 수량 금액\n두부|1,900  3  5,700",
+        "상품명 단가 수량 금액\n두부\n88011141,9003|5,700",
+        "品名 数量 单价 金额\n豆腐|3  3.5  10.5",
     ],
 )
 def test_reads_a_multi_buy(text):
@@ -199,6 +211,10 @@ def test_recognizes_a_misread_total_by_its_amount():
     assert list_food_ids("MILK|2.49\nTOFU|1.50\nIOIRL|3.99") == ["milk", "tofu"]
 
 
+def test_recognizes_a_misread_subtotal_by_its_closeness_to_the_total():
+    assert list_food_ids("MILK|2.49\nTOFU|1.58\nSUB7O7|3.99\nTOTAL|4.31") == ["milk", "tofu"]
+
+
 def test_a_product_may_have_total_in_its_name():
     assert list_food_ids("MILK|2.49\nFAGE TOTAL 0%|1.50") == ["milk", "greek_yogurt"]
 
@@ -224,6 +240,10 @@ def test_keeps_a_food_whose_price_was_not_read():
     assert list_food_ids("MILK|2.49\nSPINACH\nTOFU|1.50\nTOTAL|6.78") == ["milk", "spinach", "tofu"]
 
 
+def test_keeps_a_partly_known_name_whose_price_was_not_read():
+    assert list_food_ids("MILK|2.49\nZORBLAX FARM TOFU\nTOTAL|6.78") == ["milk", "tofu"]
+
+
 @pytest.mark.parametrize(
     "name", ["PAPER TOWELS", "LEMON DISH SOAP", "CAT FOOD CHICKEN", "COLGATE TOTAL", "BAG"]
 )
@@ -244,6 +264,10 @@ def test_an_unknown_product_taxed_like_the_non_food_is_skipped():
     result = parse("MILK|2.49 A\nTOFU|1.50 A\nSHAMPOO|3.00 B\nZORBLAX|5.00 B\nQUUXO|1.00 A")
 
     assert result.skipped_lines == ["SHAMPOO", "ZORBLAX"]
+
+
+def test_an_unknown_product_at_the_price_of_a_bag_is_skipped():
+    assert parse(JAPANESE_HEADER + "牛乳|¥249\n以袋|¥5").skipped_lines == ["以袋"]
 
 
 def test_an_unknown_product_keeps_its_printed_name():
