@@ -4,6 +4,7 @@ import os
 import re
 import unicodedata
 from collections.abc import Sequence
+from itertools import pairwise
 from pathlib import Path
 from tempfile import TemporaryDirectory
 from typing import NamedTuple
@@ -20,9 +21,11 @@ MIN_CHARACTER_DENSITY = 1.3
 MAX_UNREAD_SCORE = 0.6
 MIN_UNREAD_RATIO = 0.5
 MIN_HANGUL_CONFIDENCE = 0.6
+MIN_LATIN_CONFIDENCE = 0.6
 HIGH_CONFIDENCE = 0.85
 
 _SYLLABLE = re.compile("[가-힣]")
+_LATIN_WORD = re.compile("[A-Za-z]{2}")
 _SPACE_BETWEEN_SYLLABLES = re.compile("(?<=[가-힣]) (?=[가-힣])")
 
 
@@ -33,6 +36,10 @@ class Word(NamedTuple):
     confidence: float
     left: float
     right: float
+
+    @property
+    def center(self) -> float:
+        return (self.left + self.right) / 2
 
 
 class Reading(NamedTuple):
@@ -87,19 +94,21 @@ def _restore_ascii_words(korean: Reading, reading: Reading) -> Reading:
     """Take Latin words and numbers from `reading`, because the Korean model garbles them."""
     words = korean.words
     for word in reading.words:
-        if word.text.isascii() and len(word.text) > 1 and word.confidence > HIGH_CONFIDENCE:
-            words = [other for other in words if not _is_garbled_copy(other, word)]
-            index = sum(other.left + other.right < word.left + word.right for other in words)
-            words.insert(index, word)
+        covered_words = [other for other in words if word.left <= other.center <= word.right]
+        garbled_words = [other for other in covered_words if not _is_hangul(other)]
+        # The recogniser is less sure of Latin letters beside Hangul, but also invents some for it.
+        is_latin = (
+            _LATIN_WORD.search(word.text) and garbled_words and garbled_words == covered_words
+        )
+        min_confidence = MIN_LATIN_CONFIDENCE if is_latin else HIGH_CONFIDENCE
+        if word.text.isascii() and len(word.text) > 1 and word.confidence > min_confidence:
+            words = [other for other in words if other not in garbled_words]
+            words.insert(sum(other.center < word.center for other in words), word)
     return _join_words(words)
 
 
-def _is_garbled_copy(korean_word: Word, ascii_word: Word) -> bool:
-    is_hangul = (
-        _SYLLABLE.search(korean_word.text) and korean_word.confidence > MIN_HANGUL_CONFIDENCE
-    )
-    center = (korean_word.left + korean_word.right) / 2
-    return not is_hangul and ascii_word.left <= center <= ascii_word.right
+def _is_hangul(word: Word) -> bool:
+    return bool(_SYLLABLE.search(word.text)) and word.confidence > MIN_HANGUL_CONFIDENCE
 
 
 def _run_tesseract(crops: Sequence[MatLike]) -> list[Reading]:
@@ -121,7 +130,15 @@ def _run_tesseract(crops: Sequence[MatLike]) -> list[Reading]:
     for page_number, text, score, left, width in zip(*columns, strict=True):
         if text.strip():
             lines[page_number - 1].append(Word(text, score / 100, left, left + width))
-    return [_join_words(words) for words in lines]
+    return [_join_words(_clean_words(words)) for words in lines]
+
+
+def _clean_words(words: list[Word]) -> list[Word]:
+    """End each word where the next starts: Tesseract may stretch a box over the whole line."""
+    trimmed_words = [
+        word._replace(right=min(word.right, following.left)) for word, following in pairwise(words)
+    ]
+    return trimmed_words + words[-1:]
 
 
 def _join_words(words: list[Word]) -> Reading:

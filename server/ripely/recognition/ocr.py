@@ -33,7 +33,8 @@ DETECTOR_STRIDE = 32
 # The recogniser reads lines of this height, and emits one column of output per stride.
 LINE_HEIGHT = 48
 RECOGNIZER_STRIDE = 8
-ORIENTATION_SAMPLE_COUNT = 12
+# The classifier is near chance on Hangul, so the sample must reach the short lines of digits.
+ORIENTATION_SAMPLE_COUNT = 40
 MAX_LINE_ASPECT_RATIO = 80
 MIN_CONFIDENCE = 0.3
 MAX_REREAD_CONFIDENCE = 0.95

@@ -6,7 +6,7 @@ from dataclasses import dataclass, replace
 from enum import Enum, auto
 from itertools import pairwise
 
-from ripely.recognition.checkup.dates import find_dates
+from ripely.recognition.checkup.dates import DateOrder, find_dates
 from ripely.recognition.checkup.labels import find_labels
 from ripely.recognition.checkup.lines import Line
 from ripely.recognition.checkup.numbers import Number, find_numbers
@@ -42,6 +42,8 @@ _HEADINGS = {
     ),
     ColumnKind.REFERENCE: (
         r"(?:valeurs? (?:de )?)?(?:ref(?:erences?|\b)|normales?|usuelles)(?: values?)?|range|target"
+        r"|desirable|optimal|ideal|goal|average|objectifs?|cibles?|seuils?"
+        r"|平均|判定[値值]|目[標标]|평균|목표"
         r"|normal values?|limits?|interval|normes|(?:low|high|min|max)(?![a-z])"
         r"|[上下]限|基[準准]|参考|正常[値值范範]|참[고조]|기준|정상[범치a]"
     ),
@@ -51,7 +53,9 @@ _HEADINGS = {
         r"|(?:今[回年]|本[次年]|금[회년번]|이번|현재|올해)" + _CJK_RESULT_SUFFIX
     ),
     ColumnKind.RESULT: (
-        r"results?|resultats?|values?|valeurs?|結果|结果|[測测]定[値值]|検[査查][値值]|[测检][定测量]值|결과|측정[치값]|수치"
+        r"(?:your|votre|vos) [a-z]+|results?|resultats?|values?|valeurs?|actual|observed"
+        r"|あなたの[値值]?|[実实][測测]|您的|[测測]量[値值]|数[値值]|나의|검사치"
+        r"|結果|结果|[測测]定[値值]|検[査查][値值]|[测检][定测量]值|결과|측정[치값]|수치"
     ),
 }
 _HEADING = re.compile(
@@ -59,21 +63,32 @@ _HEADING = re.compile(
     + "|".join(f"(?P<{kind.name}>{pattern})" for kind, pattern in _HEADINGS.items())
     + ")"
 )
+_AVERAGE_OF_READINGS = re.compile(
+    r"(?:2 ?(?:回目|회?차|nd|eme)|第[二2]次|(?:reading|mesure) 2)"
+    r".*\t(平均|평균|average|mean|moyenne)"
+)
 _YEAR = re.compile(r"(?<!\S)(?:20\d\d(?:[-/.年]\d\d?月?|年度?|년)?|(?:令和|r)\d\d?年度?)(?!\S)")
 
 
-def read_header(line: Line, previous_header: Sequence[Column], *, day_first: bool) -> list[Column]:
+def read_header(
+    line: Line, previous_header: Sequence[Column], *, date_order: DateOrder
+) -> list[Column]:
     """Return the columns that `line` names, or `previous_header` if it is not a header."""
     if ":" in line.text or any(label.measures for label in find_labels(line.text)):
         return list(previous_header)
+    if average := _AVERAGE_OF_READINGS.search(line.text):
+        return [Column(ColumnKind.CURRENT, line.get_center(*average.span(1)))]
     columns = _find_headings(line)
     kinds = {column.kind for column in columns}
-    if ColumnKind.PREVIOUS not in kinds and (dated := _read_dated_columns(line, day_first)):
+    if ColumnKind.PREVIOUS not in kinds and (dated := _read_dated_columns(line, date_order)):
         references = [
             column for column in columns or previous_header if column.kind is ColumnKind.REFERENCE
         ]
         is_second_header_row = not columns and _count_visits(previous_header) > len(dated)
         return list(previous_header) if is_second_header_row else [*references, *dated]
+    if len(columns) == 1 and kinds <= {ColumnKind.RESULT, ColumnKind.CURRENT}:
+        columns += _find_unknown_headings(line)
+        kinds = {column.kind for column in columns}
     if find_numbers(line, 0, len(line.text)) and len(kinds) < 2:
         return list(previous_header)
     if ColumnKind.CURRENT in kinds:
@@ -120,11 +135,22 @@ def _find_headings(line: Line) -> list[Column]:
         if len(cell.group()) > MAX_HEADER_CELL_LENGTH:
             continue
         matches = list(_HEADING.finditer(line.text, *cell.span()))
+        if all(match.lastgroup == ColumnKind.RESULT.name for match in matches):
+            # "Observed value" is one heading.
+            matches = matches[:1]
         for match in matches:
             # OCR may join neighbouring headings into one cell.
             center = line.get_center(*(cell if len(matches) == 1 else match).span())
             columns.append(Column(ColumnKind[str(match.lastgroup)], center))
     return columns
+
+
+def _find_unknown_headings(line: Line) -> list[Column]:
+    """Treat the other cells of a header, after the tests' names, as columns to ignore."""
+    cells = [cell for cell in line.find_cells()[1:] if not _HEADING.search(cell.group())]
+    if not all(re.search(r"[^\W\d]", cell.group()) for cell in cells):
+        return []
+    return [Column(ColumnKind.REFERENCE, line.get_center(*cell.span())) for cell in cells]
 
 
 def _find_nearest_column(number: Number, columns: Sequence[Column]) -> Column:
@@ -135,11 +161,11 @@ def _count_visits(columns: Sequence[Column]) -> int:
     return sum(column.kind is not ColumnKind.REFERENCE for column in columns)
 
 
-def _read_dated_columns(line: Line, day_first: bool) -> list[Column]:
+def _read_dated_columns(line: Line, date_order: DateOrder) -> list[Column]:
     """Read a header whose visits are dates or years. The latest one is the current visit."""
     headings: list[tuple[tuple[int, ...], int, int]] = [
         (printed.value.timetuple()[:3], printed.start, printed.end)
-        for printed in find_dates(line.text, day_first=day_first)
+        for printed in find_dates(line.text, date_order=date_order)
     ] or [
         (tuple(map(int, re.findall(r"\d+", match.group()))), *match.span())
         for match in _YEAR.finditer(line.text)

@@ -4,6 +4,7 @@ import re
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date
+from enum import Enum, auto
 
 from ripely.recognition.checkup.lines import CELL_SEPARATOR, Line
 
@@ -26,9 +27,11 @@ _MONTH_NAMES = [
 _MONTH = "|".join(_MONTH_NAMES)
 # The Gregorian year before each Japanese era's first year.
 _ERA_OFFSETS = {"令和": 2018, "r": 2018, "平成": 1988, "h": 1988, "昭和": 1925, "s": 1925}
-# The lookahead keeps the hour out of the day when OCR drops the space before a time.
+# The lookaheads keep two things out of the day: an hour whose space OCR dropped, and the start of
+# the next year in a row such as "2025年3月 2026年3月".
 _MONTH_AND_DAY = (
-    r"(?:\s*[年년]\s*|[-/.] ?)(\d\d?)(?:\s*[月월]\s*|[-/.] ?)(\d\d?)(?!\d?:\d)(?: ?[日일])?"
+    r"(?:\s*[年년]\s*|[-/.] ?)(\d\d?)(?:\s*[月월]\s*|[-/.] ?)(?!20\d\d ?[年년/.-])(\d\d?)"
+    r"(?!\d?:\d)(?: ?[日일])?"
 )
 
 _YEAR_FIRST = re.compile(rf"(?<!\d)((?:19|20)\d\d){_MONTH_AND_DAY}")
@@ -65,6 +68,14 @@ _VISIT_CAPTIONS = [
 ]
 
 
+class DateOrder(Enum):
+    """How to read a date of three short numbers, such as 03/04/26."""
+
+    DAY_FIRST = auto()
+    MONTH_FIRST = auto()
+    YEAR_FIRST = auto()
+
+
 @dataclass(frozen=True)
 class PrintedDate:
     value: date
@@ -72,35 +83,37 @@ class PrintedDate:
     end: int
 
 
-def is_day_first(text: str, *, default: bool) -> bool:
+def detect_date_order(text: str, *, default: DateOrder) -> DateOrder:
     """Tell 03/04/2026's order from a date in `text` that has only one valid reading."""
     for match in _YEAR_LAST.finditer(text):
         first, second = int(match.group(1)), int(match.group(3))
-        if (first > 12) != (second > 12):
-            return first > 12
+        may_start_with_year = default is DateOrder.YEAR_FIRST and len(match.group(4)) == 2
+        if (first > 12) != (second > 12) and not may_start_with_year:
+            return DateOrder.DAY_FIRST if first > 12 else DateOrder.MONTH_FIRST
     return default
 
 
-def find_dates(text: str, *, day_first: bool) -> list[PrintedDate]:
+def find_dates(text: str, *, date_order: DateOrder) -> list[PrintedDate]:
     dates = []
     for match in DATE_PATTERN.finditer(text):
         try:
-            dates.append(PrintedDate(_parse_date(match.group(), day_first), *match.span()))
+            dates.append(PrintedDate(_parse_date(match.group(), date_order), *match.span()))
         except ValueError:
             continue
     return dates
 
 
-def find_visit_date(lines: Sequence[Line], *, day_first: bool, today: date) -> date | None:
+def find_visit_date(lines: Sequence[Line], *, date_order: DateOrder, today: date) -> date | None:
     """Return the date with the best caption, and the latest of several with equal captions."""
     ranked_dates = []
     heading_line = Line("", [])
     for line in lines:
-        caption_start = 0
-        for printed in find_dates(line.text, day_first=day_first):
+        caption_start, row_caption = 0, ""
+        for printed in find_dates(line.text, date_order=date_order):
             cells = line.text[caption_start : printed.start].strip(" :\t").split(CELL_SEPARATOR)
             caption_start = printed.end
-            caption = cells[-1]
+            # In a row of visits, every date shares the caption of the first.
+            caption = row_caption = cells[-1] or row_caption
             if _rank_caption(caption) == len(_VISIT_CAPTIONS):
                 center = line.get_center(printed.start, printed.end)
                 caption += heading_line.find_nearest_cell(center)
@@ -117,7 +130,7 @@ def _rank_caption(caption: str) -> int:
     return next(ranks, len(_VISIT_CAPTIONS))
 
 
-def _parse_date(text: str, day_first: bool) -> date:
+def _parse_date(text: str, date_order: DateOrder) -> date:
     if match := _YEAR_FIRST.fullmatch(text):
         return date(*map(int, match.groups()))
     if match := _ERA.fullmatch(text):
@@ -125,7 +138,9 @@ def _parse_date(text: str, day_first: bool) -> date:
         return date(_ERA_OFFSETS[era] + int(year.replace("元", "1")), int(month), int(day))
     if match := _YEAR_LAST.fullmatch(text):
         first, _, second, year = match.groups()
-        day, month = (first, second) if day_first else (second, first)
+        if date_order is DateOrder.YEAR_FIRST and len(year) == 2:
+            return date(_expand_year(first), int(second), int(year))
+        day, month = (first, second) if date_order is DateOrder.DAY_FIRST else (second, first)
         return date(_expand_year(year), int(month), int(day))
     if match := _DAY_FIRST_NAMED.fullmatch(text):
         day, month, year = match.groups()

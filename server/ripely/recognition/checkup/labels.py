@@ -39,62 +39,69 @@ _PATTERNS: list[tuple[tuple[Measure, ...], str]] = [
             rf"(?:-?c)?|{_HDL}(?:-?c)? ?/ ?{_LDL}(?:-?c)?"
             r"|(?:average|mean|avg\.?|random|urine|urinary|non[ -]?fasting|post[ -]?prandial)"
             r"(?: blood| plasma)? (?:glucose|sugar)|eag|random|urine|urinaire|post[ -]?prandiale?"
-            r"|pp|ogtt|hgpo|tolerance|(?<![\d.,])[12][ -]?(?:h|hrs?|hours?)"
+            r"|pp|ppbs|rbs|ogtt|hgpo|tolerance|(?<![\d.,])[12][ -]?(?:h|hrs?|hours?)"
             r"|moyenne estimee|glycemie moyenne"
             r"|jds|pulse pressure|thyroglobulin|anti-?tg|tg-?ab"
         )
         + r"|非高密度|极低密度|小而密|小密低密度|氧化低密度|比值|(?<=[a-z)])比|尿糖|尿葡萄糖"
-        r"|随時血糖|随時(?!中性)|食後|負荷|随机|餐后|平均血糖|甲状腺球蛋白"
+        r"|随時血糖|随時(?!中性)|食後(?! ?1\d ?時間)|負荷|随机|餐后|平均血糖|甲状腺球蛋白"
         r"|요당|무작위|糖化血红蛋白 ?a1(?!c)|식후|비고밀도|초저밀도",
     ),
     (
         (Measure.HBA1C,),
         _match_words(
-            r"(?:h[bg]{1,2}|ha?emoglobine?)? ?a ?[1li] ?c|(?:glycated|glycosylated) ha?emoglobin"
-            r"|(?:hemoglobine|hb) (?:glyquee|glycosylee)|glycoha?emoglobin"
+            r"(?:h[bg]{1,2}|ha?emoglobine?)? ?a ?[1li] ?c"
+            r"|(?:glycated|glycosylated) (?:ha?emoglobin|hb)"
+            r"|(?:hemoglobine|hb) (?:glyquee|glycosylee)|glycoha?emoglobin|ngsp|dcct"
         )
-        + r"|糖化血[红紅]蛋白|糖化血色素|(?:グリコ|糖化)ヘモグロビン|당화혈색소",
+        + r"|[糖醣]化血(?:[红紅]蛋白|色素)|(?:グリコ|糖化)ヘモグロビン|당화혈색소",
     ),
     (
         (Measure.LDL,),
         _match_words(rf"{_LDL}{_CHOLESTEROL}|low[ -]density lipoproteins?")
-        + r"|低密度脂?蛋?白?|低比重|悪玉|저밀도",
+        + r"|低密度脂?蛋?白?|低比重|悪玉|저밀도|나쁜(?=콜레)|(?<![a-z])ld(?=\W*콜레)",
     ),
     (
         (Measure.HDL,),
         _match_words(rf"{_HDL}{_CHOLESTEROL}|high[ -]density lipoproteins?")
-        + r"|高密度脂?蛋?白?|高比重|善玉|고밀도",
+        + r"|高密度脂?蛋?白?|高比重|善玉|고밀도|좋은(?=콜레)|(?<![a-z])hd(?=\W*콜레)",
     ),
     (
         (Measure.TRIGLYCERIDES,),
-        _match_words(r"tr[il]g[l1i]ycer[il]des?|triacylglycerols?|trigs?|tg")
+        _match_words(r"tr[il]g[l1i]ycer[il]des?|triacylglycerols?|trig[sl]?|tgl?|trg|t\.g")
         + r"|中性脂[肪防]|ト[リり]グ[リり]セ[リラ]イ?ド"
-        r"|甘油三[酯脂]|三酰甘油|중성지방|트리글리세라?[이리]드",
+        r"|甘油三[酯脂]|三酸甘油[酯脂]|三酰甘油|중성지방|트리글리세라?[이리]드",
     ),
     (
         (Measure.FASTING_GLUCOSE,),
-        _match_words(r"g[l1i]ucose|glycemie|blood sugar|glu|fbs|fpg|fbg")
+        _match_words(
+            r"g[l1i]ucose|glycemie|(?:blood|fasting) sugar|sucre dans le sang"
+            r"|gluc?|f?bs|fpg|fbg|gaj"
+        )
         + r"|血糖|葡萄糖|グルコース|혈당|포도당",
     ),
     (
         (Measure.SYSTOLIC,),
-        _match_words(r"systolic|systolique|sbp|sys|pas(?![ ,]*[a-z])")
-        + r"|[収收][縮缩][期压壓]|最[高大]血[圧压]|(?<![低血])高压|수축기|최고혈압",
+        _match_words(r"systolic|(?:top|upper) number|systolique|sbp|tas|syst?|pas(?![ ,]*[a-z])")
+        + r"|[収收][縮缩][期压壓]|最[高大]血[圧压]|上の血[圧压]|(?<![低血])高压|수축기|최고혈압",
     ),
     (
         (Measure.DIASTOLIC,),
-        _match_words(r"diastolic|diastolique|dbp|dia|pad")
-        + r"|[拡扩擴][張张]期|舒[张張][压壓期]|最[低小]血[圧压]|低压|이완기|확장기|최저혈압",
+        _match_words(r"diastolic|(?:bottom|lower) number|diastolique|dbp|tad|dia(?:st)?|pad")
+        + r"|[拡扩擴][張张]期|舒[张張][压壓期]|最[低小]血[圧压]|下の血[圧压]|低压"
+        r"|이완기|확장기|최저혈압",
     ),
     (
         BLOOD_PRESSURE,
-        _match_words(r"blood pressure|b\.?p|(?:tension|pression)(?: arterielle)?|ta|pa")
+        _match_words(r"blood pressure|b\.?p|(?:tension|pression)(?: arterielle)?|t\.?a|tah|pa")
         + r"|血[圧压壓]|혈압",
     ),
 ]
 _LABEL = re.compile("|".join(f"({pattern})" for _, pattern in _PATTERNS))
 # "Highest" and "lowest" name a pressure only on their own or after "blood pressure".
-_BARE_PRESSURE = re.compile(r"(?<![^\s(/・圧압])(?:(最高|최고|上)|最低|최저|下)(?![^\s\d)/・(:])")
+_BARE_PRESSURE = re.compile(
+    r"(?<![^\s()/・圧압目均차균])(?:(最[高大]|최고|上)|最[低小]|최저|下)(?![^\s\d)/・(:])"
+)
 _STANDALONE_DIGIT = re.compile(r"(?<![a-z])\d(?![a-z回次차小時시])")
 
 

@@ -15,7 +15,8 @@ _REPLACEMENTS = str.maketrans("àâçéèêëîïôùû’–—−‐〜【】[
 _CJK = r"[\u3040-\u30ff\u4e00-\u9fff\uac00-\ud7a3]"
 # Letter spacing ("血 圧") and optional word spacing ("공복 혈당") carry no meaning.
 _CJK_SPACING = re.compile(
-    rf"(?<={_CJK}) +(?={_CJK})|(?<={_CJK})(?<!\S{_CJK})\t(?={_CJK}(?!\S))|(?<=\d[.,]) (?=\d\d?\b)"
+    rf"(?<={_CJK}) +(?={_CJK})|(?<={_CJK})(?<!\S{_CJK})\t(?={_CJK}(?![^\s(]))"
+    r"|(?<=\d[.,]) (?=\d\d?\b)"
 )
 # OCR sometimes drops the space between two words.
 _LOST_SPACE = re.compile(

@@ -25,6 +25,8 @@ class LabUnit(StrEnum):
     G_L = "g/L"
     PERCENT = "%"
     MMOL_MOL = "mmol/mol"
+    # Canadian laboratories print an HbA1c of 6.1% as 0.061.
+    FRACTION = "fraction"
 
 
 class CheckupReading(BaseModel):
@@ -51,7 +53,7 @@ _FACTORS: dict[Measure, dict[LabUnit, float]] = {
     Measure.SYSTOLIC: _PRESSURE_FACTORS,
     Measure.DIASTOLIC: _PRESSURE_FACTORS,
     Measure.FASTING_GLUCOSE: {**_MASS_FACTORS, LabUnit.MMOL_L: 18.016},
-    Measure.HBA1C: {LabUnit.PERCENT: 1, LabUnit.MMOL_MOL: 0.09148},
+    Measure.HBA1C: {LabUnit.PERCENT: 1, LabUnit.FRACTION: 100, LabUnit.MMOL_MOL: 0.09148},
     Measure.LDL: {**_MASS_FACTORS, LabUnit.MMOL_L: 38.67},
     Measure.HDL: {**_MASS_FACTORS, LabUnit.MMOL_L: 38.67},
     Measure.TRIGLYCERIDES: {**_MASS_FACTORS, LabUnit.MMOL_L: 88.57},

@@ -7,11 +7,11 @@ from ripely.recognition.checkup.dates import DATE_PATTERN
 from ripely.recognition.checkup.lines import Line, mask_matches
 from ripely.recognition.checkup.measures import LabUnit
 
-# OCR confuses l, 1 and i, and o and 0, in units.
+# OCR confuses l, 1 and i, and o and 0, in units. The Korean model reads mg/dL as 078/01.
 _UNIT_PATTERNS = {
     LabUnit.MMOL_MOL: r"mm[o0][l1i] ?/ ?m[o0][l1i]",
     LabUnit.MMOL_L: r"m?m[o0][l1i]? ?/ ?[l1i]|mm[o0][l1i]{1,3}",
-    LabUnit.MG_DL: r"m[gq9] ?/? ?d[l1iℓ]|mg ?%|mg/100 ?ml",
+    LabUnit.MG_DL: r"m[gq9] ?/? ?d[l1iℓ]|mg ?%|mg/100 ?ml|[01]78/0[!l1]",
     LabUnit.G_L: r"g ?/ ?[l1i]",
     LabUnit.MM_HG: r"mm ?(?:de )?h[gq9]",
     LabUnit.CM_HG: r"cm ?(?:de )?hg",
@@ -45,7 +45,9 @@ _MARKER = re.compile(
 _NUMBER = re.compile(
     rf"(?<![\d.,a-gi-km-z])({_DECIMAL})(?:\s*/\s*({_DECIMAL}))?(?![\d/]|[.,]\d|[a-gi-km-z])"
 )
-_PARENTHESES = re.compile(r"\([^()\t]*\)")
+# A Chinese finding quotes its value in parentheses, as in 血糖偏高(6.4mmol/L).
+_PARENTHESES = re.compile(r"(?:(?<![偏增升][高低])|(?!\(\d))\([^()\t]*\)")
+_DASHED_PAIR = re.compile(r"(?<![\d.,/-])(\d{2,3})( *)[-~]( *)(\d{2,3})(?![\d.,/-])")
 _THOUSANDS = re.compile(r"[1-9],\d{3}")
 _FLAGS = re.compile(r"[\s*↑↓▲▼+!)]*(?:(?:h|l|high|low)\s+)?")
 
@@ -68,6 +70,7 @@ def find_units(text: str) -> set[LabUnit]:
 
 def mask_annotations(text: str) -> str:
     """Blank out the parentheses, dates, units, markers and reference ranges of `text`."""
+    text = _DASHED_PAIR.sub(_restore_pressure_slash, text)
     for pattern in (_PARENTHESES, DATE_PATTERN, _UNIT, _MARKER, _REFERENCE):
         text = mask_matches(pattern, text)
     return text
@@ -87,6 +90,11 @@ def find_numbers(line: Line, start: int, end: int) -> list[Number]:
         )
         for match in _NUMBER.finditer(masked_text)
     ]
+
+
+def _restore_pressure_slash(match: re.Match[str]) -> str:
+    """A range ascends, so "118~72" is a blood pressure."""
+    return match.expand(r"\1\2/\3\4") if int(match[1]) > int(match[4]) else match[0]
 
 
 def _parse_decimal(text: str) -> float:

@@ -11,11 +11,12 @@ from ripely.recognition.checkup.columns import (
     read_header,
     select_current_numbers,
 )
-from ripely.recognition.checkup.dates import find_dates
+from ripely.recognition.checkup.dates import DateOrder, find_dates
 from ripely.recognition.checkup.labels import BLOOD_PRESSURE, Label, find_labels
 from ripely.recognition.checkup.lines import CELL_SEPARATOR, Line, mask_matches
 from ripely.recognition.checkup.measures import LabUnit, Measure
 from ripely.recognition.checkup.numbers import Number, find_numbers, find_units, mask_annotations
+from ripely.recognition.checkup.sentences import is_quoted, mentions_goal
 
 # Words that may stand between a label and its result.
 _QUALIFIER = re.compile(
@@ -23,21 +24,21 @@ _QUALIFIER = re.compile(
     r"|fasting|serum|plasma|blood|pressure|bp|levels?|total|result|value|sitting|seated|nih|ngsp|ifcc"
     r"|dcct|standardi[sz]ed|friedewald|a jeun|arterielle|veineuse|soit|average|mean|moyenne|is|was"
     r"|technique|methode?|enzymati(?:c|que)|hexokinase|hplc|god|pod|gpo|pap|chod|selon|formule"
-    r"|sanguine?|seriques?|plasmatiques?"
+    r"|capillaire|sanguine?|seriques?|plasmatiques?"
+    r"|today|now|came (?:back|in)|remains?|were|are|at|elevated|slightly|borderline|still|reading"
+    r"|good|bad|etait|mesuree|elevee?"
     r"|of|est|de|high|low|normal|[a-z])(?![a-z])|[コ그]?[レし]ステ[ロ口][ー一-]?ル|胆固醇|콜레스테롤|지단백"
-    r"|空腹時?|血[圧压]|혈압|공복|平均|평균|测定|定量|[値值はが为是]"
+    r"|空腹時?|血[圧压]|혈압|공복|平均|평균|[测測]定|定量|[検檢][査查]|检[查测]|膽固醇|結果|结果|[偏增升降][高低]"
+    r"|측정[값치]?|검사|수치|결과|[値值はが为是]"
 )
 _WORD = re.compile(r"[a-z]{2}|[^\W\da-z_]{2}")
-# A sentence with one of these words quotes a goal or an earlier visit.
-_NOT_A_RESULT = re.compile(
-    r"target|goal|\baim|should|recommend|previous|prior|last (?:year|visit|time)|objectif|cible"
-    r"|anterior|preced|目[標标]|前回|昨年|上次|去年|建议|목표|이전|지난|작년"
-)
 # Reports often end with a table of goals by risk level.
 _RISK_LEVEL = re.compile(r"risk|risque|危|リスク|위험")
 # Only the glucose of a urine test has "negative" as its reference.
 _URINE_REFERENCE = re.compile(r"negati|阴性|陰性|음성")
 _PREFERRED = re.compile(r"average|mean|moyenne|平均|평균|fasting|jeun|空腹|공복|fbs|fpg")
+_METHOD_CAPTION = re.compile(r"\W*(?:technique|methode?|dosage|formule)")
+_REFERENCE_CAPTION = re.compile(r"range|referen|normal|基準|参考|참고")
 _MAX_ROWS_BELOW = 6
 
 
@@ -55,19 +56,19 @@ class Result:
     is_preferred: bool
 
 
-def find_results(lines: Sequence[Line], *, day_first: bool) -> Iterator[Result]:
+def find_results(lines: Sequence[Line], *, date_order: DateOrder) -> Iterator[Result]:
     header: list[Column] = []
     for index, line in enumerate(lines):
-        header = read_header(line, header, day_first=day_first)
+        header = read_header(line, header, date_order=date_order)
         labels = find_labels(line.text)
         lines_below = lines[index + 1 : index + 1 + _MAX_ROWS_BELOW]
+        if labels and lines_below and _is_reference_line(lines_below[0]):
+            lines_below = lines_below[1:]
         for label_index, label in enumerate(labels):
             start = line.text.rfind(CELL_SEPARATOR, 0, label.start) + 1
             is_last_label = label_index + 1 == len(labels)
             end = len(line.text) if is_last_label else labels[label_index + 1].start
-            if not label.measures or _NOT_A_RESULT.search(line.text, start, label.start):
-                continue
-            if _URINE_REFERENCE.search(line.text, label.end, end):
+            if not label.measures or _URINE_REFERENCE.search(line.text, label.end, end):
                 continue
             numbers = find_numbers(line, label.end, end)
             row_units = find_units(line.text[label.start : end])
@@ -75,9 +76,9 @@ def find_results(lines: Sequence[Line], *, day_first: bool) -> Iterator[Result]:
                 number = _select_beside(line, label, numbers, header)
             else:
                 number = _select_wrapped(line, label, lines_below, header) or _select_below(
-                    line, label, lines_below, day_first
+                    line, label, lines_below, date_order
                 )
-            if number:
+            if number and not is_quoted(line.text, label, number if numbers else None):
                 caption = line.text[start : number.start if numbers else end]
                 is_in_table = not numbers or CELL_SEPARATOR in caption
                 yield Result(
@@ -89,13 +90,17 @@ def find_results(lines: Sequence[Line], *, day_first: bool) -> Iterator[Result]:
                 )
 
 
+def _is_reference_line(line: Line) -> bool:
+    """Patient portals print "Normal range: below 150" between a label and its result."""
+    has_result = find_labels(line.text) or find_numbers(line, 0, len(line.text))
+    return bool(_REFERENCE_CAPTION.search(line.text)) and not has_result
+
+
 def _select_beside(
     line: Line, label: Label, numbers: list[Number], header: Sequence[Column]
 ) -> Number | None:
     """Select the result among the `numbers` that follow `label` in its own line."""
     gap = line.text[label.end : numbers[0].start]
-    if _NOT_A_RESULT.search(gap):
-        return None
     if label.measures == BLOOD_PRESSURE:
         numbers = [number for number in numbers if len(number.values) == 2] or numbers
 
@@ -153,25 +158,24 @@ def _select_wrapped(
         return None
     below = lines_below[0]
     numbers = find_numbers(below, 0, len(below.text))
-    if (
-        not numbers
-        or find_labels(below.text)
-        or _find_word(below.text, 0, numbers[0].start) is not None
-    ):
+    if not numbers or find_labels(below.text):
+        return None
+    has_caption = _find_word(below.text, 0, numbers[0].start) is not None
+    if has_caption and not _METHOD_CAPTION.match(below.text):
         return None
     candidates = select_current_numbers(numbers, header)
     return candidates[0] if candidates and candidates[0].unit else None
 
 
 def _select_below(
-    line: Line, label: Label, lines_below: Sequence[Line], day_first: bool
+    line: Line, label: Label, lines_below: Sequence[Line], date_order: DateOrder
 ) -> Number | None:
     """Select the result under a label in a row of headings. Dated rows are separate visits."""
-    rows = [(below, find_dates(below.text, day_first=day_first)) for below in lines_below]
+    rows = [(below, find_dates(below.text, date_order=date_order)) for below in lines_below]
     dated_rows = [(dates[0].value, below) for below, dates in rows if dates and not dates[0].start]
     if dated_rows:
         row = max(dated_rows, key=lambda dated_row: dated_row[0])[1]
-    elif lines_below and not _NOT_A_RESULT.search(lines_below[0].text):
+    elif lines_below and not mentions_goal(lines_below[0].text):
         row = lines_below[0]
     else:
         return None

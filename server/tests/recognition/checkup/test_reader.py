@@ -1,6 +1,7 @@
 from datetime import date
 from pathlib import Path
 
+from dev.samples.rendering import encode_jpeg, load_font, render_receipt, simulate_photo
 from ripely.catalog.vocabulary import Language
 from ripely.recognition.checkup.reader import recognize_checkup
 
@@ -20,6 +21,13 @@ def test_reads_the_text_layer_of_a_pdf():
         "hdl": 60,
         "triglycerides": 118,
     }
+
+
+def test_reads_latin_names_joined_to_hangul():
+    text = "검사항목|결과\nHDL-콜레스테롤|47\nLDL-콜레스테롤|136"
+    photo = simulate_photo(render_receipt(text, load_font(Language.KO)))
+
+    assert recognize_checkup(encode_jpeg(photo), Language.KO).values == {"hdl": 47, "ldl": 136}
 
 
 def test_reads_a_tilted_photo():

@@ -56,10 +56,29 @@ def parse_table(*rows):
         ("HbAlc|5.4|%", {"hba1c": 5.4}),
         ("レDレコレステロール|141|mg/dl", {"ldl": 141}),
         ("血圧最高122 最低74", {"systolic": 122, "diastolic": 74}),
+        ("BP 126/80, SpO2 98%", {"systolic": 126, "diastolic": 80}),
+        ("血圧(mmHg)|118～72", {"systolic": 118, "diastolic": 72}),
+        ("Blood pressure (top number)|128|120-139|140+", {"systolic": 128}),
+        ("HbA1c|0,061|0,040-0,060", {"hba1c": 6.1}),
+        ("血糖値(食後10時間以上)|100|mg/dL", {"fastingGlucose": 100}),
+        ("甘油三酯|1.88|0.4-1.7", {"triglycerides": 166.5}),
+        ("三酸甘油酯|118|mg/dL", {"triglycerides": 118}),
     ],
 )
 def test_reads_a_row_in_canonical_units(row, expected):
     assert parse_table(row).values == expected
+
+
+@pytest.mark.parametrize(
+    ("sentence", "expected"),
+    [
+        ("Your A1c is now 6.3%, up from 5.9%.", {"hba1c": 6.3}),
+        ("It was lower last year. Your LDL is elevated at 155 mg/dL.", {"ldl": 155}),
+        ("空腹血糖偏高(6.4mmol/L):建议复查", {"fastingGlucose": 115.3}),
+    ],
+)
+def test_reads_a_result_in_a_sentence(sentence, expected):
+    assert parse_table(sentence).values == expected
 
 
 @pytest.mark.parametrize(
@@ -91,6 +110,9 @@ def test_ignores_a_different_test_with_a_similar_name(row):
         "A hemoglobin A1c value of 6.5% or greater indicates diabetes",
         "建议：低密度脂蛋白控制在2.6 mmol/L",
         "前回のLDL 141 mg/dL",
+        "An A1c of 6.6% means that you have diabetes.",
+        "Most healthy adults' blood pressure is 120/80 mmHg.",
+        "LDLコレステロールが175mg/dLを超える場合は受診してください。",
     ],
 )
 def test_does_not_take_a_reference_or_goal_for_a_result(row):
@@ -105,6 +127,7 @@ def test_does_not_take_a_reference_or_goal_for_a_result(row):
         "항목|2024년|2025년|2026년",
         "Analyse|03/06/2024|02/06/2025|01/06/2026",
         "Test|Baseline|Last year|Your result",
+        "項目|2024年2月|2025年3月|2026年3月",
     ],
 )
 def test_reads_the_column_of_this_visit(header):
@@ -121,6 +144,16 @@ def test_reads_this_visit_when_an_earlier_one_is_blank():
 
 def test_skips_reference_limits_printed_as_bare_numbers():
     assert parse_table("項目|下限|上限|結果", "TG|40|149|201").values == {"triglycerides": 201}
+
+
+def test_skips_columns_with_unknown_headings():
+    reading = parse_table("Indicateur|Bilan 2023|Votre mesure|Repère", "LDL (g/L)|1,31|1,19|1,60")
+
+    assert reading.values == {"ldl": 119}
+
+
+def test_skips_the_average_of_other_people():
+    assert parse_table("項目|同年代平均|あなたの値", "LDL|124|172").values == {"ldl": 172}
 
 
 def test_skips_earlier_results_when_only_they_have_a_heading():
@@ -157,6 +190,20 @@ def test_reads_a_result_wrapped_onto_the_next_line():
     assert parse_table("CHOLESTEROL LDL", "(Friedewald)|1,21 g/l").values == {"ldl": 121}
 
 
+def test_reads_a_result_beside_the_method_on_the_next_line():
+    assert parse_table("Cholestérol HDL", "Technique directe|0,71 g/L").values == {"hdl": 71}
+
+
+def test_reads_a_result_below_its_reference_range():
+    reading = parse_table("HDL|LDL", "Normal range: above 40|Normal range: 0 - 99", "52|96")
+
+    assert reading.values == {"hdl": 52, "ldl": 96}
+
+
+def test_reads_the_column_that_averages_several_readings():
+    assert parse_table("|1回目|2回目|平均", "最高血圧|140|134|137").values == {"systolic": 137}
+
+
 def test_does_not_take_the_next_row_for_a_blank_one():
     assert parse_table("HDL|mg/dL", "Urea|24 mg/dL").values == {}
 
@@ -188,6 +235,8 @@ def test_leaves_an_inverted_blood_pressure_blank():
     [
         (["生年月日 平成5年4月2日 受診日 令和8年6月12日"], date(2026, 6, 12)),
         (["採取日 R8.2.17|報告日 R8.2.18"], date(2026, 2, 17)),
+        (["採取日 26.12.08"], date(2026, 12, 8)),
+        (["Date|02/07/24|19/08/26"], date(2026, 8, 19)),
         (["受診日 令和元年5月7日"], date(2019, 5, 7)),
         (["检查日期：2026/4/208:10"], date(2026, 4, 2)),
         (["검사일자: 2026년 8월 14일"], date(2026, 8, 14)),
