@@ -128,7 +128,7 @@ const WEEKLY_SHOPPING = [
   {
     language: 'ja',
     nameLabel: '名前',
-    saveLabel: '保存して続ける',
+    saveLabel: '保存して次へ',
     entries: {
       ぎゅうにゅ: '牛乳',
       たまご: '卵',
