@@ -77,6 +77,7 @@ export function CameraLabel({
       <Typography
         role={isTitle ? 'heading' : 'status'}
         variant={isTitle ? 'title' : 'caption'}
+        maxFontSizeMultiplier={1.3}
         className="text-center"
         style={{ color: CAMERA_COLORS.foreground }}
       >

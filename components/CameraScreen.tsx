@@ -29,6 +29,8 @@ interface CameraScreenProps {
   renderCamera(props: CameraViewProps): ReactNode;
   /** Buttons shown while the camera is denied or broken. */
   alternatives: ReactNode;
+  /** Fixed at the bottom in every state. */
+  footer?: ReactNode;
   /** Drawn over the camera image, below the title. */
   children: ReactNode;
 }
@@ -39,6 +41,7 @@ export function CameraScreen({
   banner,
   renderCamera,
   alternatives,
+  footer,
   children,
 }: CameraScreenProps) {
   const { t } = useTranslation();
@@ -59,6 +62,7 @@ export function CameraScreen({
             {banner}
           </>
         }
+        footer={footer}
       >
         <CameraUnavailableView access={access}>
           {alternatives}
@@ -91,6 +95,7 @@ export function CameraScreen({
         {banner}
         <View pointerEvents="box-none" className="flex-1 gap-3 px-page pt-3">
           {children}
+          {footer}
         </View>
       </View>
     </View>

@@ -9,6 +9,7 @@ export function ProductCredit() {
     <Typography
       variant="caption"
       color="foreground-muted"
+      maxFontSizeMultiplier={1.3}
       className="text-center"
     >
       {t('capture.barcode.credit')}

@@ -59,7 +59,10 @@ function AllowanceBadge() {
 function PhotoOption({ kind, onPress }: { kind: PhotoKind; onPress(): void }) {
   const { t } = useTranslation();
   return (
-    <TouchableCard onPress={() => onPress()} className="grow gap-1.5 p-3.5">
+    <TouchableCard
+      onPress={() => onPress()}
+      className="grow gap-1.5 py-3.5 pl-3.5 pr-2"
+    >
       <Picture name={SCAN_PICTURES[kind]} size={46} />
       <View className="grow">
         <Typography variant="label">

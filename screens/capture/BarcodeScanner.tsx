@@ -34,9 +34,6 @@ function ScannedProducts({ lookup, onReview }: BarcodeScannerProps) {
   const { t } = useTranslation();
   const { formatQuantity } = useFormat();
   const { review, latestDraft, needsCredit, isLookingUp } = lookup;
-  if (review.rows.length === 0) {
-    return null;
-  }
   return (
     <Card className="gap-2 p-3">
       {latestDraft && (
@@ -66,7 +63,8 @@ export function BarcodeScanner({ lookup, onReview }: BarcodeScannerProps) {
   const [isTyping, setIsTyping] = useState(false);
   const { unnamedDraft } = lookup;
   const isPaused = isTyping || unnamedDraft !== undefined;
-  const hint = lookup.review.rows.length > 0 ? 'hintNext' : 'hint';
+  const hasRows = lookup.review.rows.length > 0;
+  const hint = hasRows ? 'hintNext' : 'hint';
 
   useFocusEffect(
     useCallback(() => {
@@ -100,8 +98,10 @@ export function BarcodeScanner({ lookup, onReview }: BarcodeScannerProps) {
               onPress={() => setIsTyping(true)}
             />
             <TextButton label={t('capture.addByHand')} onPress={openItemForm} />
-            <ScannedProducts lookup={lookup} onReview={onReview} />
           </>
+        }
+        footer={
+          hasRows && <ScannedProducts lookup={lookup} onReview={onReview} />
         }
       >
         <View pointerEvents="none" className="flex-1 justify-center">
@@ -124,7 +124,6 @@ export function BarcodeScanner({ lookup, onReview }: BarcodeScannerProps) {
             onPress={openItemForm}
           />
         </View>
-        <ScannedProducts lookup={lookup} onReview={onReview} />
       </CameraScreen>
       <TypeCodeSheet
         isOpen={isTyping}

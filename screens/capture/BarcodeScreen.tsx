@@ -46,7 +46,7 @@ export function BarcodeScreen({ navigation }: ScreenProps<'Barcode'>) {
           />
         }
       />
-      {lookup.needsCredit && <ProductCredit />}
+      {hasRows && lookup.needsCredit && <ProductCredit />}
     </DraftReview>
   );
 }

@@ -14,6 +14,7 @@ import { Typography } from '../../components/Typography';
 import { useExpiryLabel } from '../../hooks/useExpiryLabel';
 import { useFormat } from '../../hooks/useFormat';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import type { HeldAmounts, ReviewRow } from './reviewRows';
 
 export function formatSourceTexts(
@@ -44,6 +45,7 @@ export function DraftCard({
   const { formatQuantity, formatDate } = useFormat();
   const expiryLabel = useExpiryLabel(draft);
   const isShortScreen = useIsShortScreen();
+  const isTextLarge = useIsTextLarge();
   const isDoubtful = certainty === 'doubtful';
   const details = [
     formatQuantity(draft.quantity, draft.unit),
@@ -70,7 +72,12 @@ export function DraftCard({
       >
         <FoodTile foodId={draft.foodId} size={isShortScreen ? 40 : 48} />
         <RowContent detail={!isShortScreen && badge}>
-          <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <View
+            className={clsx(
+              'flex-row items-center justify-between gap-x-2',
+              isTextLarge && 'flex-wrap',
+            )}
+          >
             <Typography variant="label" numberOfLines={3} className="shrink">
               {draft.name}
             </Typography>

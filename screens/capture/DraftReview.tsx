@@ -97,11 +97,13 @@ export function DraftReview({
       }
     >
       {rows.length === 0 ? (
-        <EmptyView
-          picture="basket"
-          title={t('capture.review.empty.title')}
-          message={t('capture.review.empty.message')}
-        />
+        <View>
+          <EmptyView
+            picture="basket"
+            title={t('capture.review.empty.title')}
+            message={t('capture.review.empty.message')}
+          />
+        </View>
       ) : (
         <PageIntro
           title={title}

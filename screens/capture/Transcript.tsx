@@ -39,7 +39,7 @@ export function Transcript({ dictation }: { dictation: Dictation }) {
             message={t(`capture.voice.${problem}`)}
           />
         ) : (
-          <Typography color="foreground-muted" className="px-6 text-center">
+          <Typography color="foreground-muted" className="text-center">
             {t('capture.voice.example')}
           </Typography>
         )}

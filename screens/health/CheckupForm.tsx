@@ -2,10 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useRef, useState, type ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard } from 'react-native';
 import { v4 as createUuid } from 'uuid';
 
 import { Button } from '../../components/Button';
+import { Columns } from '../../components/Columns';
 import { DateField } from '../../components/DateField';
 import { DiscardGuard } from '../../components/DiscardGuard';
 import { Field, FieldError } from '../../components/Field';
@@ -208,7 +209,7 @@ export function CheckupForm({
         />
       )}
       {MEASURE_ROWS.map(measures => (
-        <View key={measures[0]} className="flex-row flex-wrap gap-3">
+        <Columns key={measures[0]}>
           {measures.map(measure => (
             <MeasureField
               key={measure}
@@ -218,7 +219,7 @@ export function CheckupForm({
               onSubmitEditing={() => focusFieldAfter(measure)}
             />
           ))}
-        </View>
+        </Columns>
       ))}
       <DiscardGuard
         hasUnsavedChanges={formState.isDirty}

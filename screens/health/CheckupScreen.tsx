@@ -43,7 +43,7 @@ export function CheckupScreen({ navigation, route }: ScreenProps<'Checkup'>) {
           picture="stethoscope"
           tone="info"
           title={t('health.detail.goneTitle')}
-          message={t('errors.not_found')}
+          message={t('health.detail.goneMessage')}
         >
           <Button label={t('common.done')} onPress={navigation.goBack} />
         </EmptyView>

@@ -47,11 +47,7 @@ export function MeasureField({
   });
 
   return (
-    <Field
-      label={label}
-      error={fieldState.error?.message}
-      className="grow basis-32"
-    >
+    <Field label={label} error={fieldState.error?.message}>
       <Input
         ref={field.ref}
         label={label}

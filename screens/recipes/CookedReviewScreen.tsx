@@ -1,4 +1,3 @@
-import Lock from 'lucide-react-native/icons/lock';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,7 +5,6 @@ import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
 import { EmptyView } from '../../components/EmptyView';
 import { ErrorView } from '../../components/ErrorView';
-import { Notice } from '../../components/Notice';
 import { PageIntro } from '../../components/PageIntro';
 import { ScrollScreen } from '../../components/Screen';
 import { SkeletonRows } from '../../components/Skeleton';
@@ -101,14 +99,16 @@ export function CookedReviewScreen({
   const doneButton = (
     <Button label={t('common.done')} onPress={() => navigation.popToTop()} />
   );
-  if (deductions.length === 0) {
+  if (isReadOnly || deductions.length === 0) {
     return (
       <ScrollScreen header={<TopBar />}>
         <EmptyView
           picture="fork_and_knife_with_plate"
           tone="success"
           title={t('recipes.review.title')}
-          message={t('recipes.review.nothing')}
+          message={t(
+            isReadOnly ? 'errors.read_only' : 'recipes.review.nothing',
+          )}
         >
           {doneButton}
         </EmptyView>
@@ -120,7 +120,7 @@ export function CookedReviewScreen({
     <ScrollScreen
       header={<TopBar />}
       footer={
-        isReadOnly || selected.length === 0 ? (
+        selected.length === 0 ? (
           doneButton
         ) : (
           <Button
@@ -131,9 +131,6 @@ export function CookedReviewScreen({
       }
     >
       {intro}
-      {isReadOnly && (
-        <Notice icon={Lock} tone="warning" message={t('errors.read_only')} />
-      )}
       <RowGroup>
         {deductions.map(deduction => {
           const { id } = deduction.item;

@@ -96,7 +96,7 @@ export function CookingScreen({ navigation, route }: ScreenProps<'Cooking'>) {
         key={stepIndex}
         contentContainerClassName="grow gap-3 px-page pb-6 pt-3"
       >
-        <Typography variant="label" color="primary">
+        <Typography variant="captionStrong" color="primary">
           {recipe.title}
         </Typography>
         <Typography

@@ -1,3 +1,4 @@
+import clsx from 'clsx';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,6 +11,7 @@ import { Typography } from '../../components/Typography';
 import { UsedAmountForm } from '../../components/UsedAmountForm';
 import { useFormat } from '../../hooks/useFormat';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { subtractQuantity } from '../../utils/quantity';
 import {
   convertToKitchenUnit,
@@ -28,6 +30,7 @@ export function DeductionRow({ deduction, onChange }: DeductionRowProps) {
   const { formatQuantity } = useFormat();
   const [isEditing, setIsEditing] = useState(false);
   const isShortScreen = useIsShortScreen();
+  const isTextLarge = useIsTextLarge();
   const remainder = subtractQuantity(
     item.quantity,
     isSelected ? (amount ?? 0) : 0,
@@ -43,7 +46,7 @@ export function DeductionRow({ deduction, onChange }: DeductionRowProps) {
   }
 
   return (
-    <View className="flex-row items-center gap-2">
+    <View className={isTextLarge ? 'pb-3' : 'flex-row items-center gap-2'}>
       <Touchable
         role="checkbox"
         aria-checked={isSelected}
@@ -52,7 +55,10 @@ export function DeductionRow({ deduction, onChange }: DeductionRowProps) {
             ? setIsEditing(true)
             : onChange({ isSelected: !isSelected })
         }
-        className="min-h-16 flex-1 flex-row items-center gap-2.5 py-2"
+        className={clsx(
+          'min-h-16 flex-row items-center gap-2.5 py-2',
+          !isTextLarge && 'flex-1',
+        )}
       >
         <Checkmark isChecked={isSelected} />
         {!isShortScreen && <FoodPicture foodId={item.foodId} size={28} />}
@@ -73,7 +79,10 @@ export function DeductionRow({ deduction, onChange }: DeductionRowProps) {
           amount: amountText,
         })}
         onPress={() => setIsEditing(true)}
-        className="min-h-touch min-w-16 max-w-28 justify-center rounded-input bg-surface-muted px-2.5"
+        className={clsx(
+          'min-h-touch min-w-16 justify-center rounded-input bg-surface-muted px-2.5',
+          !isTextLarge && (isShortScreen ? 'max-w-20' : 'max-w-28'),
+        )}
       >
         <Typography
           variant="captionStrong"

@@ -36,7 +36,7 @@ export function RecipeCard({ recipe }: { recipe: Recipe }) {
   const facts = [
     t('recipes.minutes', { count: recipe.minutes }),
     t('recipes.servings', { count: recipe.servings }),
-    `${formatNumber(recipe.nutrition.kcal)} ${t('recipes.nutrient.energyUnit')}`,
+    `${formatNumber(recipe.nutrition.kcal)}\u00a0${t('recipes.nutrient.energyUnit')}`,
   ];
 
   return (

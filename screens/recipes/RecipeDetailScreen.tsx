@@ -90,12 +90,19 @@ export function RecipeDetailScreen({
       <RecipeScene
         recipe={recipe}
         height={isShortScreen ? 112 : 160}
-        className="-mx-page -mt-4 pb-1"
+        className="-mx-page -mt-2.5 pb-1"
       />
       <View className="gap-2">
         <Typography role="heading" variant="headline">
           {recipe.title}
         </Typography>
+        {hasAvoidedFood(recipe) && (
+          <Notice
+            icon={TriangleAlert}
+            tone="danger"
+            message={t('recipes.detail.avoided')}
+          />
+        )}
         <View className="flex-row flex-wrap items-center justify-between gap-2">
           <View className="flex-row items-center gap-1.5">
             <Icon icon={Clock} size={16} color="foreground-muted" />
@@ -113,13 +120,6 @@ export function RecipeDetailScreen({
           <NutritionCard nutrition={recipe.nutrition} />
         </LabelledGroup>
       </View>
-      {hasAvoidedFood(recipe) && (
-        <Notice
-          icon={TriangleAlert}
-          tone="danger"
-          message={t('recipes.detail.avoided')}
-        />
-      )}
       <HealthNotice notes={healthNotes} />
       {recipe.isGenerated && (
         <Notice

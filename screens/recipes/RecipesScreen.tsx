@@ -8,11 +8,13 @@ import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { EmptyView } from '../../components/EmptyView';
 import { ErrorView } from '../../components/ErrorView';
+import { IconButton } from '../../components/IconButton';
 import { PageHeader } from '../../components/PageHeader';
 import { Screen, ScrollScreen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Skeleton } from '../../components/Skeleton';
 import { useBottomInset } from '../../hooks/useBottomInset';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { useRefresh } from '../../hooks/useRefresh';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectEntitlements } from '../../store/account';
@@ -30,6 +32,7 @@ type Tab = (typeof TABS)[number];
 export function RecipesScreen() {
   const { t } = useTranslation();
   const bottomInset = useBottomInset();
+  const isTextLarge = useIsTextLarge();
   const refresh = useRefresh();
   const { data, error, refetch } = useRecipesQuery();
   const { suggest, isSuggesting, runState } = useSuggest();
@@ -53,13 +56,23 @@ export function RecipesScreen() {
   const header = (
     <>
       <PageHeader title={t('common.tabs.Recipes')}>
-        <Button
-          isCompact
-          icon={Sparkles}
-          label={t('recipes.suggest')}
-          isLoading={isSuggesting}
-          onPress={showNewSuggestions}
-        />
+        {isTextLarge ? (
+          <IconButton
+            variant="primary"
+            icon={Sparkles}
+            label={t('recipes.suggest')}
+            isDisabled={isSuggesting}
+            onPress={showNewSuggestions}
+          />
+        ) : (
+          <Button
+            isCompact
+            icon={Sparkles}
+            label={t('recipes.suggest')}
+            isLoading={isSuggesting}
+            onPress={showNewSuggestions}
+          />
+        )}
       </PageHeader>
       <View className="items-start gap-2.5 px-page pb-2">
         {recipesLeft !== null && (
