@@ -1,4 +1,5 @@
 import type { SyncState } from '../../../services/api/generated';
+import { getDateIn } from '../../support/api';
 import { renderReceipt, scanBarcode } from '../../support/capture';
 import type { Tour } from '../tour';
 import type { TourPhone } from '../tourPhone';
@@ -109,7 +110,7 @@ export const visitReview: Tour = async ({
   await phone.setPanelSetting('Camera sees', `receipt-${language}.jpg`);
   await openSource(phone, 'capture.chooser.receipt.title');
   await phone.press('capture.camera.shutter');
-  await phone.waitForText('capture.review.addItem');
+  await phone.waitForText('capture.review.sure');
   await phone.inspect('review');
   await phone.press('capture.review.sure');
   await phone.inspect('review-edit');
@@ -129,7 +130,7 @@ export const visitReview: Tour = async ({
   await phone.inspect('review-discard');
 };
 
-export const visitFridge: Tour = async ({ households, openPhone }) => {
+export const visitFridge: Tour = async ({ api, households, openPhone }) => {
   const { owner } = await households.createStockedFamily();
   const phone = await openPhone(owner);
   await phone.setPanelSetting('Camera sees', 'fridge.jpg');
@@ -137,8 +138,30 @@ export const visitFridge: Tour = async ({ households, openPhone }) => {
   await phone.waitForText('capture.camera.hint.fridge');
   await phone.inspect('camera-fridge');
   await phone.press('capture.camera.shutter');
-  await phone.waitForText('capture.review.addItem');
+  await phone.waitForText('capture.review.removeHeld');
   await phone.inspect('review-fridge');
+  await phone.goBack();
+  await phone.press('common.discard.confirm');
+
+  await openSource(phone, 'capture.chooser.receipt.title');
+  const lines = [
+    'CORNER MARKET',
+    `${getDateIn(-9)} 10:15`,
+    'SPINACH       4.00',
+    'ZORBAX KLUX   5.99',
+    'TOTAL         9.99',
+  ];
+  await choosePhoto(phone, await renderReceipt(phone.page, lines));
+  await phone.waitForText('capture.review.purchaseDate');
+  await phone.inspect('review-old-receipt');
+  await api.send(owner, 'POST', '/dev/plan-expiry', { daysFromNow: -1 });
+  await phone.page
+    .getByRole('button', {
+      name: phone.t('capture.review.confirm', { count: 2 }),
+      disabled: true,
+    })
+    .waitFor();
+  await phone.inspect('review-read-only');
 };
 
 export const visitBarcode: Tour = async ({ households, openPhone }) => {

@@ -21,6 +21,7 @@ import { visitLargePantry, visitNewItem, visitPantry } from './pantry';
 import {
   visitCooked,
   visitFoodsToAvoid,
+  visitRecipeNotices,
   visitRecipes,
   visitSavedRecipes,
 } from './recipes';
@@ -52,6 +53,7 @@ export const TOURS: Record<string, Tour> = {
   'barcode-fallbacks': visitBarcodeFallbacks,
   voice: visitVoice,
   recipes: visitRecipes,
+  'recipe-notices': visitRecipeNotices,
   'saved-recipes': visitSavedRecipes,
   cooked: visitCooked,
   'foods-to-avoid': visitFoodsToAvoid,

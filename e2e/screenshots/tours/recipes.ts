@@ -92,8 +92,8 @@ export const visitSavedRecipes: Tour = async context => {
   await openRecipe();
   await phone.waitForText('recipes.detail.addMissing', { count: 2 });
   await phone.page
-    .getByText(phone.t('recipes.status.missing'), { exact: true })
-    .scrollIntoViewIfNeeded();
+    .getByRole('heading', { name: phone.t('recipes.detail.ingredients') })
+    .evaluate(heading => heading.scrollIntoView());
   await phone.inspect('recipe-missing');
   await phone.press('recipes.detail.addMissing', { count: 2 });
   await phone.waitForText('recipes.detail.allListed');
@@ -175,4 +175,37 @@ export const visitFoodsToAvoid: Tour = async ({
     .getByRole('checkbox', { name: phone.t('recipes.allergen.peanut') })
     .click();
   await phone.inspect('foods-to-avoid');
+};
+
+export const visitRecipeNotices: Tour = async ({
+  api,
+  households,
+  openPhone,
+}) => {
+  const { owner } = await households.createStockedFamily();
+  const phone = await openPhone(owner);
+  // Only a model server writes recipes, and this pantry never runs out of new ones.
+  await phone.page.route(/\/api\/recipes\?/, async route => {
+    const json: RecipeCollection = await (await route.fetch()).json();
+    json.recipes.forEach(recipe => (recipe.isGenerated = true));
+    await route.fulfill({ json });
+  });
+  await phone.openTab('Recipes');
+  await phone.press('recipes.intro.action');
+  await getRecipeTitles(phone).first().waitFor();
+  await phone.page.route('**/api/recipe-runs', route =>
+    route.fulfill({ json: { id: 'run', state: 'no_new_match' } }),
+  );
+  await phone.press('recipes.suggest');
+  await phone.waitForText('recipes.run.no_new_match.message');
+  await phone.inspect('recipes-no-new-match');
+  await getRecipeTitles(phone).first().click();
+  await phone.waitForText('recipes.detail.generated');
+  await phone.inspect('recipe-generated');
+
+  await phone.press('recipes.detail.cooked');
+  await api.send(owner, 'POST', '/dev/plan-expiry', { daysFromNow: -1 });
+  await phone.waitForText('errors.read_only');
+  await phone.inspect('cooked-read-only');
+  await phone.page.unrouteAll({ behavior: 'wait' });
 };
