@@ -1,6 +1,7 @@
 """A request that sends mail fails, and changes nothing, while Redis is down."""
 
 import pytest
+from structlog.testing import capture_logs
 
 from dev.processes import create_redis_process
 from ripely.core.task_queue import CeleryTaskQueue
@@ -15,7 +16,9 @@ def stop_broker(settings, task_queue, tmp_path, monkeypatch):
     with create_redis_process(tmp_path) as redis:
         redis_url = f"redis://127.0.0.1:{redis.port}"
     unreachable_queue = CeleryTaskQueue(settings.model_copy(update={"redis_url": redis_url}))
-    return lambda: monkeypatch.setattr(task_queue, "enqueue", unreachable_queue.enqueue)
+    # The default log renderer takes seconds to format each outage's traceback.
+    with capture_logs():
+        yield lambda: monkeypatch.setattr(task_queue, "enqueue", unreachable_queue.enqueue)
 
 
 def test_sign_up_fails_and_creates_no_account(client, stop_broker):
