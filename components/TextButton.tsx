@@ -36,7 +36,11 @@ export function TextButton({
       )}
     >
       {icon && <Icon icon={icon} size={18} color={color} />}
-      <Typography variant={variant} color={color} className="shrink">
+      <Typography
+        variant={variant}
+        color={color}
+        className="shrink text-center"
+      >
         {label}
       </Typography>
     </Touchable>

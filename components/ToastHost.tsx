@@ -37,7 +37,7 @@ function Toast({
             {message}
           </Typography>
         </View>
-        <View className="-my-1.5 shrink flex-row flex-wrap justify-end gap-x-5">
+        <View className="-my-1 shrink flex-row flex-wrap justify-end gap-x-5">
           {actions.map(({ label, onPress }) => (
             <TextButton
               key={label}

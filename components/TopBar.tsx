@@ -30,6 +30,7 @@ export function TopBar({
             role="heading"
             variant="title"
             numberOfLines={2}
+            maxFontSizeMultiplier={1.4}
             className="text-center"
           >
             {title}

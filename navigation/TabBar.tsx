@@ -104,6 +104,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
                   color={color}
                   numberOfLines={1}
                   allowFontScaling={false}
+                  style={isNarrow && { letterSpacing: -0.3 }}
                 >
                   {t(`common.tabs.${name}`)}
                 </Typography>

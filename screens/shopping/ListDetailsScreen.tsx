@@ -13,6 +13,7 @@ import { IconTile } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { NameSheet } from '../../components/NameSheet';
 import { NeedsConnectionNotice } from '../../components/NeedsConnectionNotice';
+import { PictureCard } from '../../components/PictureCard';
 import { ScrollScreen } from '../../components/Screen';
 import { TopBar } from '../../components/TopBar';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
@@ -66,7 +67,15 @@ function ListDetails({ list }: { list: ContainerSummary }) {
   return (
     <ScrollScreen header={<TopBar title={listName} />}>
       <NeedsConnectionNotice />
-      {isOwner && <ListInviteCard containerId={containerId} />}
+      {isOwner ? (
+        <ListInviteCard containerId={containerId} />
+      ) : (
+        <PictureCard
+          picture="shopping_bags"
+          title={t('shopping.guestIntro.title')}
+          message={t('shopping.guestIntro.message')}
+        />
+      )}
       <ListMembers list={list} isOwner={isOwner} />
       {!isOwnDefaultList && (
         <RowGroup>
