@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { z } from 'zod/mini';
 
+import { useIsTextLarge } from '../hooks/useIsTextLarge';
 import { useShowFormError } from '../hooks/useShowFormError';
 import { inviteCodeSchema } from '../utils/inviteCode';
 import { FieldError } from './Field';
@@ -23,6 +24,7 @@ interface JoinFormProps {
 /** The field for the invite code of a list or a family. */
 export function JoinForm({ label, hint, onJoin }: JoinFormProps) {
   const { t } = useTranslation();
+  const isTextLarge = useIsTextLarge();
   const { control, handleSubmit, setError, formState } = useForm({
     resolver: zodResolver(schema),
     defaultValues: { code: '' },
@@ -35,6 +37,16 @@ export function JoinForm({ label, hint, onJoin }: JoinFormProps) {
   });
   const submit = handleSubmit(({ code }) => onJoin(code).catch(showError));
   const formError = formState.errors.root?.message;
+  const joinButton = (
+    <TextButton
+      label={t(
+        formState.isSubmitting ? 'family.invite.joining' : 'family.invite.join',
+      )}
+      isDisabled={formState.isSubmitting}
+      onPress={submit}
+      className="px-4"
+    />
+  );
 
   return (
     <View className="gap-1.5">
@@ -50,20 +62,10 @@ export function JoinForm({ label, hint, onJoin }: JoinFormProps) {
         autoCorrect={false}
         returnKeyType="join"
         onSubmitEditing={() => submit()}
-        trailing={
-          <TextButton
-            label={t(
-              formState.isSubmitting
-                ? 'family.invite.joining'
-                : 'family.invite.join',
-            )}
-            isDisabled={formState.isSubmitting}
-            onPress={submit}
-            className="px-4"
-          />
-        }
+        trailing={isTextLarge ? undefined : joinButton}
       />
       {formError ? <FieldError message={formError} /> : null}
+      {isTextLarge && joinButton}
     </View>
   );
 }

@@ -15,6 +15,7 @@ import { SubmitButton } from '../../components/SubmitButton';
 import { TextButton } from '../../components/TextButton';
 import { Typography } from '../../components/Typography';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/types';
 import { useLogInMutation } from '../../services/api/generated';
@@ -39,6 +40,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isShortScreen = useIsShortScreen();
+  const isTextLarge = useIsTextLarge();
   const hasExpired = useAppSelector(
     state => state.session.status === 'expired',
   );
@@ -48,8 +50,10 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
     defaultValues: { email: '', password: '' },
   });
   const { control, formState, getValues, setFocus } = form;
-  const submit = useSignInSubmit(form, logInRequest =>
-    logIn({ logInRequest }).unwrap(),
+  const submit = useSignInSubmit(
+    form,
+    logInRequest => logIn({ logInRequest }).unwrap(),
+    { invalid_credentials: 'password' },
   );
 
   return (
@@ -93,7 +97,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         onPress={() =>
           navigation.navigate('ForgotPassword', { email: getValues('email') })
         }
-        className="-my-4 self-end"
+        className={isTextLarge ? 'self-end' : '-my-4 self-end'}
       />
       <SubmitButton
         label={t('auth.signIn')}

@@ -4,5 +4,5 @@ import { z } from 'zod/mini';
 export const mailedCodeSchema = z.string().check(
   z.normalize('NFKC'),
   z.overwrite(text => text.replace(/[\s-]/g, '')),
-  z.regex(/^\d{6}$/, 'codeInvalid'),
+  z.regex(/^\d{6}$/, 'mailedCodeInvalid'),
 );

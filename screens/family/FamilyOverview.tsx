@@ -1,7 +1,7 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useTranslation } from 'react-i18next';
 
-import { RowGroup } from '../../components/Card';
+import { Card, RowGroup } from '../../components/Card';
 import { DestructiveRow } from '../../components/DestructiveRow';
 import { ErrorView } from '../../components/ErrorView';
 import { MemberRow } from '../../components/MemberRow';
@@ -36,7 +36,11 @@ export function FamilyOverview({ familyId }: { familyId: string }) {
       <ErrorView error={error} onRetry={refetch} />
     ) : (
       <Skeleton>
-        <SkeletonBlock className="h-72" />
+        <Card className="items-center gap-3 p-5">
+          <SkeletonBlock className="h-16 w-16" />
+          <SkeletonBlock className="h-6 w-1/2" />
+          <SkeletonBlock className="h-4 w-3/4" />
+        </Card>
         <SkeletonBlock className="h-6 w-1/3" />
         <SkeletonBlock className="h-32" />
       </Skeleton>

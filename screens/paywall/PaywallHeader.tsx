@@ -21,7 +21,7 @@ export function PaywallHeader({ reason }: { reason: PaywallReason }) {
         <Picture name="carrot" size={42} />
         <Picture
           name={reason === 'family' ? 'house_with_garden' : 'sparkles'}
-          size={isShortScreen ? 48 : 72}
+          size={isShortScreen ? 48 : 64}
         />
         <Picture name="avocado" size={42} />
       </View>

@@ -11,6 +11,7 @@ import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
 import { ScrollScreen } from '../../components/Screen';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/types';
 import { selectProfile } from '../../store/account';
@@ -26,6 +27,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
   const { t } = useTranslation();
   const { reason } = route.params;
   const isShortScreen = useIsShortScreen();
+  const isTextLarge = useIsTextLarge();
   const topInset = useSafeAreaInsets().top;
   const { tier } = useAppSelector(selectProfile);
   const { status, offers, loadOffers } = useOffers();
@@ -47,6 +49,12 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
   }
 
   const benefits = <PlanBenefits hasFamily={reason === 'family'} />;
+  const links = (
+    <PaywallLinks
+      pendingAction={pendingAction}
+      onRestore={() => showOutcome(restore())}
+    />
+  );
   const footer = (
     <>
       {outcome && (
@@ -74,10 +82,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
           onPress={navigation.goBack}
         />
       )}
-      <PaywallLinks
-        pendingAction={pendingAction}
-        onRestore={() => showOutcome(restore())}
-      />
+      {!isTextLarge && links}
     </>
   );
 
@@ -94,6 +99,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
           onSelect={offer => setSelectedTier(offer.tier)}
         />
         {isShortScreen && benefits}
+        {isTextLarge && links}
       </ScrollScreen>
       <View className="absolute right-page mt-2" style={{ top: topInset }}>
         <IconButton

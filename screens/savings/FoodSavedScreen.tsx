@@ -4,7 +4,6 @@ import { Button } from '../../components/Button';
 import { EmptyView } from '../../components/EmptyView';
 import { ScrollScreen } from '../../components/Screen';
 import { SharedBadge } from '../../components/SharedBadge';
-import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import { TopBar } from '../../components/TopBar';
 import { useRefresh } from '../../hooks/useRefresh';
 import { useAppSelector } from '../../hooks/useStore';
@@ -13,6 +12,7 @@ import { selectPantryId } from '../../store/account';
 import { selectIsContainerLoading } from '../../store/sync/selectors';
 import { DiscardedFoods } from './DiscardedFoods';
 import { MonthsCard } from './MonthsCard';
+import { SavingsSkeleton } from './SavingsSkeleton';
 import { selectSavings } from './selectSavings';
 
 export function FoodSavedScreen({ navigation }: ScreenProps<'FoodSaved'>) {
@@ -30,12 +30,7 @@ export function FoodSavedScreen({ navigation }: ScreenProps<'FoodSaved'>) {
       refresh={refresh}
     >
       <SharedBadge containerId={pantryId} />
-      {isLoading && (
-        <Skeleton>
-          <SkeletonBlock className="h-72" />
-          <SkeletonBlock className="h-48" />
-        </Skeleton>
-      )}
+      {isLoading && <SavingsSkeleton />}
       {latestMonth && (
         <>
           <MonthsCard months={months} defaultMonth={latestMonth} />

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Picture } from '../../components/Picture';
 import { Typography } from '../../components/Typography';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import type { CalendarDate } from '../../utils/dates';
 import type { MonthSummary } from './savings';
 import { SavingsChart } from './SavingsChart';
@@ -16,6 +17,7 @@ interface MonthsCardProps {
 
 export function MonthsCard({ months, defaultMonth }: MonthsCardProps) {
   const getLabels = useMonthLabels();
+  const isShortScreen = useIsShortScreen();
   const [selectedStart, setSelectedStart] = useState<CalendarDate>();
   const selectedMonth =
     months.find(month => month.startDate === selectedStart) ?? defaultMonth;
@@ -29,7 +31,9 @@ export function MonthsCard({ months, defaultMonth }: MonthsCardProps) {
             <Typography variant="caption" color="foreground-muted">
               {name}
             </Typography>
-            <Typography variant="display">{result}</Typography>
+            <Typography variant={isShortScreen ? 'headline' : 'display'}>
+              {result}
+            </Typography>
           </View>
           <Picture name="seedling" size={52} />
         </View>

@@ -87,6 +87,7 @@ export function SavingsChart({
                 variant={isSelected ? 'captionStrong' : 'caption'}
                 color={isSelected ? 'foreground' : 'foreground-muted'}
                 numberOfLines={1}
+                maxFontSizeMultiplier={1.3}
                 adjustsFontSizeToFit
               >
                 {formatDate(month.startDate, 'month')}

@@ -72,7 +72,9 @@ export const visitSettings: Tour = async ({ households, openPhone }) => {
   await phone.setPanelSetting('Notification permission', 'denied');
   await phone.page.reload();
   await phone.openTab('Settings');
-  await phone.findButton(phone.t('settings.language')).scrollIntoViewIfNeeded();
+  await phone.page
+    .getByRole('heading', { name: phone.t('settings.reminders') })
+    .evaluate(heading => heading.scrollIntoView());
   await phone.inspect('settings-notifications-denied');
   await phone.scrollToEnd();
   await phone.inspect('settings-end');

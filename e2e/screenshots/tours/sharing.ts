@@ -62,7 +62,6 @@ export const visitListOwner: Tour = async ({ api, households, openPhone }) => {
   await phone.press('family.member.removeLabel', { name: 'Noa' });
   await phone.inspect('list-guest-removal');
   await phone.closeSheet();
-  await phone.scrollToEnd();
   await phone.inspect('list-details');
   await phone.press('shopping.rename');
   await phone.inspect('list-rename');
