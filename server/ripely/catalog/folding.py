@@ -24,7 +24,7 @@ _LATIN_ACCENT = re.compile("[\u0300-\u036f]")
 # OCR reads the voicing marks of half-width katakana as punctuation.
 _MISREAD_VOICING_MARK = re.compile(r"(?<=[カ-トハ-ホウ])(?:[・*°“”\"'`^]| [\u3099\u309a])")
 _KATAKANA_LOOKALIKE = re.compile(
-    "(?<=[ァ-ヺー])[-一力口二卜夕工才八千比]|[力口二卜夕工才八比](?=[ァ-ヺー])"
+    "(?<=[ァ-ヺー])(?!一[番丁])[-一力口二卜夕工才八千比]|[力口二卜夕工才八比](?=[ァ-ヺー])"
 )
 
 _DIGITS_TO_LETTERS = str.maketrans("015", "OIS")

@@ -151,7 +151,7 @@ def _rank_hit(hit: _Hit, words: list[str], language: Language) -> float:
     )
     food = load_foods()[str(hit.term.value)]
     return (
-        4 * hit.quality
+        7 * hit.quality
         + FOOD_RANKS.get(food.id, CATEGORY_RANKS[food.category])
         + (1.0 if language is Language.FR else 0.6) * head_position
         + 0.5 * len(hit.offsets) / len(text)

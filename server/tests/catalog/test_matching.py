@@ -85,6 +85,10 @@ def test_a_brand_of_several_foods_counts_only_when_no_food_is_named(text, expect
     assert find_food_id(text, "fr") == expected_id
 
 
+def test_the_numeral_one_after_katakana_is_not_a_long_vowel_mark():
+    assert find_food_id("キリン一番搾り", "ja") == "beer"
+
+
 def test_a_short_english_abbreviation_is_not_expanded_in_korean():
     assert find_food_id("PB)우유", "ko") == "milk"
 

@@ -79,8 +79,7 @@ beef_steak: [
 ]
 beef: [
   chuck, angus, silverside, tri tip, eye of round, bottom round, top round, london broil,
-  pot roast, blade roast, oxtail, carne asada, roasting joint, roast joint, beef chk, beef fajitas,
-  fajita meat,
+  blade roast, oxtail, carne asada, roasting joint, beef chk, beef fajitas, fajita meat,
 ]
 ground_beef: [hamburger meat, ground round, ground sirloin, lean ground, steak mince]
 burger_patty: [
@@ -289,10 +288,10 @@ whisky: [
   famous grouse,
 ]
 ice_cream: [
-  breyers, cornetto, klondike, blue bell, talenti, halo top, edys, dreyers, blue bunny,
-  turkey hill, sundae, bulla, connoisseur, carte dor, viennetta, paddle pop, gaytime,
-  cookie dough ice, rocky road, neapolitan, moose tracks, fudge bar, yasso, cherry garcia,
-  ben jerry, phish food, chunky monkey, half baked, chocolate chip ice cream,
+  breyers, cornetto, klondike, blue bell, talenti, halo top, edys, dreyers, blue bunny, sundae,
+  bulla, connoisseur, carte dor, viennetta, paddle pop, gaytime, cookie dough ice, rocky road,
+  neapolitan, moose tracks, fudge bar, yasso, cherry garcia, ben jerry, phish food, chunky monkey,
+  half baked, chocolate chip ice cream,
 ]
 frozen_pizza: [
   digiorno, totinos, red baron, tombstone, dr oetker, freschetta, tonys pizza, jacks pizza,

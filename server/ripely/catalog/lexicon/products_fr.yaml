@@ -60,8 +60,8 @@ baguette: [flute, banette, baguettine]
 brioche: [pitch, gache, doowap, tressee]
 sweet_bun: [chausson, pain raisin, chouquette]
 cake: [
-  savane, napolitain, millefeuille, moelleux, pain d epice, barre patissiere, marbre, far breton,
-  fondant, cannele, brossard, papy brossard, lulu ourson, galette des rois, fraisier, foret noire,
+  savane, napolitain, millefeuille, moelleux, pain d epice, barre patissiere, far breton, fondant,
+  cannele, brossard, papy brossard, lulu ourson, galette des rois, fraisier, foret noire,
   paris brest, buche patissiere, buche de noel,
 ]
 fruit_pie: [tartelette]
@@ -125,7 +125,9 @@ bottled_water: [
   vittel, contrex, hepar, mont roucous, thonon, eau source, courmayeur, wattwiller, plancoet, eska,
   st amand,
 ]
-sparkling_water: [pellegrino, salvetat, quezac, st yorre, vichy, rozana, vals, eau gazeifiee]
+sparkling_water: [
+  pellegrino, salvetat, quezac, st yorre, vichy, rozana, vals, eau gazeifiee, eau gaz,
+]
 soda: [fanta, seven up, gini, ricqles, boisson gazeuse]
 juice: [pur jus, joker, pago, pulco, multifruit, innocent, pressade, multivitamine]
 iced_tea: [fuze tea, nestea, may tea]

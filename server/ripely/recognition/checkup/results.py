@@ -26,7 +26,7 @@ _QUALIFIER = re.compile(
     r"|technique|methode?|enzymati(?:c|que)|hexokinase|hplc|god|pod|gpo|pap|chod|selon|formule"
     r"|capillaire|sanguine?|seriques?|plasmatiques?"
     r"|today|now|came (?:back|in)|remains?|were|are|at|elevated|slightly|borderline|still|reading"
-    r"|good|bad|etait|mesuree|elevee?"
+    r"|good|bad|resting|repos|etait|elevee?"
     r"|of|est|de|high|low|normal|[a-z])(?![a-z])|[コ그]?[レし]ステ[ロ口][ー一-]?ル|胆固醇|콜레스테롤|지단백"
     r"|空腹時?|血[圧压]|혈압|공복|平均|평균|[测測]定|定量|[検檢][査查]|检[查测]|膽固醇|結果|结果|[偏增升降][高低]"
     r"|측정[값치]?|검사|수치|결과|[値值はが为是]"

@@ -17,7 +17,7 @@ _SCRIPTS = {
 }
 _FRENCH_SIGNS = re.compile(
     r"\d,\d\d\b|\b(?:merci|tva|ttc|tps|tvq|caisse|payer|esp[eè]ces|rendu|bancaire|votre|vous"
-    r"|montant|articles?|sous|de|du|au|et)\b"
+    r"|montant|articles?|rabais|[eé]picerie|l[eé]gumes?|laitiers|viandes?|sous|de|du|au|et)\b"
 )
 _ENGLISH_SIGNS = re.compile(
     r"[$£]\d|\b(?:thank|you|your|tax|vat|gst|subtotal|change|cash|card|balance|items?|store|the"

@@ -251,7 +251,9 @@ def test_non_food_is_a_skipped_line(name):
     assert parse(f"MILK|2.49\n{name}|3.00").skipped_lines == [name]
 
 
-@pytest.mark.parametrize("name", ["SALAD BAG", "SPONGE CAKE", "POLISH SAUSAGE", "HOT DOGS"])
+@pytest.mark.parametrize(
+    "name", ["SALAD BAG", "SPONGE CAKE", "POLISH SAUSAGE", "HOT DOGS", "CHICKEN SKEWERS"]
+)
 def test_a_food_with_a_household_word_in_its_name_is_a_draft(name):
     assert len(parse(f"{name}|3.00").draft_items) == 1
 
