@@ -6,7 +6,7 @@ import unicodedata
 from collections import defaultdict
 from collections.abc import Iterable, Iterator
 from dataclasses import dataclass
-from itertools import accumulate
+from itertools import accumulate, pairwise
 from statistics import fmean
 from typing import Generic, TypeVar
 
@@ -77,13 +77,12 @@ class TermIndex(Generic[Value]):
                 for length in range(max(3, math.ceil(MIN_PREFIX_SHARE * len(key))), len(key)):
                     self._terms_by_prefix[key[:length]].append(term)
         self._max_key_length = max(map(len, self._terms_by_key))
-        # A misread CJK term keeps at least one of its characters.
-        self._decomposed_keys_by_character: dict[str, dict[str, str]] = defaultdict(dict)
+        self._decomposed_keys_by_fragment: dict[str, dict[str, str]] = defaultdict(dict)
         for key in self._terms_by_key:
             decomposed_key = unicodedata.normalize("NFD", key)
             if not key.isascii() and len(decomposed_key) >= 4:
-                for character in key:
-                    self._decomposed_keys_by_character[character][key] = decomposed_key
+                for fragment in _list_fragments(key):
+                    self._decomposed_keys_by_fragment[fragment][key] = decomposed_key
 
     def list_latin_words(self) -> list[str]:
         return list(self._latin_terms_by_word)
@@ -160,8 +159,8 @@ class TermIndex(Generic[Value]):
         offsets = [offset for offset, group in enumerate(letters) for _ in group]
         query = "".join(letters)
         decomposed_keys: dict[str, str] = {}
-        for character in dict.fromkeys(fold_similar_kana(text)):
-            decomposed_keys |= self._decomposed_keys_by_character.get(character, {})
+        for fragment in _list_fragments(fold_similar_kana(text)):
+            decomposed_keys |= self._decomposed_keys_by_fragment.get(fragment, {})
         for decomposed_key, _, key in process.extract(
             query,
             decomposed_keys,
@@ -182,6 +181,12 @@ class TermIndex(Generic[Value]):
                 matched_offsets = frozenset(offsets[start:end])
                 quality = _rate_similarity(similarity)
                 yield from (TermHit(t, matched_offsets, quality) for t in self._terms_by_key[key])
+
+
+def _list_fragments(text: str) -> list[str]:
+    """Return the Hangul syllables and character pairs of `text`. A misread term keeps one."""
+    syllables = re.findall("[가-힣]", text)
+    return syllables + [first + second for first, second in pairwise(text)]
 
 
 def _compare_words(printed_word: str, word: str) -> float:
