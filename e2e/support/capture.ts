@@ -14,25 +14,16 @@ export async function chooseSource(page: Page, title: string): Promise<void> {
   await getButton(page, new RegExp(`^${title}`)).click();
 }
 
-/** A first launch downloads the catalog, from which drafts take their location and shelf life. */
-async function waitForCatalog(page: Page): Promise<void> {
-  await page.waitForFunction(() =>
-    Object.values(localStorage).join().includes('shelfLifeDays'),
-  );
-}
-
 export async function photographReceipt(
   page: Page,
   sampleName = 'receipt-three-items.jpg',
 ): Promise<void> {
   await setPanelSetting(page, 'Camera sees', sampleName);
   await chooseSource(page, 'Receipt photo');
-  await waitForCatalog(page);
   await getButton(page, 'Take photo').click();
 }
 
 export async function choosePhoto(page: Page, buffer: Buffer): Promise<void> {
-  await waitForCatalog(page);
   const fileChooser = page.waitForEvent('filechooser');
   await getButton(page, 'Choose a photo').click();
   await (
@@ -56,7 +47,6 @@ export async function renderReceipt(
 }
 
 export async function scanBarcode(page: Page, code: string): Promise<void> {
-  await waitForCatalog(page);
   await page.locator('.viewfinder').waitFor();
   await setPanelSetting(page, 'Sample barcode', code);
 }

@@ -4,7 +4,7 @@ import {
 } from '../../test-utils/createTestPhone';
 import { createContainer, createPantryItem } from '../../test-utils/factories';
 import { createDraft } from '../../utils/pantryDraft';
-import { profileChanged, selectProfile } from '../account';
+import { profileChanged, selectHasAccount, selectProfile } from '../account';
 import {
   addPantryItems,
   deletePantryItems,
@@ -211,4 +211,16 @@ test('a setting changed offline is sent by the next sync', async () => {
     server.syncState.profile.reminderDays,
     selectProfile(store.getState()).reminderDays,
   ]).toEqual([7, 7]);
+});
+
+test('a first sync opens no account without the catalog', async () => {
+  const phone = createTestPhone();
+  phone.server.intercept = ({ url }) =>
+    url.endsWith('/catalog') && createErrorResponse(500, 'server_error');
+  const runtime = await phone.launch();
+  await runtime.signIn({ uid: 'mika', token: 'mika-token' });
+
+  await Promise.allSettled([runtime.sync.synchronize()]);
+
+  expect(selectHasAccount(runtime.store.getState())).toBe(false);
 });

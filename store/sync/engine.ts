@@ -20,11 +20,15 @@ export interface SyncEngine {
 }
 
 /** Serializes each kind of request, so that edits keep their order and no stale response is applied. */
-export function createSyncEngine({ dispatch }: AppStore): SyncEngine {
+export function createSyncEngine({ dispatch, getState }: AppStore): SyncEngine {
   const drainQueue = createSerialTask(() => dispatch(sendQueuedEdits()));
 
   const synchronizeAccount = createSerialTask(async () => {
     await dispatch(sendPendingProfile());
+    // Screens open once the sync state has arrived, and drafts take their dates from the catalog.
+    if (getState().catalog.version === null) {
+      await dispatch(fetchChangedCatalog());
+    }
     await dispatch(fetchSyncState());
     await Promise.all([
       dispatch(fetchChangedContainers()),
