@@ -80,6 +80,15 @@ export const visitSettings: Tour = async ({ households, openPhone }) => {
   await phone.inspect('settings-end');
   await phone.press('settings.signOut');
   await phone.inspect('settings-sign-out');
+  await phone.closeSheet();
+
+  await phone.setPanelSetting('Network', 'offline');
+  await phone.openTab('Shopping');
+  await phone.page.getByRole('checkbox').first().click();
+  await phone.waitForText('shopping.moveToPantry');
+  await phone.openTab('Settings');
+  await phone.press('settings.signOut');
+  await phone.inspect('settings-sign-out-unsent');
 };
 
 export const visitDeletion: Tour = async ({ households, openPhone }) => {
@@ -136,6 +145,12 @@ export const visitSavings: Tour = async ({ api, households, openPhone }) => {
 
 export const visitPaywall: Tour = async ({ households, openPhone }) => {
   const phone = await openPhone(await households.signUp());
+  await phone.press('pantry.addGroceries');
+  await phone.press('capture.kind.voice');
+  await phone.waitForText('paywall.continue.premium');
+  await phone.inspect('paywall-voice');
+  await phone.press('common.close');
+
   await phone.setPanelSetting('Store', 'unavailable');
   await phone.openTab('Settings');
   await phone.press('paywall.plan.free');

@@ -68,6 +68,15 @@ export const visitListOwner: Tour = async ({ api, households, openPhone }) => {
   await phone.closeSheet();
   await phone.press('shopping.delete.label');
   await phone.inspect('list-deletion');
+  await phone.closeSheet();
+  await phone.goBack();
+
+  const failRequests = await phone.holdRequests('**/api/lists/*/invite');
+  await phone.press('shopping.share.title');
+  await phone.inspect('list-sharing-loading');
+  failRequests();
+  await phone.waitForText('common.retry');
+  await phone.inspect('list-sharing-error');
 };
 
 export const visitListGuest: Tour = async ({ api, households, openPhone }) => {
