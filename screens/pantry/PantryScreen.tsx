@@ -1,6 +1,6 @@
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Plus from 'lucide-react-native/icons/plus';
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -11,7 +11,6 @@ import { IconButton } from '../../components/IconButton';
 import { OptionSheet } from '../../components/OptionSheet';
 import { PageHeader } from '../../components/PageHeader';
 import { Screen } from '../../components/Screen';
-import { SearchInput } from '../../components/SearchInput';
 import { SharedBadge } from '../../components/SharedBadge';
 import { SkeletonRows } from '../../components/Skeleton';
 import { useBottomInset } from '../../hooks/useBottomInset';
@@ -28,6 +27,7 @@ import { LOCATIONS } from '../../utils/pantryDraft';
 import { AddGroceriesSheet } from '../capture/AddGroceriesSheet';
 import { PantryList } from './PantryList';
 import { PantryNotices } from './PantryNotices';
+import { PantrySearch } from './PantrySearch';
 
 const SORT_ORDERS: PantrySortOrder[] = ['expiry', 'name'];
 
@@ -36,7 +36,6 @@ export function PantryScreen({ navigation, route }: TabScreenProps<'Pantry'>) {
   const dispatch = useAppDispatch();
   const bottomInset = useBottomInset();
   const [searchText, setSearchText] = useState('');
-  const deferredSearchText = useDeferredValue(searchText);
   const [openSheet, setOpenSheet] = useState<'add' | 'sort' | null>(null);
   const pantryId = useAppSelector(selectPantryId);
   const isLoading = useAppSelector(state =>
@@ -73,10 +72,10 @@ export function PantryScreen({ navigation, route }: TabScreenProps<'Pantry'>) {
 
         {count > 0 && (
           <>
-            <SearchInput
-              label={t('pantry.search', { count })}
-              value={searchText}
-              onChangeText={setSearchText}
+            <PantrySearch
+              itemCount={count}
+              initialText={searchText}
+              onSearch={setSearchText}
             />
             <ChipRow>
               <Chip
@@ -98,7 +97,7 @@ export function PantryScreen({ navigation, route }: TabScreenProps<'Pantry'>) {
       </View>
       {count > 0 && (
         <PantryList
-          searchText={deferredSearchText}
+          searchText={searchText}
           location={location}
           isReadOnly={isReadOnly}
         />
