@@ -1,6 +1,6 @@
 import { addCalendarMonths, type CalendarDate } from '../../utils/dates';
 import type { RootState } from '../reducer';
-import type { ContainerCache } from '../sync/types';
+import type { ContainerCache, ItemRecord } from '../sync/types';
 
 /** Each has its own key. Checkups and the other RTK Query data are never stored. */
 const USER_SLICES = [
@@ -47,14 +47,16 @@ function dropOldArchivedItems(
   today: CalendarDate,
 ): ContainerCache {
   const earliestDate = addCalendarMonths(today, -ARCHIVE_RETENTION_MONTHS);
+  const isOld = ({ item }: ItemRecord) =>
+    item &&
+    'archiveDate' in item &&
+    item.archiveDate &&
+    item.archiveDate < earliestDate;
+  if (!Object.values(cache.records).some(isOld)) {
+    return cache;
+  }
   const records = Object.entries(cache.records).filter(
-    ([, { item }]) =>
-      !(
-        item &&
-        'archiveDate' in item &&
-        item.archiveDate &&
-        item.archiveDate < earliestDate
-      ),
+    ([, record]) => !isOld(record),
   );
   return { ...cache, records: Object.fromEntries(records) };
 }
