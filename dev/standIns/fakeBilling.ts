@@ -10,6 +10,7 @@ export const STORE_MODES = [
   'fails',
   'unavailable',
   'unreachable',
+  'hangs',
 ] as const;
 
 export type StoreMode = (typeof STORE_MODES)[number];
@@ -60,6 +61,9 @@ export function createFakeBilling(
 
   async function simulateRequest(): Promise<void> {
     await new Promise<void>(resolve => setTimeout(resolve, LATENCY_MS));
+    if (mode.get() === 'hangs') {
+      await new Promise<never>(() => {});
+    }
     if (mode.get() === 'unreachable') {
       throw new Error('The fake store is in mode "unreachable"');
     }

@@ -151,8 +151,13 @@ export const visitPaywall: Tour = async ({ households, openPhone }) => {
   await phone.inspect('paywall-voice');
   await phone.press('common.close');
 
-  await phone.setPanelSetting('Store', 'unavailable');
+  await phone.setPanelSetting('Store', 'hangs');
   await phone.openTab('Settings');
+  await phone.press('paywall.plan.free');
+  await phone.inspect('paywall-loading');
+  await phone.press('common.close');
+
+  await phone.setPanelSetting('Store', 'unavailable');
   await phone.press('paywall.plan.free');
   await phone.waitForText('paywall.store.unavailable');
   await phone.inspect('paywall-unavailable');

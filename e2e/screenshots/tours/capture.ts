@@ -168,6 +168,9 @@ export const visitBarcode: Tour = async ({ households, openPhone }) => {
   const phone = await openPhone(await households.signUp());
   await openSource(phone, 'capture.kind.barcode');
   await phone.press('capture.barcode.type');
+  await phone.press('capture.barcode.lookUp');
+  await phone.waitForText('validation.barcodeInvalid');
+  await phone.inspect('barcode-type-invalid');
   await phone.fillField('capture.barcode.digits', UNKNOWN_CODE);
   await phone.inspect('barcode-type');
   await phone.press('capture.barcode.lookUp');
@@ -252,6 +255,9 @@ export const visitVoice: Tour = async ({ api, households, openPhone }) => {
   await phone.inspect('voice-denied');
   await phone.press('capture.voice.type');
   await phone.inspect('voice-type');
+  await phone.press('capture.voice.submit');
+  await phone.waitForText('capture.voice.sentenceRequired');
+  await phone.inspect('voice-type-invalid');
 
   await api.purchasePlan(user, 'premium', '2020-01-01T00:00:00Z');
   await phone.fillField(
