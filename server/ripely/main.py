@@ -13,6 +13,7 @@ from pydantic.alias_generators import to_camel
 from ripely.accounts.auth_router import router as auth_router
 from ripely.accounts.identity_tokens import IdentityKeys, create_published_keys
 from ripely.accounts.router import router as accounts_router
+from ripely.catalog.matching import build_food_index
 from ripely.catalog.router import router as catalog_router
 from ripely.catalog.schemas import load_catalog
 from ripely.checkups.router import router as checkups_router
@@ -26,6 +27,7 @@ from ripely.core.settings import Settings
 from ripely.families.router import router as families_router
 from ripely.pantries.router import router as pantries_router
 from ripely.products.router import router as products_router
+from ripely.recipes.library import load_library
 from ripely.recipes.router import router as recipes_router
 from ripely.scans.router import router as scans_router
 from ripely.shopping_lists.items_router import router as list_items_router
@@ -34,6 +36,9 @@ from ripely.subscriptions.purchases import PurchaseVerifier, UnavailablePurchase
 from ripely.subscriptions.router import router as subscriptions_router
 from ripely.sync.live import LiveHub
 from ripely.sync.router import router as sync_router
+
+# Above what a large request allocates, so that its objects are freed before a collection.
+GC_ALLOCATION_THRESHOLD = 20_000
 
 ROUTERS = [
     sync_router,
@@ -93,8 +98,10 @@ def create_app(
     app.state.resources = resources
     app.state.purchase_verifier = purchase_verifier
     app.state.identity_keys = identity_keys
-    # Parsing the catalog here keeps it out of the first request.
+    # Parsing the data files here keeps that out of the first requests.
     load_catalog()
+    build_food_index()
+    load_library()
     return app
 
 
@@ -107,4 +114,5 @@ def create_production_app() -> FastAPI:
     )
     # Otherwise each full garbage collection stalls a request while it visits every loaded module.
     gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     return app

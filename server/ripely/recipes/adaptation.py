@@ -3,8 +3,8 @@
 import math
 from collections.abc import Collection, Sequence
 from dataclasses import dataclass
-from functools import cached_property, partial
-from typing import NamedTuple
+from functools import partial
+from operator import attrgetter
 
 from ripely.catalog.vocabulary import Language
 from ripely.recipes.library import LibraryIngredient, LibraryRecipe
@@ -27,7 +27,8 @@ class CookingContext:
     reminder_days: int = 3
 
 
-class AdaptedIngredient(NamedTuple):
+@dataclass(slots=True)
+class AdaptedIngredient:
     """`stocked_servings` is how many servings the pantry covers, at most MAX_SERVINGS."""
 
     source: LibraryIngredient
@@ -41,45 +42,27 @@ class AdaptedIngredient(NamedTuple):
         return not self.source.optional and self.stocked_servings < servings
 
 
-@dataclass(frozen=True)
 class AdaptedRecipe:
-    source: LibraryRecipe
-    ingredients: Sequence[AdaptedIngredient]
+    """A recipe with one food chosen for each ingredient.
 
-    @cached_property
+    `main_ingredients` are those other than seasonings, garnishes and assumed foods, heaviest
+    first. `stocked_weight_fraction` is the share of their weight that the pantry holds.
+    """
+
+    def __init__(self, source: LibraryRecipe, ingredients: Sequence[AdaptedIngredient]) -> None:
+        self.source = source
+        self.ingredients = ingredients
+        self.has_avoided_food = any(ingredient.is_avoided for ingredient in ingredients)
+        self.missing_ingredients = [
+            ingredient for ingredient in ingredients if ingredient.is_missing(source.servings)
+        ]
+        self.main_ingredients = _list_main_ingredients(ingredients)
+        self.stocked_weight_fraction = _compute_stocked_fraction(self.main_ingredients)
+
+    @property
     def nutrition(self) -> Nutrition:
         portions = [ingredient.portion for ingredient in self.ingredients]
         return compute_nutrition(portions, self.source.servings)
-
-    @cached_property
-    def missing_ingredients(self) -> list[AdaptedIngredient]:
-        servings = self.source.servings
-        return [ingredient for ingredient in self.ingredients if ingredient.is_missing(servings)]
-
-    @cached_property
-    def main_ingredients(self) -> list[AdaptedIngredient]:
-        """The ingredients other than seasonings, garnishes and assumed foods, heaviest first."""
-        ingredients = [
-            ingredient
-            for ingredient in self.ingredients
-            if not ingredient.source.optional
-            and not ingredient.portion.is_seasoning
-            and not ingredient.portion.is_assumed
-        ]
-        return sorted(ingredients, key=lambda ingredient: -ingredient.portion.grams)
-
-    @cached_property
-    def stocked_weight_fraction(self) -> float:
-        """The share of the main ingredients' weight that the pantry holds."""
-        total_grams = stocked_grams = 0.0
-        for ingredient in self.main_ingredients:
-            total_grams += ingredient.portion.grams
-            stocked_grams += min(ingredient.portion.grams, ingredient.stock.grams)
-        return stocked_grams / total_grams if total_grams else 0
-
-    @property
-    def has_avoided_food(self) -> bool:
-        return any(ingredient.is_avoided for ingredient in self.ingredients)
 
     def render_text(self, language: Language) -> RecipeText:
         """Render in `language`, or in the only language that a generated recipe has."""
@@ -144,3 +127,22 @@ def _rank_option(
         -option.stock.days_left if option.is_expiring else -math.inf,
         option.stock.grams > 0,
     )
+
+
+def _list_main_ingredients(ingredients: Sequence[AdaptedIngredient]) -> list[AdaptedIngredient]:
+    main_ingredients = [
+        ingredient
+        for ingredient in ingredients
+        if not ingredient.source.optional
+        and not ingredient.portion.is_seasoning
+        and not ingredient.portion.is_assumed
+    ]
+    return sorted(main_ingredients, key=attrgetter("portion.grams"), reverse=True)
+
+
+def _compute_stocked_fraction(ingredients: Sequence[AdaptedIngredient]) -> float:
+    total_grams = stocked_grams = 0.0
+    for ingredient in ingredients:
+        total_grams += ingredient.portion.grams
+        stocked_grams += min(ingredient.portion.grams, ingredient.stock.grams)
+    return stocked_grams / total_grams if total_grams else 0

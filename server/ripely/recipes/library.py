@@ -8,6 +8,7 @@ from types import MappingProxyType
 
 import yaml
 from pydantic import BaseModel, ConfigDict, PositiveFloat, PositiveInt
+from pydantic.dataclasses import dataclass
 
 from ripely.catalog.vocabulary import Language
 
@@ -49,14 +50,14 @@ class RecipeUnit(StrEnum):
 MILLILITERS_PER_SPOON = {RecipeUnit.TEASPOON: 5, RecipeUnit.TABLESPOON: 15}
 
 
-class LibraryIngredient(BaseModel):
+# Not a model: it is a cache key, and a dataclass hashes and compares faster.
+@dataclass(frozen=True, config=ConfigDict(extra="forbid"))
+class LibraryIngredient:
     """An amount of a catalog food.
 
     Each of `alternatives` replaces `food_id` at equal weight. An `optional` ingredient is a
     garnish, which no stored step names.
     """
-
-    model_config = ConfigDict(frozen=True, extra="forbid")
 
     food_id: str
     quantity: PositiveFloat

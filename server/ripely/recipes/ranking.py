@@ -99,6 +99,7 @@ def is_suggestible(recipe: AdaptedRecipe) -> bool:
 
 
 def score_recipe(recipe: AdaptedRecipe, steering_rules: Sequence[SteeringRule]) -> float:
+    nutrition = recipe.nutrition
     expiry_bonus = sum(
         _score_expiry(ingredient, recipe.source.servings) for ingredient in recipe.ingredients
     )
@@ -106,9 +107,9 @@ def score_recipe(recipe: AdaptedRecipe, steering_rules: Sequence[SteeringRule]) 
         expiry_bonus
         + STOCKED_WEIGHT_BONUS * recipe.stocked_weight_fraction
         - _score_purchases(recipe)
-        - sum(map(_score_nutrient, create_nutrient_notes(recipe.nutrition, steering_rules)))
+        - sum(map(_score_nutrient, create_nutrient_notes(nutrition, steering_rules)))
         - (SWEET_DISH_PENALTY if recipe.source.dish_type == DishType.SWEET else 0)
-        - (SIDE_DISH_PENALTY if recipe.nutrition.kcal < MIN_MEAL_KCAL else 0)
+        - (SIDE_DISH_PENALTY if nutrition.kcal < MIN_MEAL_KCAL else 0)
     )
 
 

@@ -2,10 +2,10 @@ from datetime import date
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Path, Query, status
+from fastapi import APIRouter, Path, Query, Response, status
 
 from ripely.accounts.dependencies import CurrentUser
-from ripely.core.dependencies import AppResources, DatabaseSession
+from ripely.core.dependencies import AppResources, DatabaseSession, commit_and_respond
 from ripely.core.rate_limits import HOUR, RateLimit
 from ripely.recipes import preferences, runs, service
 from ripely.recipes.adaptation import MAX_SERVINGS
@@ -29,9 +29,10 @@ Servings = Annotated[int, Query(ge=1, le=MAX_SERVINGS)]
 router = APIRouter(tags=["recipes"])
 
 
-@router.get("/recipes")
-def list_recipes(today: Today, user: CurrentUser, session: DatabaseSession) -> RecipeCollection:
-    return service.get_collection(session, user=user, today=today)
+@router.get("/recipes", response_model=RecipeCollection)
+def list_recipes(today: Today, user: CurrentUser, session: DatabaseSession) -> Response:
+    collection = service.get_collection(session, user=user, today=today)
+    return commit_and_respond(session, collection.model_dump_json())
 
 
 @router.put("/recipes/{recipeId}/saved", status_code=status.HTTP_204_NO_CONTENT)
@@ -67,14 +68,14 @@ def list_recipe_purchases(
     )
 
 
-@router.post("/recipe-runs")
+@router.post("/recipe-runs", response_model=RecipeRun)
 def start_recipe_run(
     body: RecipeRunInput, user: CurrentUser, session: DatabaseSession, resources: AppResources
-) -> RecipeRun:
+) -> Response:
     resources.rate_limiter.enforce(RUNS_PER_USER, user.id)
     has_model_server = bool(resources.settings.model_server_url)
     run = runs.start_run(session, user=user, today=body.today, has_model_server=has_model_server)
-    return RecipeRun.model_validate(run)
+    return commit_and_respond(session, RecipeRun.model_validate(run).model_dump_json())
 
 
 @router.get("/recipe-runs/{runId}")

@@ -32,12 +32,12 @@ def start_run(session: Session, *, user: User, today: date, has_model_server: bo
     if latest_run and latest_run.state is RecipeRunState.PROCESSING and not _is_overdue(latest_run):
         return latest_run
 
-    run = session.merge(RecipeRunRow(user_id=user.id, state=RecipeRunState.PROCESSING, today=today))
+    run = RecipeRunRow(user_id=user.id, state=RecipeRunState.PROCESSING, today=today)
     if has_model_server and _has_stock(session, user=user, today=today):
         enqueue_task(session, GENERATE_TASK, str(user.id), str(run.id))
     else:
         complete_run(session, user=user, run=run)
-    return run
+    return session.merge(run)
 
 
 def poll_run(session: Session, *, user: User, run_id: UUID) -> RecipeRunRow:
