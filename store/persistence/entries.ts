@@ -1,3 +1,5 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+
 import { addCalendarMonths, type CalendarDate } from '../../utils/dates';
 import type { RootState } from '../reducer';
 import type { ContainerCache, ItemRecord } from '../sync/types';
@@ -42,34 +44,38 @@ export function getEntries(
   ]);
 }
 
-function dropOldArchivedItems(
-  cache: ContainerCache,
+// Unchanged records keep their identity, so saving a container stringifies only the changed ones.
+const stringifyRecordProperty = weakMapMemoize(
+  (record: ItemRecord) =>
+    `${JSON.stringify(record.id)}:${JSON.stringify(record)}`,
+);
+
+/** Leaves out the items that were archived more than `ARCHIVE_RETENTION_MONTHS` ago. */
+function stringifyContainer(
+  { cursor, records }: ContainerCache,
   today: CalendarDate,
-): ContainerCache {
+): string {
   const earliestDate = addCalendarMonths(today, -ARCHIVE_RETENTION_MONTHS);
   const isOld = ({ item }: ItemRecord) =>
     item &&
     'archiveDate' in item &&
     item.archiveDate &&
     item.archiveDate < earliestDate;
-  if (!Object.values(cache.records).some(isOld)) {
-    return cache;
-  }
-  const records = Object.entries(cache.records).filter(
-    ([, record]) => !isOld(record),
-  );
-  return { ...cache, records: Object.fromEntries(records) };
+  const properties = Object.values(records)
+    .filter(record => !isOld(record))
+    .map(record => stringifyRecordProperty(record));
+  return `{"cursor":${cursor},"records":{${properties.join(',')}}}`;
 }
 
-/** Returns the value to write for an entry of `getEntries`. */
-export function compactEntry(
+/** Returns the JSON to store for an entry of `getEntries`. */
+export function stringifyValue(
   key: string,
   value: unknown,
   today: CalendarDate,
-): unknown {
+): string {
   return getEntryName(key).startsWith(CONTAINER_PREFIX)
-    ? dropOldArchivedItems(value as ContainerCache, today)
-    : value;
+    ? stringifyContainer(value as ContainerCache, today)
+    : JSON.stringify(value);
 }
 
 /** The inverse of `getEntries`. */

@@ -6,13 +6,13 @@ const migrations = [
 ];
 
 test('an old entry passes through every later migration in order', () => {
-  expect(deserializeEntry('queue', serializeEntry('v1', []), migrations)).toBe(
-    'v1 v2 v3 of queue',
-  );
+  expect(
+    deserializeEntry('queue', serializeEntry('"v1"', []), migrations),
+  ).toBe('v1 v2 v3 of queue');
 });
 
 test('a current entry is not migrated', () => {
   expect(
-    deserializeEntry('queue', serializeEntry('v3', migrations), migrations),
+    deserializeEntry('queue', serializeEntry('"v3"', migrations), migrations),
   ).toBe('v3');
 });

@@ -4,11 +4,12 @@ export type Migration = (name: string, value: unknown) => unknown;
 /** The migration at index `i` upgrades version `i + 1`. Append one whenever a stored shape changes. */
 const MIGRATIONS: Migration[] = [];
 
+/** Wraps the JSON of an entry's value with the current format version. */
 export function serializeEntry(
-  value: unknown,
+  valueJson: string,
   migrations = MIGRATIONS,
 ): string {
-  return JSON.stringify({ version: migrations.length + 1, value });
+  return `{"version":${migrations.length + 1},"value":${valueJson}}`;
 }
 
 /** Throws when `text` is corrupt or was written by a newer release. */

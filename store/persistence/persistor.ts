@@ -6,11 +6,11 @@ import type { AppStore } from '../types';
 import {
   buildState,
   CATALOG_KEY,
-  compactEntry,
   getEntries,
   getEntryName,
   getQueueKey,
   getUserKeyPrefix,
+  stringifyValue,
 } from './entries';
 import { deserializeEntry, serializeEntry } from './format';
 
@@ -67,7 +67,7 @@ export async function openPersistor(
     if (storedValues.get(key) !== value && !unreadableKeys.has(key)) {
       await storage.setItem(
         key,
-        serializeEntry(compactEntry(key, value, state.device.today)),
+        serializeEntry(stringifyValue(key, value, state.device.today)),
       );
       storedValues.set(key, value);
     }
