@@ -17,10 +17,10 @@ export function MainTabs() {
       tabBar={props => <TabBar {...props} />}
     >
       <Tabs.Screen name="Home" component={HomeScreen} />
-      <Tabs.Screen name="Pantry" component={PantryScreen} />
-      <Tabs.Screen name="Recipes" component={RecipesScreen} />
-      <Tabs.Screen name="Shopping" component={ShoppingScreen} />
-      <Tabs.Screen name="Settings" component={SettingsScreen} />
+      <Tabs.Screen name="Pantry" getComponent={() => PantryScreen} />
+      <Tabs.Screen name="Recipes" getComponent={() => RecipesScreen} />
+      <Tabs.Screen name="Shopping" getComponent={() => ShoppingScreen} />
+      <Tabs.Screen name="Settings" getComponent={() => SettingsScreen} />
     </Tabs.Navigator>
   );
 }

@@ -20,23 +20,34 @@ export type AccountParamList = {
   Legal: { document: LegalDocument };
 };
 
-const legalRoute = <Stack.Screen name="Legal" component={LegalScreen} />;
+const legalRoute = (
+  <Stack.Screen name="Legal" getComponent={() => LegalScreen} />
+);
 
 export const signedOutRoutes = (
   <>
-    <Stack.Screen name="SignIn" component={SignInScreen} />
-    <Stack.Screen name="SignUp" component={SignUpScreen} />
-    <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
-    <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
+    <Stack.Screen name="SignIn" getComponent={() => SignInScreen} />
+    <Stack.Screen name="SignUp" getComponent={() => SignUpScreen} />
+    <Stack.Screen
+      name="ForgotPassword"
+      getComponent={() => ForgotPasswordScreen}
+    />
+    <Stack.Screen
+      name="ResetPassword"
+      getComponent={() => ResetPasswordScreen}
+    />
     {legalRoute}
   </>
 );
 
 export const accountRoutes = (
   <>
-    <Stack.Screen name="VerifyEmail" component={VerifyEmailScreen} />
-    <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
-    <Stack.Screen name="FoodSaved" component={FoodSavedScreen} />
+    <Stack.Screen name="VerifyEmail" getComponent={() => VerifyEmailScreen} />
+    <Stack.Screen
+      name="DeleteAccount"
+      getComponent={() => DeleteAccountScreen}
+    />
+    <Stack.Screen name="FoodSaved" getComponent={() => FoodSavedScreen} />
     {legalRoute}
   </>
 );

@@ -21,10 +21,10 @@ export type CaptureParamList = {
 
 export const captureRoutes = (
   <>
-    <Stack.Screen name="Photo" component={PhotoScreen} />
-    <Stack.Screen name="Barcode" component={BarcodeScreen} />
-    <Stack.Screen name="Voice" component={VoiceScreen} />
-    <Stack.Screen name="Scan" component={ScanScreen} />
-    <Stack.Screen name="Review" component={ReviewScreen} />
+    <Stack.Screen name="Photo" getComponent={() => PhotoScreen} />
+    <Stack.Screen name="Barcode" getComponent={() => BarcodeScreen} />
+    <Stack.Screen name="Voice" getComponent={() => VoiceScreen} />
+    <Stack.Screen name="Scan" getComponent={() => ScanScreen} />
+    <Stack.Screen name="Review" getComponent={() => ReviewScreen} />
   </>
 );

@@ -18,10 +18,10 @@ export type HealthParamList = {
 
 export const healthRoutes = (
   <>
-    <Stack.Screen name="Health" component={HealthScreen} />
-    <Stack.Screen name="Checkup" component={CheckupScreen} />
-    <Stack.Screen name="CheckupForm" component={CheckupFormScreen} />
-    <Stack.Screen name="CheckupPhoto" component={CheckupPhotoScreen} />
-    <Stack.Screen name="CheckupScan" component={CheckupScanScreen} />
+    <Stack.Screen name="Health" getComponent={() => HealthScreen} />
+    <Stack.Screen name="Checkup" getComponent={() => CheckupScreen} />
+    <Stack.Screen name="CheckupForm" getComponent={() => CheckupFormScreen} />
+    <Stack.Screen name="CheckupPhoto" getComponent={() => CheckupPhotoScreen} />
+    <Stack.Screen name="CheckupScan" getComponent={() => CheckupScanScreen} />
   </>
 );

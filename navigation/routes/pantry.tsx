@@ -8,5 +8,5 @@ export type PantryParamList = {
 };
 
 export const pantryRoutes = (
-  <Stack.Screen name="ItemForm" component={ItemFormScreen} />
+  <Stack.Screen name="ItemForm" getComponent={() => ItemFormScreen} />
 );

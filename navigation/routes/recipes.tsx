@@ -15,13 +15,13 @@ export type RecipesParamList = {
 
 export const recipesRoutes = (
   <>
-    <Stack.Screen name="RecipeDetail" component={RecipeDetailScreen} />
+    <Stack.Screen name="RecipeDetail" getComponent={() => RecipeDetailScreen} />
     <Stack.Screen
       name="Cooking"
-      component={CookingScreen}
+      getComponent={() => CookingScreen}
       options={MODAL_OPTIONS}
     />
-    <Stack.Screen name="CookedReview" component={CookedReviewScreen} />
-    <Stack.Screen name="FoodsToAvoid" component={FoodsToAvoidScreen} />
+    <Stack.Screen name="CookedReview" getComponent={() => CookedReviewScreen} />
+    <Stack.Screen name="FoodsToAvoid" getComponent={() => FoodsToAvoidScreen} />
   </>
 );

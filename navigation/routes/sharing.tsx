@@ -14,11 +14,11 @@ export type SharingParamList = {
 
 export const sharingRoutes = (
   <>
-    <Stack.Screen name="Family" component={FamilyScreen} />
-    <Stack.Screen name="ListDetails" component={ListDetailsScreen} />
+    <Stack.Screen name="Family" getComponent={() => FamilyScreen} />
+    <Stack.Screen name="ListDetails" getComponent={() => ListDetailsScreen} />
     <Stack.Screen
       name="Paywall"
-      component={PaywallScreen}
+      getComponent={() => PaywallScreen}
       options={MODAL_OPTIONS}
     />
   </>
