@@ -10,6 +10,17 @@ const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
 const TRANSFORMED_PACKAGES =
   /node_modules[\\/](@gorhom|@shopify|react-native-(css-interop|flash-message|gesture-handler|reanimated|worklets))[\\/]/;
 
+// Like Metro's inline requires, this evaluates a module when the app first uses it.
+const LAZY_APP_IMPORTS = {
+  exclude: [/node_modules/, path.join(PROJECT_DIRECTORY, 'dev')],
+  presets: [
+    [
+      'module:@react-native/babel-preset',
+      { lazyImportExportTransform: () => true },
+    ],
+  ],
+};
+
 /** Browsers cannot set WebSocket headers, and the server accepts only the header. */
 function moveTokenToHeader(proxyRequest) {
   const url = new URL(proxyRequest.path, 'http://localhost');
@@ -62,7 +73,13 @@ module.exports = ({ once = false }) => ({
         test: /\.(js|tsx?)$/,
         include: [{ not: /node_modules/ }, TRANSFORMED_PACKAGES],
         loader: 'babel-loader',
-        options: { cacheDirectory: true, cacheCompression: false },
+        options: {
+          cacheDirectory: true,
+          cacheCompression: false,
+          // In development, every worklet captures a stack trace when it is created.
+          envName: once ? 'production' : 'development',
+          overrides: [LAZY_APP_IMPORTS],
+        },
       },
       {
         test: /\.css$/,
