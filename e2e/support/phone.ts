@@ -10,6 +10,8 @@ export const getText = (page: Page, text: string | RegExp): Locator =>
     .getByText(text, { exact: true })
     .filter({ visible: true });
 
+export const getAlert = (page: Page): Locator => page.getByRole('alert');
+
 export const getField = (page: Page, name: string): Locator =>
   page.getByRole('textbox', { name, exact: true });
 
