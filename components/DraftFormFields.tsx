@@ -44,16 +44,14 @@ function NameField({ draftForm }: { draftForm: DraftForm }) {
           startTransition(() => draftForm.recognizeName(text));
         }}
       />
-      {isSuggesting && (
-        <SuggestionChips
-          text={name}
-          onSelect={suggestion => {
-            setIsSuggesting(false);
-            Keyboard.dismiss();
-            draftForm.selectSuggestion(suggestion);
-          }}
-        />
-      )}
+      <SuggestionChips
+        text={isSuggesting ? name : null}
+        onSelect={suggestion => {
+          setIsSuggesting(false);
+          Keyboard.dismiss();
+          draftForm.selectSuggestion(suggestion);
+        }}
+      />
     </View>
   );
 }

@@ -15,14 +15,15 @@ import { Chip, ChipRow } from './Chip';
 import { FoodPicture } from './FoodPicture';
 
 interface SuggestionChipsProps {
-  text: string;
+  /** Null hides the chips. Unlike mounting, showing them again does not delay a keystroke. */
+  text: string | null;
   onSelect(suggestion: Suggestion): void;
 }
 
 const Chips = memo(function ChipsContent({
   text,
   onSelect,
-}: SuggestionChipsProps) {
+}: SuggestionChipsProps & { text: string }) {
   const recentItems = useAppSelector(selectRecentItems);
   const suggestions = getSuggestions(
     text,
@@ -56,5 +57,9 @@ export function SuggestionChips({ text, onSelect }: SuggestionChipsProps) {
     [],
   );
 
-  return <Chips text={useDeferredValue(text)} onSelect={selectSuggestion} />;
+  const deferredText = useDeferredValue(text);
+
+  return text === null || deferredText === null ? null : (
+    <Chips text={deferredText} onSelect={selectSuggestion} />
+  );
 }

@@ -55,12 +55,10 @@ export function AddEntryField({ listId }: { listId: string }) {
         }
       />
       {isTooLong && <FieldError message={t('validation.nameTooLong')} />}
-      {isValid && (
-        <SuggestionChips
-          text={entry.name}
-          onSelect={({ name, foodId }) => submit({ ...entry, name, foodId })}
-        />
-      )}
+      <SuggestionChips
+        text={isValid ? entry.name : null}
+        onSelect={({ name, foodId }) => submit({ ...entry, name, foodId })}
+      />
     </>
   );
 }
