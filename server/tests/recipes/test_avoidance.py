@@ -24,6 +24,12 @@ from ripely.recipes.food_relations import ASSUMED_FOOD_IDS, DERIVED_FOOD_IDS, EQ
         ({"food_ids": ["oat"]}, "oat_milk"),
         ({"food_ids": ["soybean"]}, "tofu"),
         ({"food_ids": ["sesame_seed"]}, "chili_oil"),
+        ({"food_ids": ["carrot"]}, "frozen_vegetable"),
+        ({"food_ids": ["olive"]}, "olive_oil"),
+        ({"food_ids": ["rice"]}, "rice_vinegar"),
+        ({"food_ids": ["wine"]}, "wine_vinegar"),
+        ({"food_ids": ["chili_pepper"]}, "curry_powder"),
+        ({"food_ids": ["garlic"]}, "curry_roux"),
     ],
 )
 def test_avoidance_covers_varieties_and_compound_foods(avoidance, food_id):
