@@ -167,7 +167,8 @@ def _score_hit(best: _Hit, hits: list[_Hit], words: list[str]) -> float:
         *(hit.offsets for hit in hits if hit.term.value in (None, best.term.value))
     )
     length = sum(len(word) for word in words if word not in CONNECTING_WORDS)
-    return best.quality * (BASE_SCORE + COVERAGE_SCORE * min(1, len(explained_offsets) / length))
+    coverage = min(1, len(explained_offsets) / length) if length else 0
+    return best.quality * (BASE_SCORE + COVERAGE_SCORE * coverage)
 
 
 @cache

@@ -114,6 +114,10 @@ def test_unexplained_words_lower_the_score():
     assert 1 > described.score > unexplained.score
 
 
+def test_name_of_only_connecting_words_is_no_exact_match():
+    assert match_food("la d a l", Language.EN).score < 1
+
+
 @pytest.mark.parametrize("language", Language)
 def test_every_catalog_name_matches_a_food_exactly(language):
     matches = {
