@@ -2,8 +2,9 @@ import unicodedata
 from typing import Annotated, Any, Literal
 from uuid import UUID
 
-from pydantic import BeforeValidator, EmailStr, Field, StringConstraints
+from pydantic import AfterValidator, BeforeValidator, EmailStr, Field, StringConstraints
 
+from ripely.accounts.passwords import normalize_password
 from ripely.catalog.vocabulary import Language
 from ripely.core.schemas import Name, RequestModel, ResponseModel, Timestamp
 from ripely.subscriptions.models import Tier
@@ -16,8 +17,23 @@ def normalize_email(value: object) -> object:
     return unicodedata.normalize("NFKC", value).strip().lower() if isinstance(value, str) else value
 
 
+def check_normalized_length(password: str) -> str:
+    if len(normalize_password(password)) > MAX_PASSWORD_LENGTH:
+        raise ValueError(f"password exceeds {MAX_PASSWORD_LENGTH} characters once normalized")
+    return password
+
+
 Email = Annotated[EmailStr, BeforeValidator(normalize_email)]
-NewPassword = Annotated[str, StringConstraints(min_length=8, max_length=MAX_PASSWORD_LENGTH)]
+Password = Annotated[
+    str,
+    Field(min_length=1, max_length=MAX_PASSWORD_LENGTH),
+    AfterValidator(check_normalized_length),
+]
+NewPassword = Annotated[
+    str,
+    Field(min_length=8, max_length=MAX_PASSWORD_LENGTH),
+    AfterValidator(check_normalized_length),
+]
 TypedCode = Annotated[str, StringConstraints(min_length=1, max_length=40)]
 ReminderDays = Literal[1, 3, 7]
 
@@ -31,7 +47,7 @@ class SignUpRequest(RequestModel):
 
 class LogInRequest(RequestModel):
     email: Email
-    password: str = Field(min_length=1, max_length=MAX_PASSWORD_LENGTH)
+    password: Password
 
 
 class SocialSignInRequest(RequestModel):

@@ -167,3 +167,11 @@ def test_profile_update_refuses_another_reminder_lead(client, user):
     response = client.patch("/profile", json={"reminderDays": 2}, headers=user.headers)
 
     assert response.json()["fields"] == ["reminderDays"]
+
+
+@pytest.mark.parametrize("send_password", [sign_up, log_in])
+def test_password_that_is_too_long_once_normalized_is_refused(client, send_password):
+    # NFKC expands this ligature to 18 characters.
+    response = send_password(client, password="\ufdfa" * 256)
+
+    assert get_error(response) == (422, "validation_failed")
