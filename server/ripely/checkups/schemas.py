@@ -59,8 +59,7 @@ class CheckupValues(ResponseModel):
     systolic: float | None = None
     diastolic: float | None = None
     fasting_glucose: float | None = None
-    # The generated alias would be "hba1C".
-    hba1c: float | None = Field(default=None, alias="hba1c")
+    hba1c: float | None = None
     ldl: float | None = None
     hdl: float | None = None
     triglycerides: float | None = None

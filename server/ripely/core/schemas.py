@@ -22,6 +22,11 @@ MAX_QUANTITY = 1_000_000
 UNSTORABLE_CHARACTER = re.compile("[\x00\ud800-\udfff]")
 
 
+def convert_to_json_name(name: str) -> str:
+    """Return `name` in camelCase. `to_camel` alone would turn "hba1c" into "hba1C"."""
+    return to_camel(name) if "_" in name else name
+
+
 def format_timestamp(value: datetime) -> str:
     """Return the format of JavaScript's `Date.toISOString`."""
     return value.astimezone(UTC).isoformat(timespec="milliseconds").replace("+00:00", "Z")
@@ -51,7 +56,7 @@ class ResponseModel(BaseModel):
     """camelCase in JSON, with every field required in the OpenAPI document."""
 
     model_config = ConfigDict(
-        alias_generator=to_camel,
+        alias_generator=convert_to_json_name,
         validate_by_name=True,
         serialize_by_alias=True,
         from_attributes=True,
@@ -62,7 +67,9 @@ class ResponseModel(BaseModel):
 class RequestModel(BaseModel):
     """camelCase in JSON. Refuses NaN, infinity and text that cannot be stored."""
 
-    model_config = ConfigDict(alias_generator=to_camel, validate_by_name=True, allow_inf_nan=False)
+    model_config = ConfigDict(
+        alias_generator=convert_to_json_name, validate_by_name=True, allow_inf_nan=False
+    )
 
     @field_validator("*")
     @classmethod

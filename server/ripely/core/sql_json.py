@@ -3,8 +3,9 @@
 from collections.abc import Mapping
 from typing import Any
 
-from pydantic.alias_generators import to_camel
 from sqlalchemy import ColumnElement, DateTime, TypeDecorator, func, literal_column
+
+from ripely.core.schemas import convert_to_json_name
 
 # The format of `schemas.format_timestamp`.
 TIMESTAMP_FORMAT = 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'
@@ -13,7 +14,7 @@ TIMESTAMP_FORMAT = 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'
 def build_json_object(values: Mapping[str, ColumnElement[Any]]) -> ColumnElement[Any]:
     arguments: list[ColumnElement[Any]] = []
     for name, value in values.items():
-        arguments += [literal_column(f"'{to_camel(name)}'"), _format_value(value)]
+        arguments += [literal_column(f"'{convert_to_json_name(name)}'"), _format_value(value)]
     return func.json_build_object(*arguments)
 
 

@@ -1,5 +1,8 @@
+from uuid import uuid4
+
 from dev.seed import seed_database
 from dev.seed.users import PASSWORD
+from ripely.subscriptions.models import Tier
 from tests.support import create_headers, log_in
 
 
@@ -39,3 +42,13 @@ def test_export_writes_an_item_as_the_item_routes_do(client, factory, user):
 
     item = page["records"][0]["item"]
     assert records["pantryItems"] == [{**item, "containerId": str(user.pantry_id), "revision": 1}]
+
+
+def test_export_names_hba1c_as_the_checkup_routes_do(client, factory):
+    user = factory.create_user(tier=Tier.PREMIUM)
+    checkup = {"date": "2026-01-01", "values": {"hba1c": 6}}
+    client.put(f"/checkups/{uuid4()}", json=checkup, headers=user.headers)
+
+    records = client.get("/account/export", headers=user.headers).json()["records"]
+
+    assert records["checkups"][0]["hba1c"] == 6
