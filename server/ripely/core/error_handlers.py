@@ -1,7 +1,7 @@
 """Turns exceptions into `ErrorResponse` bodies."""
 
 import structlog
-from botocore.exceptions import BotoCoreError
+from botocore.exceptions import BotoCoreError, ClientError
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
@@ -22,6 +22,12 @@ def create_error_response(error: HTTPException) -> JSONResponse:
         code = ErrorCode.NOT_FOUND if is_unknown_route else ErrorCode.VALIDATION_FAILED
         body = ErrorResponse(code=code, message=error.detail, fields=[])
     return JSONResponse(body.model_dump(), error.status_code, error.headers)
+
+
+def create_unexpected_error_response() -> JSONResponse:
+    message = "The server's log holds the exception under the X-Request-ID."
+    body = ErrorResponse(code=ErrorCode.SERVER_ERROR, message=message, fields=[])
+    return JSONResponse(body.model_dump(), 500)
 
 
 def add_error_handlers(app: FastAPI) -> None:
@@ -46,6 +52,7 @@ def add_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(OperationalError)
     @app.exception_handler(BotoCoreError)
+    @app.exception_handler(ClientError)
     @app.exception_handler(BrokerError)
     async def handle_outage(request: Request, error: Exception) -> JSONResponse:
         logger.error("dependency_unavailable", exc_info=error)

@@ -7,7 +7,7 @@ import structlog
 from starlette.datastructures import Headers, MutableHeaders
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
-from ripely.core.error_handlers import create_error_response
+from ripely.core.error_handlers import create_error_response, create_unexpected_error_response
 from ripely.core.errors import ApiError, ErrorCode
 
 MAX_BODY_BYTES = 256 * 1024
@@ -56,7 +56,10 @@ class RequestLimitMiddleware:
 
 
 class RequestContextMiddleware:
-    """Sets the common response headers, and logs the route's template under a new request ID."""
+    """Sets the common response headers, and logs the route's template under a new request ID.
+
+    It also answers an unexpected exception, because Starlette's own 500 would lack the headers.
+    """
 
     def __init__(self, app: ASGIApp) -> None:
         self.app = app
@@ -67,7 +70,7 @@ class RequestContextMiddleware:
 
         request_id = uuid4().hex
         start_time = time.perf_counter()
-        status = 500
+        status = None
 
         async def send_with_headers(message: Message) -> None:
             nonlocal status
@@ -83,6 +86,10 @@ class RequestContextMiddleware:
         structlog.contextvars.bind_contextvars(request_id=request_id)
         try:
             return await self.app(scope, receive, send_with_headers)
+        except Exception:
+            if status is None:
+                await create_unexpected_error_response()(scope, receive, send_with_headers)
+            raise
         finally:
             logger.info(
                 "request",

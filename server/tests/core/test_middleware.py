@@ -1,4 +1,7 @@
+from unittest.mock import Mock
+
 import pytest
+from fastapi.testclient import TestClient
 
 from ripely.core.middleware import MAX_BODY_BYTES, MAX_UPLOAD_BYTES
 from tests.support import get_error
@@ -44,3 +47,13 @@ def test_unknown_route_answers_in_the_error_format(client):
 
 def test_responses_are_not_cacheable(client, user):
     assert client.get("/sync", headers=user.headers).headers["Cache-Control"] == "no-store"
+
+
+def test_unexpected_exception_answers_in_the_error_format(app, user, monkeypatch):
+    monkeypatch.setattr("ripely.sync.state.get_plan", Mock(side_effect=RuntimeError))
+
+    with TestClient(app, raise_server_exceptions=False) as client:
+        response = client.get("/sync", headers=user.headers)
+
+    assert get_error(response) == (500, "server_error")
+    assert "X-Request-ID" in response.headers

@@ -132,3 +132,9 @@ def test_forgotten_job_keeps_its_photo_for_a_week(client, user, resources, day_c
         delete_expired_files(resources)
 
     assert len(resources.storage.list_user_files(user.id)) == file_count
+
+
+def test_error_response_of_the_storage_answers_503(client, user, resources, monkeypatch):
+    monkeypatch.setattr(resources.storage, "bucket", "missing-bucket")
+
+    assert get_error(post_media(client, user, create_jpeg())) == (503, "server_error")
