@@ -15,7 +15,7 @@ from ripely.accounts.identity_tokens import IdentityKeys, create_published_keys
 from ripely.accounts.router import router as accounts_router
 from ripely.catalog.matching import build_food_index
 from ripely.catalog.router import router as catalog_router
-from ripely.catalog.schemas import load_catalog
+from ripely.catalog.service import load_catalog
 from ripely.checkups.router import router as checkups_router
 from ripely.core.error_handlers import add_error_handlers
 from ripely.core.errors import ErrorResponse
@@ -61,7 +61,9 @@ ROUTERS = [
 @asynccontextmanager
 async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
     resources: Resources = app.state.resources
-    app.state.database_semaphore = asyncio.Semaphore(resources.settings.database_pool_size)
+    pool_size = resources.settings.database_pool_size
+    app.state.database_semaphore = asyncio.Semaphore(pool_size)
+    app.state.storage_semaphore = asyncio.Semaphore(max(1, pool_size // 2))
     app.state.live_hub = hub = LiveHub(resources.settings)
     listener = asyncio.create_task(hub.listen())
     await hub.has_attempted_connection.wait()

@@ -89,7 +89,7 @@ class Factory:
     def __init__(self, resources):
         self.resources = resources
 
-    def save(self, *rows):
+    def save_rows(self, *rows):
         with open_transaction(self.resources) as session:
             for row in rows:
                 session.merge(row)
@@ -123,7 +123,7 @@ class Factory:
     def set_plan(self, user, tier, *, days_left=30):
         """Give the user a plan. A negative `days_left` makes it lapsed."""
         expires_at = get_current_time() + timedelta(days=days_left)
-        self.save(
+        self.save_rows(
             Subscription(
                 purchase_id=f"grant:{user.id}", tier=tier, user_id=user.id, expires_at=expires_at
             )
@@ -131,7 +131,9 @@ class Factory:
 
     def set_usage(self, user, *, ai_scans=0, ai_recipes=0):
         month = get_current_month()
-        self.save(Usage(user_id=user.id, month=month, ai_scans=ai_scans, ai_recipes=ai_recipes))
+        self.save_rows(
+            Usage(user_id=user.id, month=month, ai_scans=ai_scans, ai_recipes=ai_recipes)
+        )
 
     def create_family(self, *, member_count=1):
         owner = self.create_user(tier=Tier.FAMILY)

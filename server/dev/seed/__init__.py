@@ -18,6 +18,6 @@ def seed_database(resources: Resources) -> None:
             return
         users = seed_users(session)
         seed_households(session, users)
-        seed_products(session, resources, users)
-        seed_checkups(session, resources, users)
-        seed_recipes(session, resources, users)
+        seed_products(session)
+        seed_checkups(session, users)
+        seed_recipes(session, users)

@@ -8,7 +8,6 @@ from sqlmodel import Session
 from dev.seed.users import SeedUsers
 from ripely.checkups.models import CheckupRow, CheckupSource
 from ripely.core.clock import get_current_time
-from ripely.core.resources import Resources
 
 COLUMNS = ("systolic", "diastolic", "fasting_glucose", "hba1c", "ldl", "hdl", "triglycerides")
 # Days ago, source, and a value for each of COLUMNS.
@@ -26,7 +25,7 @@ PREMIUM_HISTORY: History = [
 ]
 
 
-def seed_checkups(session: Session, resources: Resources, users: SeedUsers) -> None:
+def seed_checkups(session: Session, users: SeedUsers) -> None:
     today = get_current_time().date()
     for user, history in [(users.owner, OWNER_HISTORY), (users.premium, PREMIUM_HISTORY)]:
         for days_ago, source, values in history:

@@ -2,13 +2,11 @@
 
 from sqlmodel import Session
 
-from dev.seed.users import SeedUsers
 from ripely.catalog.vocabulary import Unit
-from ripely.core.resources import Resources
 from ripely.products.models import ProductRow
 
 
-def seed_products(session: Session, resources: Resources, users: SeedUsers) -> None:
+def seed_products(session: Session) -> None:
     session.add_all(
         [
             ProductRow(

@@ -3,14 +3,13 @@ from sqlmodel import Session
 from dev.seed.users import SeedUsers
 from ripely.accounts.models import User
 from ripely.core.clock import get_current_time
-from ripely.core.resources import Resources
 from ripely.recipes.runs import start_run
 from ripely.recipes.service import get_collection, set_saved_state
 
 SAVED_RECIPE_COUNT = 2
 
 
-def seed_recipes(session: Session, resources: Resources, users: SeedUsers) -> None:
+def seed_recipes(session: Session, users: SeedUsers) -> None:
     """Run real suggestions on the seeded pantries. The free user has two runs left."""
     for user in (users.owner, users.premium, users.free):
         _suggest_and_save(session, user)

@@ -5,7 +5,7 @@ from ripely.subscriptions.purchases import VerifiedPurchase
 
 
 class FakePurchaseVerifier:
-    """Believes any receipt of the form {"purchaseId": …, "tier": …, "expiresAt": …}."""
+    """Accepts any receipt of the form {"purchaseId": …, "tier": …, "expiresAt": …}."""
 
     def verify_receipt(self, receipt: str) -> VerifiedPurchase:
         try:

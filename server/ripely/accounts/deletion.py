@@ -8,12 +8,12 @@ from ripely.accounts.sessions import revoke_sessions
 from ripely.catalog.vocabulary import Language
 from ripely.core.storage import FileStorage
 from ripely.families import service as families
-from ripely.families.shared_data import dissolve_family
+from ripely.families.shared_data import dissolve_family, list_default_container_ids
 from ripely.sync import containers
 from ripely.sync.events import announce_state_change
 from ripely.sync.models import Container, ContainerMember
 
-# A default list has no name, and needs one to stand beside its new owner's default list.
+# A transferred list needs a name: `uq_containers_default` allows one unnamed list per user.
 TRANSFERRED_LIST_NAMES = {
     Language.JA: "共有リスト",
     Language.EN: "Shared list",
@@ -44,13 +44,16 @@ def delete_account(session: Session, storage: FileStorage, *, user_id: UUID) -> 
     announce_state_change(session, user_ids=containers.list_peer_ids(session, user_id=user_id))
 
     family = families.lock_family_of(session, user_id)
+    container_ids = containers.list_container_ids(session, user_id=user_id)
     if family is not None and family.owner_id == user_id:
-        member_ids = {member.uid for member in families.list_members(session, family)}
-        dissolve_family(session, family, recipient_ids=member_ids - {user_id})
+        recipient_ids = {member.uid for member in families.list_members(session, family)} - {
+            user_id
+        }
+        # One call locks every container that is used below, which keeps the locks in ID order.
+        default_ids = list_default_container_ids(session, family, recipient_ids)
+        containers.lock_containers(session, [*container_ids, *default_ids])
+        dissolve_family(session, family, recipient_ids=recipient_ids)
 
-    container_ids = session.exec(
-        select(ContainerMember.container_id).where(ContainerMember.user_id == user_id)
-    ).all()
     for container in containers.lock_containers(session, container_ids):
         if container.user_id == user_id:
             transfer_list_to_first_guest(session, container)

@@ -2,21 +2,17 @@ from functools import cache
 
 from pydantic.alias_generators import to_camel
 from sqlalchemy import Select, Table, Text, bindparam, cast, func, select
-from sqlmodel import Session, SQLModel, col
+from sqlmodel import Session, SQLModel
 
 from ripely.accounts.models import AccountCode, AuthSession, User
 from ripely.accounts.service import get_profile
 from ripely.core.clock import get_current_time
 from ripely.core.schemas import format_timestamp
 from ripely.core.sql_json import build_json_object
-from ripely.sync.models import ContainerMember, Tombstone
+from ripely.sync.containers import SELECT_USER_CONTAINER_IDS
+from ripely.sync.models import Tombstone
 
 EXCLUDED_TABLES = {AuthSession.__tablename__, AccountCode.__tablename__, Tombstone.__tablename__}
-CONTAINER_IDS = (
-    select(col(ContainerMember.container_id))
-    .filter_by(user_id=bindparam("user_id"))
-    .correlate(None)
-)
 
 
 def export_account_json(session: Session, user: User) -> str:
@@ -48,6 +44,6 @@ def _select_rows_json(table: Table) -> Select[str]:
     if "user_id" in table.c:
         condition = table.c.user_id == bindparam("user_id")
     else:
-        condition = table.c.container_id.in_(CONTAINER_IDS)
+        condition = table.c.container_id.in_(SELECT_USER_CONTAINER_IDS)
     row_json = cast(build_json_object(dict(table.c)), Text)
     return select(func.string_agg(row_json, ",", type_=Text)).where(condition)

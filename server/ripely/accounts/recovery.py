@@ -44,7 +44,7 @@ def reset_password(
     codes.redeem_code(session, settings, user, CodePurpose.RESET_PASSWORD, request.code)
 
     if not user.email_verified:
-        # Whoever linked these never proved that the address is theirs.
+        # These identities were linked while `email_verified` was false.
         session.exec(delete(Identity).filter_by(user_id=user.id))
     user.email_verified = True
     user.password_hash = password_hash

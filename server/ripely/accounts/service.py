@@ -3,6 +3,7 @@ from sqlalchemy.exc import IntegrityError
 from sqlmodel import Session, select
 
 from ripely.accounts.codes import send_code
+from ripely.accounts.locks import lock_user
 from ripely.accounts.models import CodePurpose, User
 from ripely.accounts.passwords import hash_password, verify_password
 from ripely.accounts.schemas import (
@@ -78,6 +79,7 @@ def log_in(session: Session, settings: Settings, request: LogInRequest) -> AuthR
 
 
 def update_profile(session: Session, user: User, update: ProfileUpdate) -> Profile:
+    lock_user(session, user.id)
     user.sqlmodel_update(update.model_dump(exclude_none=True))
     if update.display_name is None:
         announce_state_change(session, user_ids=[user.id])

@@ -6,6 +6,7 @@ from ripely.accounts import service
 from ripely.accounts.identity_tokens import IdentityClaims, create_invalid_token_error
 from ripely.accounts.models import Identity, IdentityProvider, User
 from ripely.accounts.schemas import AuthResponse, SocialSignInRequest
+from ripely.core.database import lock_key
 from ripely.core.errors import ApiError, ErrorCode
 from ripely.core.schemas import MAX_NAME_LENGTH
 from ripely.core.settings import Settings
@@ -14,6 +15,7 @@ from ripely.core.settings import Settings
 def sign_in(
     session: Session, settings: Settings, claims: IdentityClaims, request: SocialSignInRequest
 ) -> AuthResponse:
+    lock_key(session, f"{claims.provider}:{claims.subject}")
     identity = session.get(Identity, (claims.provider, claims.subject))
     if identity is None:
         user = find_or_create_user(session, claims, request)

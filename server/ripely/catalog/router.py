@@ -1,7 +1,8 @@
 from fastapi import APIRouter
 
 from ripely.accounts.dependencies import CurrentUser
-from ripely.catalog.schemas import Catalog, load_catalog
+from ripely.catalog.schemas import Catalog
+from ripely.catalog.service import load_catalog
 
 router = APIRouter(tags=["catalog"])
 

@@ -1,11 +1,7 @@
 """The part of the catalog that the app caches."""
 
-import hashlib
-from functools import cache
+from pydantic import Field
 
-from pydantic import Field, TypeAdapter
-
-from ripely.catalog.foods import load_foods
 from ripely.catalog.vocabulary import Allergen, Category, Location, Unit
 from ripely.core.schemas import ResponseModel
 
@@ -50,11 +46,3 @@ class CatalogFood(ResponseModel):
 class Catalog(ResponseModel):
     version: str
     foods: list[CatalogFood]
-
-
-@cache
-def load_catalog() -> Catalog:
-    """Return the catalog. Its version is a digest of its content."""
-    foods = [CatalogFood.model_validate(food) for food in load_foods().values()]
-    digest = hashlib.sha256(TypeAdapter(list[CatalogFood]).dump_json(foods))
-    return Catalog(version=digest.hexdigest()[:16], foods=foods)

@@ -1,4 +1,5 @@
 from sqlalchemy import URL, Engine, create_engine, make_url
+from sqlmodel import Session, func, select
 
 from ripely.core.settings import DatabaseSettings
 
@@ -18,3 +19,8 @@ def create_database_engine(settings: DatabaseSettings) -> Engine:
         hide_parameters=True,
         connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
     )
+
+
+def lock_key(session: Session, key: str) -> None:
+    """Serialize the transactions that may insert a row for `key`, which has no row to lock yet."""
+    session.exec(select(func.pg_advisory_xact_lock(func.hashtext(key))))

@@ -41,6 +41,12 @@ async def get_session(connection: HTTPConnection) -> AsyncIterator[Session]:
         yield session
 
 
+async def hold_storage_slot(connection: HTTPConnection) -> AsyncIterator[None]:
+    """Limit the requests that wait for S3, each of which also holds a database connection."""
+    async with connection.app.state.storage_semaphore:
+        yield
+
+
 def commit_and_respond(session: Session, body_json: str) -> Response:
     """End a route in its own thread, with a body that is already JSON.
 
@@ -58,3 +64,5 @@ AppResources = Annotated[Resources, Depends(get_resources)]
 # The function scope commits before the response is sent, so an acknowledged write is durable.
 DatabaseSession = Annotated[Session, Depends(get_session, scope="function")]
 ClientAddress = Annotated[str, Depends(get_client_address)]
+# For a route's `dependencies`, which are resolved before its DatabaseSession.
+STORAGE_SLOT = Depends(hold_storage_slot, scope="function")

@@ -6,7 +6,7 @@ from sqlalchemy import bindparam
 from sqlmodel import Session, col, select
 from sqlmodel.sql.expression import SelectOfScalar
 
-from ripely.accounts.locks import lock_user
+from ripely.accounts.locks import lock_user, lock_user_if_exists
 from ripely.accounts.models import User
 from ripely.core.clock import get_current_time
 from ripely.core.errors import ApiError, ErrorCode
@@ -50,7 +50,7 @@ def lock_family_of(session: Session, user_id: UUID) -> Family | None:
 def lock_owned_family(session: Session, user_id: UUID) -> Family:
     family = require_family(lock_family_of(session, user_id))
     if family.owner_id != user_id:
-        raise ApiError(ErrorCode.FORBIDDEN, "Only the family's owner can do this.")
+        raise ApiError(ErrorCode.FORBIDDEN, f"User {user_id} is not the family's owner.")
     return family
 
 
@@ -157,7 +157,7 @@ def list_overdue_owner_ids(session: Session) -> Sequence[UUID]:
 
 def end_family_if_overdue(session: Session, *, owner_id: UUID) -> None:
     # A renewal takes the owner's lock too, so it either comes first and is seen, or comes after.
-    lock_user(session, owner_id)
+    lock_user_if_exists(session, owner_id)
     family = lock_family_of(session, owner_id)
     if family is None or family.owner_id != owner_id:
         return

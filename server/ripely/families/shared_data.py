@@ -3,7 +3,7 @@
 The caller holds the family's row lock.
 """
 
-from collections.abc import Collection
+from collections.abc import Collection, Sequence
 from uuid import UUID
 
 from sqlalchemy import and_
@@ -21,11 +21,11 @@ from ripely.sync.transfers import copy_items, move_items
 ContainersByOwner = dict[tuple[UUID, ContainerKind], Container]
 
 
-def lock_default_containers(
-    session: Session, family: Family, user_ids: Collection[UUID] = ()
-) -> ContainersByOwner:
-    """Lock the pantry and default list of the family and of each user."""
-    container_ids = session.exec(
+def list_default_container_ids(
+    session: Session, family: Family, user_ids: Collection[UUID]
+) -> Sequence[UUID]:
+    """Return the pantry and default list of the family and of each user."""
+    return session.exec(
         select(Container.id).where(
             or_(
                 Container.family_id == family.id,
@@ -33,6 +33,12 @@ def lock_default_containers(
             )
         )
     ).all()
+
+
+def lock_default_containers(
+    session: Session, family: Family, user_ids: Collection[UUID] = ()
+) -> ContainersByOwner:
+    container_ids = list_default_container_ids(session, family, user_ids)
     locked = containers.lock_containers(session, container_ids)
     return {(container.owner_id, container.kind): container for container in locked}
 

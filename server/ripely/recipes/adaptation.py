@@ -14,7 +14,7 @@ from ripely.recipes.portions import Portion, list_portions
 from ripely.recipes.stock import EMPTY_FOOD_STOCK, FoodStock, Stock
 
 MAX_SERVINGS = 12
-# A cook with 280 g goes ahead with a recipe for 300 g.
+# Stock of at least this fraction of a recipe's amount counts as sufficient.
 SUFFICIENT_FRACTION = 0.9
 
 

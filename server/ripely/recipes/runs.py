@@ -6,7 +6,7 @@ from uuid import UUID
 
 from sqlmodel import Session, select
 
-from ripely.accounts.locks import lock_user
+from ripely.accounts.locks import lock_user_if_exists
 from ripely.accounts.models import User
 from ripely.core.clock import get_current_time
 from ripely.core.errors import ApiError, ErrorCode
@@ -52,7 +52,7 @@ def poll_run(session: Session, *, user: User, run_id: UUID) -> RecipeRunRow:
 
 def lock_run(session: Session, *, user_id: UUID, run_id: UUID) -> RecipeRunRow | None:
     """Read the run under its user's row lock, which guards every change to it."""
-    lock_user(session, user_id)
+    lock_user_if_exists(session, user_id)
     query = select(RecipeRunRow).where(RecipeRunRow.user_id == user_id, RecipeRunRow.id == run_id)
     return session.exec(query).first()
 

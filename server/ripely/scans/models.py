@@ -23,7 +23,7 @@ class ScanState(StrEnum):
 
 
 class MediaFile(Table, table=True):
-    """An uploaded file. The row outlives the stored object, so no object is ever forgotten."""
+    """An uploaded file. The row outlives the stored object, so no object is orphaned."""
 
     __tablename__ = "media_files"
 

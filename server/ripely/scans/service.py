@@ -1,12 +1,12 @@
 """What a user can do with their scan jobs."""
 
 from collections.abc import Sequence
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlmodel import Session, col, func, select
 from sqlmodel.sql.expression import SelectOfScalar
 
-from ripely.accounts.locks import lock_user
+from ripely.accounts.locks import lock_user, lock_user_if_exists
 from ripely.accounts.models import User
 from ripely.core.errors import ApiError, ErrorCode
 from ripely.recognition.dispatch import ScanKind
@@ -20,12 +20,12 @@ MAX_LISTED_JOB_COUNT = 50
 
 
 def create_job(session: Session, *, user: User, job_input: ScanJobInput) -> ScanJobRow:
-    """Start a job. Repeating the request while a job holds the file returns that job."""
+    """Start a job. A file's job takes the file's ID, by which a repeated request finds it."""
     lock_user(session, user.id)
     if job_input.file_ref is not None:
         repeated_job = session.exec(
             _select_jobs(user.id).where(
-                ScanJobRow.file_id == job_input.file_ref, ScanJobRow.kind == job_input.kind
+                ScanJobRow.id == job_input.file_ref, ScanJobRow.kind == job_input.kind
             )
         ).first()
         if repeated_job is not None:
@@ -33,6 +33,7 @@ def create_job(session: Session, *, user: User, job_input: ScanJobInput) -> Scan
         claim_file(session, user_id=user.id, file_id=job_input.file_ref)
     _check_entitlement(session, user_id=user.id, kind=job_input.kind)
     job = ScanJobRow(
+        id=job_input.file_ref or uuid4(),
         user_id=user.id,
         kind=job_input.kind,
         language=job_input.language or user.language,
@@ -92,7 +93,7 @@ def take_checkup_file(session: Session, *, user_id: UUID, job_id: UUID) -> UUID 
 
 def lock_job(session: Session, *, user_id: UUID, job_id: UUID) -> ScanJobRow | None:
     """Lock the user, whose allowance the job may change, and then the job."""
-    lock_user(session, user_id)
+    lock_user_if_exists(session, user_id)
     return session.exec(
         _select_jobs(user_id)
         .where(ScanJobRow.id == job_id)

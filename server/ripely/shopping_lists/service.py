@@ -40,7 +40,7 @@ def lock_list(session: Session, *, list_id: UUID, user_id: UUID) -> ContainerAcc
 def lock_owned_list(session: Session, *, list_id: UUID, user_id: UUID) -> ContainerAccess:
     access = lock_list(session, list_id=list_id, user_id=user_id)
     if not is_owner(session, access.container, user_id):
-        raise ApiError(ErrorCode.FORBIDDEN, "Only an owner of the list can do this.")
+        raise ApiError(ErrorCode.FORBIDDEN, f"User {user_id} is not an owner of list {list_id}.")
     return access
 
 

@@ -1,10 +1,11 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlmodel import Session, col, func, select
+from sqlmodel import Session, col, select
 
 from ripely.accounts.locks import lock_user
 from ripely.core.clock import get_current_time
+from ripely.core.database import lock_key
 from ripely.core.errors import ApiError, ErrorCode
 from ripely.subscriptions.entitlements import get_plan
 from ripely.subscriptions.models import Subscription, Tier
@@ -34,8 +35,8 @@ def store_subscription(
 ) -> None:
     """Set the tier of one purchase. Its earlier tier ends now, which dates a family's lapse."""
     lock_user(session, user_id)
-    # A new purchase has no row to lock, and two accounts may submit it at once.
-    session.exec(select(func.pg_advisory_xact_lock(func.hashtext(purchase_id))))
+    # Two accounts may submit one purchase at once.
+    lock_key(session, purchase_id)
     rows = session.exec(select(Subscription).where(Subscription.purchase_id == purchase_id)).all()
     for row in rows:
         if row.user_id != user_id:

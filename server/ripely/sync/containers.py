@@ -45,6 +45,11 @@ SELECT_DEFAULT_CONTAINER_ID = (
     .order_by(col(Container.family_id).nulls_last())
     .limit(1)
 )
+SELECT_USER_CONTAINER_IDS = (
+    select(ContainerMember.container_id)
+    .where(ContainerMember.user_id == bindparam("user_id"))
+    .correlate(None)
+)
 INSERT_MEMBER = insert(ContainerMember).on_conflict_do_nothing()
 
 
@@ -109,14 +114,13 @@ def get_default_container_id(session: Session, *, user_id: UUID, kind: Container
     return session.exec(SELECT_DEFAULT_CONTAINER_ID, params=parameters).one()
 
 
+def list_container_ids(session: Session, *, user_id: UUID) -> Sequence[UUID]:
+    return session.exec(SELECT_USER_CONTAINER_IDS, params={"user_id": user_id}).all()
+
+
 def list_peer_ids(session: Session, *, user_id: UUID) -> Sequence[UUID]:
     """Return everyone who shares a container with the user, the user included."""
-    container_ids = select(ContainerMember.container_id).where(ContainerMember.user_id == user_id)
-    return session.exec(
-        select(ContainerMember.user_id)
-        .where(col(ContainerMember.container_id).in_(container_ids))
-        .distinct()
-    ).all()
+    return list_member_ids(session, list_container_ids(session, user_id=user_id))
 
 
 def list_member_ids(session: Session, container_ids: Collection[UUID]) -> Sequence[UUID]:

@@ -2,30 +2,25 @@
 
 from uuid import UUID
 
-from sqlalchemy import bindparam
 from sqlmodel import Session, col, select
 
 from ripely.accounts.models import User
 from ripely.accounts.service import build_profile
-from ripely.catalog.schemas import load_catalog
+from ripely.catalog.service import load_catalog
 from ripely.families.lapse import FAMILY_PLAN_EXPIRY, get_read_only_deadline
 from ripely.families.models import Family
 from ripely.subscriptions.entitlements import get_plan
+from ripely.sync.containers import SELECT_USER_CONTAINER_IDS
 from ripely.sync.models import Container, ContainerKind, ContainerMember
 from ripely.sync.schemas import ContainerSummary, Member, OwnerType, SyncState
 
-OWN_CONTAINER_IDS = (
-    select(ContainerMember.container_id)
-    .where(ContainerMember.user_id == bindparam("user_id"))
-    .correlate(None)
-)
 SELECT_CONTAINER_MEMBERS = (
     select(Container, FAMILY_PLAN_EXPIRY, col(User.id), col(User.display_name))
     .select_from(Container)
     .join(ContainerMember, col(ContainerMember.container_id) == Container.id)
     .join(User, col(User.id) == ContainerMember.user_id)
     .outerjoin(Family, col(Family.id) == Container.family_id)
-    .where(col(Container.id).in_(OWN_CONTAINER_IDS))
+    .where(col(Container.id).in_(SELECT_USER_CONTAINER_IDS))
     .order_by(col(Container.created_at), col(ContainerMember.joined_at))
 )
 

@@ -19,12 +19,12 @@ def get_last_code(task_queue):
 
 @pytest.fixture
 def request_code(client, task_queue, run_tasks):
-    def request(user):
+    def request_reset(user):
         client.post("/auth/password-reset", json={"email": user.email})
         run_tasks()
         return get_last_code(task_queue)
 
-    return request
+    return request_reset
 
 
 def reset_password(client, email, code):
@@ -147,7 +147,7 @@ def test_reset_requests_are_rate_limited(client, user, request_code):
 def test_reset_unlinks_identities_of_an_unverified_account(
     client, factory, user, request_code, session
 ):
-    factory.save(Identity(provider="google", subject="42", user_id=user.id))
+    factory.save_rows(Identity(provider="google", subject="42", user_id=user.id))
 
     reset_password(client, user.email, request_code(user))
 

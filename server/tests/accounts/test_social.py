@@ -4,7 +4,7 @@ import jwt
 import pytest
 
 from dev.stand_ins.identity import FakeIdentityProvider
-from tests.support import get_error
+from tests.support import get_error, run_concurrently
 
 EMAIL = "social@example.com"
 NONCE = "raw nonce"
@@ -17,11 +17,11 @@ def provider(request):
 
 @pytest.fixture
 def post_token(client, provider):
-    def post(token, **overrides):
+    def send_token(token, **overrides):
         body = {"identityToken": token, "nonce": NONCE, "language": "fr"}
         return client.post(f"/auth/{provider}", json=body | overrides)
 
-    return post
+    return send_token
 
 
 @pytest.fixture
@@ -124,3 +124,14 @@ def test_unverified_side_prevents_linking(
     response = post_token(sign_token(email_verified=token_claim))
 
     assert get_error(response) == (409, "password_sign_in_required")
+
+
+@pytest.mark.parametrize("has_account", [False, True])
+def test_concurrent_first_sign_ins_all_succeed(post_token, sign_token, factory, has_account):
+    if has_account:
+        factory.create_user(email=EMAIL, email_verified=True)
+    token = sign_token()
+
+    responses = run_concurrently([lambda: post_token(token)] * 4)
+
+    assert [response.status_code for response in responses] == [200] * 4

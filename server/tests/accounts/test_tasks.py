@@ -9,7 +9,7 @@ from ripely.core.clock import get_current_time
 
 def test_clean_up_deletes_only_expired_sessions(factory, user, resources, session):
     now = get_current_time()
-    factory.save(AuthSession(user_id=user.id, expires_at=now - timedelta(seconds=1)))
+    factory.save_rows(AuthSession(user_id=user.id, expires_at=now - timedelta(seconds=1)))
 
     delete_expired_credentials(resources)
 

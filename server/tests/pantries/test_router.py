@@ -8,7 +8,7 @@ from tests.factories import build_pantry_item
 
 @pytest.fixture
 def put_item(client, user):
-    def put(**overrides):
+    def send_item(**overrides):
         # json.dumps can write NaN and lone surrogates, which the HTTP client refuses.
         return client.put(
             f"/pantries/{user.pantry_id}/items/{uuid4()}",
@@ -16,7 +16,7 @@ def put_item(client, user):
             headers={**user.headers, "Content-Type": "application/json"},
         )
 
-    return put
+    return send_item
 
 
 @pytest.mark.parametrize(

@@ -18,7 +18,9 @@ def get_product(client, user, code):
 
 @pytest.fixture
 def milk(factory):
-    factory.save(ProductRow(barcode=MILK_BARCODE, name="Milk 1L", names_by_language={"ja": "牛乳"}))
+    factory.save_rows(
+        ProductRow(barcode=MILK_BARCODE, name="Milk 1L", names_by_language={"ja": "牛乳"})
+    )
 
 
 def test_hit_names_the_product_its_food_and_its_location(client, user, milk):
@@ -42,7 +44,9 @@ def test_name_is_in_the_users_language(client, factory, milk):
 
 
 def test_category_decides_the_food_before_the_name(client, user, factory):
-    factory.save(ProductRow(barcode=MILK_BARCODE, name="Strawberry Dream", categories=["yogurts"]))
+    factory.save_rows(
+        ProductRow(barcode=MILK_BARCODE, name="Strawberry Dream", categories=["yogurts"])
+    )
 
     assert get_product(client, user, MILK_BARCODE).json()["foodId"] == "yogurt"
 
@@ -64,7 +68,7 @@ def test_unknown_code_is_not_found(client, user, milk, code):
     ],
 )
 def test_every_form_of_a_gtin_is_one_product(client, user, factory, code):
-    factory.save(ProductRow(barcode="697929110035", name="Peanut butter"))
+    factory.save_rows(ProductRow(barcode="697929110035", name="Peanut butter"))
 
     assert get_product(client, user, code).json()["barcode"] == "697929110035"
 
@@ -83,7 +87,7 @@ def test_gs1_code_gives_gtin_weight_and_date(client, user):
 
 
 def test_gs1_weight_and_date_override_the_products(client, user, factory):
-    factory.save(ProductRow(barcode="94028887034023", name="Chicken thighs"))
+    factory.save_rows(ProductRow(barcode="94028887034023", name="Chicken thighs"))
 
     body = get_product(client, user, GS1_CODE).json()
 

@@ -4,8 +4,8 @@ from tests.recipes.api_client import RecipeClient
 
 
 @pytest.fixture
-def cook(client, factory, user):
+def recipe_client(client, factory, user):
     """A free user with a stocked pantry."""
-    recipe_client = RecipeClient(client, factory, user)
-    recipe_client.stock_pantry()
-    return recipe_client
+    stocked_client = RecipeClient(client, factory, user)
+    stocked_client.stock_pantry()
+    return stocked_client

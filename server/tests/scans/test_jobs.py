@@ -115,6 +115,18 @@ def test_repeated_request_returns_the_same_job(client, user):
     assert first.json()["id"] == second.json()["id"]
 
 
+def test_request_repeated_after_completion_returns_the_ready_job(
+    client, user, recognizer, run_tasks
+):
+    file_ref = upload_file(client, user)
+    post_job(client, user, kind="receipt", fileRef=file_ref)
+    run_tasks()
+
+    response = post_job(client, user, kind="receipt", fileRef=file_ref)
+
+    assert response.json().get("state") == "ready"
+
+
 def test_voice_needs_premium(client, user):
     response = post_job(client, user, kind="voice", transcript="six eggs")
 
