@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import Image from 'lucide-react-native/icons/image';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useRef, useState, type ReactNode } from 'react';
@@ -30,7 +31,8 @@ export function PhotoCamera({
   onEnterByHand,
 }: PhotoCameraProps) {
   const { t } = useTranslation();
-  const { camera, pickers, crashReporter } = useServices();
+  const navigation = useNavigation();
+  const { camera, pickers, system, crashReporter } = useServices();
   const cameraRef = useRef<PhotoCameraHandle>(null);
   const [isTakingPhoto, setIsTakingPhoto] = useState(false);
 
@@ -39,8 +41,11 @@ export function PhotoCamera({
   ): Promise<void> {
     try {
       const file = await request;
-      if (file) {
+      // The user can leave while a photo loads, and `onPhoto` would then replace another screen.
+      if (file && navigation.isFocused()) {
         onPhoto(file);
+      } else if (file) {
+        await system.deleteTemporaryFile(file);
       }
     } catch (error) {
       crashReporter.reportError(error);

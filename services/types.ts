@@ -189,6 +189,8 @@ export interface System {
   appVersion: string;
   openSettings(): Promise<void>;
   hideSplashScreen(): Promise<void>;
+  /** Deletes the app's own copy of a photo or PDF, if it exists, and never the user's original. */
+  deleteTemporaryFile(file: LocalFile): Promise<void>;
   /** Keeps the screen on while enabled. */
   setKeepAwake(isEnabled: boolean): void;
 }

@@ -2,6 +2,7 @@ import {
   createErrorResponse,
   createTestPhone,
 } from '../test-utils/createTestPhone';
+import { createSyncState } from '../test-utils/factories';
 import { addCalendarDays, getToday } from '../utils/dates';
 import { createDraft } from '../utils/pantryDraft';
 import { profileChanged } from './account';
@@ -145,6 +146,22 @@ test('a new session does not inherit the failed sync of an expired one', async (
   expect(runtime.store.getState().device.hasSyncFailed).toBe(false);
 });
 
+test("overlapping sign-ins store nothing of the next user under the first user's keys", async () => {
+  await runtime.signOut();
+  const credentials = { uid: 'mika', token: 'mika-token' };
+  await Promise.all([runtime.signIn(credentials), runtime.signIn(credentials)]);
+  await runtime.signOut();
+  phone.server.syncState = createSyncState('noa');
+
+  await runtime.signIn({ uid: 'noa', token: 'noa-token' });
+  await runtime.sync.synchronize();
+  await jest.advanceTimersByTimeAsync(2_000);
+
+  expect(
+    [...phone.storedValues.keys()].filter(key => key.includes('/user/mika/')),
+  ).toEqual([QUEUE_KEY]);
+});
+
 test('a response that arrives after signing out is discarded', async () => {
   let sendResponse;
   phone.server.intercept = ({ url }) =>
@@ -209,7 +226,7 @@ describe('reminders', () => {
     expect(listBodies()).toEqual([]);
   });
 
-  test('are topped up by a background sync whose request hangs', async () => {
+  test('are scheduled by a background sync whose request hangs', async () => {
     await phone.services.push.cancel(getMilk().id);
     phone.server.intercept = () => new Promise(() => {});
 

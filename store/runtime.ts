@@ -7,6 +7,8 @@ import { openPersistor, type Persistor } from './persistence/persistor';
 import { refreshPushPermission } from './reminders';
 import { startReminderScheduler } from './reminderScheduler';
 import { UNTRACKED } from './requestOptions';
+import { deleteInputFile } from './scanActions';
+import { selectScans } from './scans';
 import { sessionEnded, sessionStarted } from './session';
 import { createSyncEngine, type SyncEngine } from './sync/engine';
 import type { AppStore } from './types';
@@ -37,6 +39,15 @@ export function createRuntime(services: AppServices): Runtime {
   const reminders = startReminderScheduler(store, services);
   let persistor: Persistor | null = null;
   let needsRestoration = true;
+  let isOpeningSession = false;
+
+  /** Two sign-in responses can overlap. A second persistor would outlive the sign-out. */
+  async function runUnlessSignedIn(open: () => Promise<void>): Promise<void> {
+    if (!persistor && !isOpeningSession) {
+      isOpeningSession = true;
+      await open().finally(() => (isOpeningSession = false));
+    }
+  }
 
   async function openSession(credentials: Credentials): Promise<void> {
     await store.dispatch(refreshPushPermission());
@@ -58,6 +69,9 @@ export function createRuntime(services: AppServices): Runtime {
     persistor = null;
     // Before the reset, so that the scheduler knows every notification that it has to cancel.
     await reminders.flush();
+    for (const { input } of selectScans(store.getState())) {
+      store.dispatch(deleteInputFile(input));
+    }
     store.dispatch(sessionEnded(status));
     store.dispatch(api.util.resetApiState());
     crashReporter.setUserId(null);
@@ -75,7 +89,7 @@ export function createRuntime(services: AppServices): Runtime {
     try {
       const credentials = await credentialStore.load();
       if (credentials) {
-        return await openSession(credentials);
+        return await runUnlessSignedIn(() => openSession(credentials));
       }
       needsRestoration = false;
     } catch (error) {
@@ -92,10 +106,11 @@ export function createRuntime(services: AppServices): Runtime {
     sync: createSyncEngine(store),
     restoration: restoreSession(),
     retryRestoration: restoreSession,
-    async signIn(credentials) {
-      await credentialStore.save(credentials);
-      await openSession(credentials);
-    },
+    signIn: credentials =>
+      runUnlessSignedIn(async () => {
+        await credentialStore.save(credentials);
+        await openSession(credentials);
+      }),
     async signOut() {
       if (selectIsOnline(store.getState())) {
         await store.dispatch(

@@ -34,9 +34,9 @@ async function signInWithScanServer() {
   phone.services.network.createUploadBody = async () => new FormData();
   phone.server.intercept = ({ method, url }) =>
     routes[`${method} ${new URL(url).pathname}`]?.();
-  const { store, flush } = await phone.signIn();
+  const { store, flush, signOut } = await phone.signIn();
   jest.useFakeTimers();
-  return { phone, routes, store, flush };
+  return { phone, routes, store, flush, signOut };
 }
 
 afterEach(() => jest.useRealTimers());
@@ -159,4 +159,52 @@ it('deletes after a restart, and never offers again, a scan dismissed offline', 
 
   expect(getStatuses(nextStore)).toEqual([]);
   expect(routes['DELETE /scan-jobs/job']).toHaveBeenCalledTimes(2);
+});
+
+describe("the phone's copy of a photo", () => {
+  async function startPhotoScan({ isUploadFailing }) {
+    const context = await signInWithScanServer();
+    if (isUploadFailing) {
+      context.routes['POST /media'].mockImplementation(failRequest);
+    }
+    const scanId = context.store.dispatch(startScan('checkup', PHOTO));
+    await runTimers();
+    return { ...context, ...context.phone.services.system, scanId };
+  }
+
+  it('is deleted after the upload', async () => {
+    const { deleteTemporaryFile } = await startPhotoScan({
+      isUploadFailing: false,
+    });
+
+    expect(deleteTemporaryFile).toHaveBeenCalledWith(PHOTO.file);
+  });
+
+  it('is kept for a retry when the upload fails', async () => {
+    const { deleteTemporaryFile } = await startPhotoScan({
+      isUploadFailing: true,
+    });
+
+    expect(deleteTemporaryFile).not.toHaveBeenCalled();
+  });
+
+  it('is deleted when the scan is dismissed', async () => {
+    const { store, scanId, deleteTemporaryFile } = await startPhotoScan({
+      isUploadFailing: true,
+    });
+
+    store.dispatch(dismissScan(scanId));
+
+    expect(deleteTemporaryFile).toHaveBeenCalledWith(PHOTO.file);
+  });
+
+  it('is deleted by signing out', async () => {
+    const { signOut, deleteTemporaryFile } = await startPhotoScan({
+      isUploadFailing: true,
+    });
+
+    await signOut();
+
+    expect(deleteTemporaryFile).toHaveBeenCalledWith(PHOTO.file);
+  });
 });

@@ -44,6 +44,15 @@ const uploadFile =
     return fileRef;
   };
 
+/** Deletes the photo or PDF of a scan that still has one: it may show health results. */
+export const deleteInputFile =
+  (input: ScanInput | null | undefined): AppThunk =>
+  (_dispatch, _getState, { system, crashReporter }) => {
+    if (input && 'file' in input) {
+      system.deleteTemporaryFile(input.file).catch(crashReporter.reportError);
+    }
+  };
+
 /** Resolves to null when the scan was dismissed during its upload. */
 const createJob =
   ({ id, kind }: Scan, input: ScanInput): AppThunk<Promise<ScanJob | null>> =>
@@ -57,6 +66,7 @@ const createJob =
     }
     // A retry sends the same fileRef, for which the server never starts a second job.
     dispatch(scanChanged({ id, input: source }));
+    dispatch(deleteInputFile(input));
     return dispatch(
       endpoints.createScanJob.initiate(
         { scanJobInput: { kind, ...source } },
@@ -156,8 +166,9 @@ export const retryScan =
 export const dismissScan =
   (id: string): AppThunk =>
   (dispatch, getState) => {
-    const job = selectScan(getState(), id)?.job;
+    const { job, input } = selectScan(getState(), id) ?? {};
     dispatch(scansRemoved([id]));
+    dispatch(deleteInputFile(input));
     if (job) {
       dispatch(dismissJob(job.id));
     }

@@ -61,6 +61,7 @@ export function createTestPhone() {
       },
     },
     network: { apiUrl: 'http://localhost', fetch: server.fetch },
+    system: { deleteTemporaryFile: jest.fn(async () => {}) },
     pickers: { DatePicker: jest.fn(() => null) },
   };
 

@@ -34,6 +34,7 @@ export const browserServices: AppServices = {
         'A phone opens its system settings here. Use the dev panel to change a permission.',
       ),
     hideSplashScreen: async () => {},
+    deleteTemporaryFile: async () => {},
     setKeepAwake: () => {},
   },
 };

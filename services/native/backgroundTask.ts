@@ -19,7 +19,7 @@ export async function scheduleBackgroundTask(
     timeout ? BackgroundFetch.finish(taskId) : runTask(taskId),
   );
 
-  // No network is required, because the task also tops up reminders from the cache.
+  // No network is required, because the task also schedules reminders from the cache.
   await BackgroundFetch.configure(
     {
       minimumFetchInterval: MINIMUM_INTERVAL_MINUTES,

@@ -16,7 +16,7 @@ const USER_SLICES = [
 
 const CONTAINER_PREFIX = 'container/';
 
-/** Covers the six months of "Food saved" and keeps a pantry under Android's 2 MB limit per key. */
+/** Covers the six months of "Food saved". */
 const ARCHIVE_RETENTION_MONTHS = 6;
 
 export const CATALOG_KEY = 'ripely/catalog';

@@ -106,7 +106,7 @@ export async function openPersistor(
   let timer: ReturnType<typeof setTimeout> | undefined;
   const unsubscribe = store.subscribe(() => {
     const previousState = state;
-    if (store.getState().session.status !== 'signedIn') {
+    if (store.getState().session.credentials?.uid !== uid) {
       return;
     }
     state = store.getState();
