@@ -74,6 +74,19 @@ describe('suggestRecipes', () => {
     expect(selectRecipeLists(store.getState())?.suggested).toHaveLength(1);
   });
 
+  test('keeps polling through a network failure', async () => {
+    const { phone, store } = await signInWithRecipes(['processing', 'ready']);
+    const result = store.dispatch(suggestRecipes());
+    await jest.advanceTimersByTimeAsync(100);
+
+    phone.server.intercept = jest
+      .fn(phone.server.intercept)
+      .mockRejectedValueOnce(new TypeError('Network request failed'));
+    void jest.advanceTimersByTimeAsync(5_000);
+
+    expect(await result).toBe('ready');
+  });
+
   test('stores the recipes on the phone without their health notes', async () => {
     const { phone, runtime, store } = await signInWithRecipes();
 

@@ -1,3 +1,4 @@
+import { isRetryableError } from '../services/api/errors';
 import {
   api,
   type ProposedPurchase,
@@ -27,9 +28,17 @@ export const suggestRecipes =
     ).unwrap();
     while (run.state === 'processing') {
       await new Promise<void>(resolve => setTimeout(resolve, POLL_INTERVAL_MS));
-      run = await dispatch(
-        getRecipeRun.initiate({ runId: run.id }, UNCACHED),
-      ).unwrap();
+      try {
+        run = await dispatch(
+          getRecipeRun.initiate({ runId: run.id }, UNCACHED),
+        ).unwrap();
+      } catch (error) {
+        // The run continues on the server and uses the allowance, so its result must arrive.
+        const isSignedIn = getState().session.status === 'signedIn';
+        if (!isSignedIn || !isRetryableError(error)) {
+          throw error;
+        }
+      }
     }
     if (run.state === 'ready') {
       dispatch(recipesInvalidated());

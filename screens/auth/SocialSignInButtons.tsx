@@ -3,7 +3,6 @@ import { View } from 'react-native';
 
 import { FieldError } from '../../components/Field';
 import { Typography } from '../../components/Typography';
-import { useOnlineAction } from '../../hooks/useOnlineAction';
 import { useServices } from '../../hooks/useRuntime';
 import { ProviderButton } from './ProviderButton';
 import { useSocialSignIn } from './useSocialSignIn';
@@ -12,7 +11,6 @@ import { useSocialSignIn } from './useSocialSignIn';
 export function SocialSignInButtons() {
   const { t } = useTranslation();
   const { providers } = useServices().socialSignIn;
-  const runOnline = useOnlineAction();
   const { signInWith, pendingProvider, errorMessage } = useSocialSignIn();
 
   if (providers.length === 0) {
@@ -34,7 +32,7 @@ export function SocialSignInButtons() {
           provider={provider}
           isLoading={pendingProvider === provider}
           isDisabled={pendingProvider !== null}
-          onPress={() => runOnline(() => signInWith(provider))}
+          onPress={() => signInWith(provider)}
         />
       ))}
     </View>

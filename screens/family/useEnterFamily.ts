@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useSyncedRequest } from '../../hooks/useSyncedRequest';
 import { selectPantryId } from '../../store/account';
-import { selectIsOnline } from '../../store/device';
 import { selectActiveItems } from '../../store/pantry';
 import { preferencesChanged } from '../../store/preferences';
 import { selectIsContainerLoading } from '../../store/sync/selectors';
@@ -21,9 +20,6 @@ export function useEnterFamily() {
 
   async function shouldOfferMerge(): Promise<boolean> {
     const state = store.getState();
-    if (!selectIsOnline(state)) {
-      return false;
-    }
     if (selectIsContainerLoading(state, selectPantryId(state))) {
       await sync.synchronize();
     }
