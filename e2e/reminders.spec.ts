@@ -1,3 +1,4 @@
+import { getDateIn } from './support/api';
 import { expect, test } from './support/fixtures';
 import {
   getButton,
@@ -14,6 +15,19 @@ test('a fired reminder opens its item', async ({ api, openPhone }) => {
   await pressPanelButton(page, 'Fire');
 
   await expect(getField(page, 'Name')).toHaveValue('Milk');
+});
+
+test('an item from another phone gets a reminder', async ({
+  api,
+  openPhone,
+}) => {
+  const user = await api.signUp();
+  await api.addPantryItems(user, [{ name: 'Tofu', expiryDate: getDateIn(9) }]);
+  const page = await openPhone(user);
+
+  await pressPanelButton(page, 'Fire');
+
+  await expect(getField(page, 'Name')).toHaveValue('Tofu');
 });
 
 test('a denied notification permission is shown', async ({

@@ -13,7 +13,6 @@ import { collectRecentItems } from '../utils/suggestions';
 import { selectPantryId, selectProfile } from './account';
 import { selectToday } from './device';
 import type { RootState } from './reducer';
-import { requestPushPermission } from './reminders';
 import {
   addItems,
   deleteItems,
@@ -78,20 +77,13 @@ export const addPantryItems =
       status: 'active',
       archiveDate: null,
     }));
-    if (drafts.some(draft => draft.expiryDate)) {
-      dispatch(requestPushPermission());
-    }
     return dispatch(addItems('pantry', selectPantryId(getState()), fieldsList));
   };
 
 export const updatePantryItems =
   (updates: ItemChanges<'pantry'>[]): AppThunk =>
-  (dispatch, getState) => {
-    if (updates.some(({ changes }) => changes.expiryDate)) {
-      dispatch(requestPushPermission());
-    }
+  (dispatch, getState) =>
     dispatch(updateItems('pantry', selectPantryId(getState()), updates));
-  };
 
 export const deletePantryItems =
   (itemIds: string[]): AppThunk =>

@@ -16,6 +16,7 @@ import { HomeHeader } from './HomeHeader';
 import { HomeSkeleton } from './HomeSkeleton';
 import { LocationCounts } from './LocationCounts';
 import { StapleChips } from './StapleChips';
+import { usePushPermissionRequest } from './usePushPermissionRequest';
 import { UseSoonCards } from './UseSoonCards';
 
 export function HomeScreen() {
@@ -28,6 +29,7 @@ export function HomeScreen() {
   const isReadOnly = useAppSelector(state => selectIsReadOnly(state, pantryId));
   const hasItems = useAppSelector(state => selectActiveItems(state).length > 0);
   const onAdd = isReadOnly ? undefined : () => setIsAdding(true);
+  usePushPermissionRequest();
 
   return (
     <ScrollScreen refresh={refresh}>
