@@ -2,14 +2,15 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { useDraftForm } from '../hooks/useDraftForm';
 import { createTestPhone } from '../test-utils/createTestPhone';
+import { MILK } from '../test-utils/factories';
 import { renderWithRuntime } from '../test-utils/renderWithRuntime';
 import { createDraft } from '../utils/pantryDraft';
 import { DraftFormFields } from './DraftFormFields';
 
-let draftForm, DatePicker;
+let draftForm, DatePicker, runtime;
 
-function TestForm() {
-  draftForm = useDraftForm(createDraft({}));
+function TestForm({ draft = createDraft({}) }) {
+  draftForm = useDraftForm(draft);
   return <DraftFormFields draftForm={draftForm} />;
 }
 
@@ -17,7 +18,8 @@ beforeEach(async () => {
   jest.useFakeTimers({ now: new Date('2027-01-10T12:00') });
   const phone = createTestPhone();
   ({ DatePicker } = phone.services.pickers);
-  renderWithRuntime(await phone.signIn(), <TestForm />);
+  runtime = await phone.signIn();
+  renderWithRuntime(runtime, <TestForm />);
 });
 
 const typeText = (label, text) =>
@@ -44,6 +46,18 @@ test('typing past a recognised name removes its food and estimate', () => {
   typeText('Name', 'Milk thistle');
 
   expect(getValues()).toMatchObject({ foodId: null, expiryDate: null });
+});
+
+test('renaming a stored item to something else removes its food', () => {
+  screen.unmount();
+  renderWithRuntime(
+    runtime,
+    <TestForm draft={createDraft({ name: 'Milk' }, MILK)} />,
+  );
+
+  typeText('Name', 'Dish soap');
+
+  expect(getValues().foodId).toBeNull();
 });
 
 test('recognising a food keeps an amount that the user typed', () => {

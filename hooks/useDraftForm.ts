@@ -5,7 +5,7 @@ import { z } from 'zod/mini';
 
 import type { Language, Location, Unit } from '../services/api/generated';
 import { getToday, type CalendarDate } from '../utils/dates';
-import { findFoodByName } from '../utils/foodSearch';
+import { findFoodIdAfterRename } from '../utils/foodSearch';
 import {
   estimateExpiryAfterMove,
   type PantryDraft,
@@ -123,7 +123,7 @@ export function useDraftForm(initialDraft: PantryDraft) {
     updateEstimate();
   }
 
-  /** The name and food that were last chosen together. Text that extends the name keeps the food. */
+  /** The name and food that were last chosen together. */
   const chosenFood = useRef({ name, foodId });
 
   return {
@@ -135,11 +135,11 @@ export function useDraftForm(initialDraft: PantryDraft) {
     },
     /** Never rewrites the name, which would interrupt an input method's composition. */
     recognizeName(text: string): void {
-      const isSameFood =
-        initialDraft.name !== '' || text.includes(chosenFood.current.name);
-      const nextFoodId =
-        findFoodByName(foodIndex, text)?.id ??
-        (isSameFood ? chosenFood.current.foodId : null);
+      const nextFoodId = findFoodIdAfterRename(
+        foodIndex,
+        chosenFood.current,
+        text,
+      );
       if (nextFoodId !== form.getValues('foodId')) {
         setFood({ foodId: nextFoodId });
       }

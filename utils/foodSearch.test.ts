@@ -1,5 +1,10 @@
 import { createFood, MILK } from '../test-utils/factories';
-import { buildFoodIndex, findFoodByName, searchFoods } from './foodSearch';
+import {
+  buildFoodIndex,
+  findFoodByName,
+  findFoodIdAfterRename,
+  searchFoods,
+} from './foodSearch';
 
 const foods = [
   createFood('mint', { names: { en: 'Mint' } }),
@@ -43,4 +48,17 @@ test.each([
 
 test('part of a name identifies no food', () => {
   expect(findFoodByName(buildFoodIndex(foods, 'en'), 'Mil')).toBeUndefined();
+});
+
+test.each([
+  ['KS WHL 2L (opened)', 'milk'],
+  ['Organic milk', 'milk'],
+  ['Bread', 'bread'],
+  ['Dish soap', null],
+])('milk that is renamed to %j has the food %j', (name, expectedFoodId) => {
+  const previous = { name: 'KS WHL 2L', foodId: 'milk' };
+
+  expect(
+    findFoodIdAfterRename(buildFoodIndex(foods, 'en'), previous, name),
+  ).toBe(expectedFoodId);
 });

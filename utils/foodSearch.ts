@@ -105,3 +105,21 @@ export function findFoodByName(
   return (matches.find(entry => entry.localTerms.includes(term)) ?? matches[0])
     ?.food;
 }
+
+/**
+ * Returns the food of an item whose name becomes `name`. It keeps its food while `name` contains
+ * its previous name, as in "Milk (organic)", or a name of that food.
+ */
+export function findFoodIdAfterRename(
+  index: FoodIndex,
+  previous: { name: string; foodId: string | null },
+  name: string,
+): string | null {
+  const foodTerms = index.get(previous.foodId ?? '')?.localTerms ?? '';
+  const terms = [normalizeText(previous.name), ...foodTerms.split('\n')];
+  const text = normalizeText(name);
+  const isSameFood = terms.some(term => term !== '' && text.includes(term));
+  return (
+    findFoodByName(index, name)?.id ?? (isSameFood ? previous.foodId : null)
+  );
+}

@@ -7,6 +7,8 @@ test.each([
   ['sponge', 'Sponges'],
   ['cookie', 'Cookies'],
   ['glass', 'Glasses'],
+  ['box', 'Boxes'],
+  ['chili', 'Chilies'],
   ['pomme de terre', 'Pommes de terre'],
   ['poireau', 'Poireaux'],
   ['たまご', 'タマゴ'],
@@ -17,6 +19,8 @@ test.each([
 test.each([
   ['Whole milk', 'Lactose-free milk'],
   ['Vitamin E', 'Vitamin S'],
+  ['Tape', 'Taps'],
+  ['Canes', 'Cans'],
   ['Pan', 'Panties'],
 ])('%s and %s are different names', (first, second) => {
   expect(getNameKey(first)).not.toBe(getNameKey(second));

@@ -14,13 +14,12 @@ import { UnitField } from '../../components/UnitField';
 import { useFoodIndex } from '../../hooks/useFoodIndex';
 import { useLanguage } from '../../hooks/useLanguage';
 import type { Language } from '../../services/api/generated';
-import { findFoodByName } from '../../utils/foodSearch';
+import { findFoodIdAfterRename } from '../../utils/foodSearch';
 import {
   formatQuantityInput,
   parseQuantity,
   UNITS,
 } from '../../utils/quantity';
-import { normalizeText } from '../../utils/search';
 import { nameSchema } from '../../utils/validation';
 import { summarizeGroup, type ItemGroup } from './shoppingRows';
 import { useListActions } from './useListActions';
@@ -71,23 +70,12 @@ export function EditEntryForm({ listId, group, onClose }: EditEntryFormProps) {
   });
   const { field: unitField } = useController({ control, name: 'unit' });
 
-  /** A name that only adds a note, such as "Milk (organic)", keeps its food and aisle. */
-  function getFoodId(name: string): string | null {
-    const isSameFood = normalizeText(name).includes(
-      normalizeText(original.name),
-    );
-    return (
-      findFoodByName(foodIndex, name)?.id ??
-      (isSameFood ? original.foodId : null)
-    );
-  }
-
   const save = handleSubmit(({ name, quantity: quantityText, unit }) => {
     const quantity = parseQuantity(quantityText, language);
     if (isDirty) {
       replaceGroup(group, {
         name,
-        foodId: getFoodId(name),
+        foodId: findFoodIdAfterRename(foodIndex, original, name),
         quantity,
         unit: quantity === null ? null : unit,
       });
