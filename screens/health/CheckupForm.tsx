@@ -147,7 +147,9 @@ export function CheckupForm({
     isSavedRef.current = true;
     onSaved?.();
     showToast(t('health.form.saved'));
-    navigation.goBack();
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
   });
 
   // The footer repeats the first error, whose field may be scrolled out of view.

@@ -56,7 +56,9 @@ export function CheckupScreen({ navigation, route }: ScreenProps<'Checkup'>) {
     try {
       await deleteCheckup(route.params.checkupId);
       showToast(t('health.detail.deleted'));
-      navigation.popTo('Health');
+      if (navigation.isFocused()) {
+        navigation.popTo('Health');
+      }
     } catch (error) {
       setDeletedCheckup(undefined);
       showErrorToast(formatError(error));

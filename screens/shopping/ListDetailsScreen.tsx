@@ -61,7 +61,9 @@ function ListDetails({ list }: { list: ContainerSummary }) {
       if (isCurrent) {
         dispatch(preferencesChanged({ selectedListId: null }));
       }
-      navigation.goBack();
+      if (navigation.isFocused()) {
+        navigation.goBack();
+      }
     });
 
   return (

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { SwipeRow } from '../../components/SwipeRow';
 import { pageFetched } from '../../store/sync/containers';
-import { updateItems } from '../../store/sync/edits';
+import { deleteItems, updateItems } from '../../store/sync/edits';
 import { selectItems } from '../../store/sync/selectors';
 import { createTestPhone } from '../../test-utils/createTestPhone';
 import { renderWithRuntime } from '../../test-utils/renderWithRuntime';
@@ -81,6 +81,19 @@ describe('a combined row', () => {
     await checkRow('Eggs, 5');
 
     expect(getItems(store).map(item => item.checked)).toEqual([true, true]);
+  });
+
+  test('saves an edit although its first item was deleted meanwhile', async () => {
+    const store = await renderList(items);
+    fireEvent.press(screen.getByRole('button', { name: 'Edit Eggs' }));
+    await act(() => jest.advanceTimersByTimeAsync(1_000));
+    act(() => store.dispatch(deleteItems('list', LIST_ID, [items[0].id])));
+
+    fireEvent.changeText(screen.getByLabelText('Quantity'), '12');
+    fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+    await act(() => jest.advanceTimersByTimeAsync(1_000));
+
+    expect(getItems(store)).toMatchObject([{ quantity: 12 }]);
   });
 
   test('deletes all of its items', async () => {

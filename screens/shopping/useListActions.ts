@@ -37,13 +37,15 @@ export function useListActions(listId: string) {
     dispatch(updateItems('list', listId, updates));
   }
 
-  /** Reads the items again: a toast outlives its row, which someone else may have moved. */
+  /** A toast or a sheet outlives its row, whose items someone else may have deleted. */
+  function getCurrentItems(items: ListItem[]): ListItem[] {
+    const currentItems = selectItems<'list'>(store.getState(), listId);
+    return items.flatMap(({ id }) => currentItems.get(id) ?? []);
+  }
+
   function moveToPantry(items: ListItem[]): void {
     const state = store.getState();
-    const currentItems = selectItems<'list'>(state, listId);
-    const groups = combineItems(
-      items.flatMap(({ id }) => currentItems.get(id) ?? []),
-    );
+    const groups = combineItems(getCurrentItems(items));
     if (groups.length === 0) {
       showErrorToast(t('errors.not_found'));
     } else if (selectIsReadOnly(state, selectPantryId(state))) {
@@ -107,7 +109,11 @@ export function useListActions(listId: string) {
       }
     },
     /** `entry` replaces the whole row, so the first item takes it and the others are deleted. */
-    replaceGroup([first, ...others]: ItemGroup, entry: ListEntry): void {
+    replaceGroup(group: ItemGroup, entry: ListEntry): void {
+      const [first, ...others] = getCurrentItems(group);
+      if (!first) {
+        return showErrorToast(t('errors.not_found'));
+      }
       dispatch(updateItems('list', listId, [{ id: first.id, changes: entry }]));
       dispatch(deleteItems('list', listId, getItemIds(others)));
     },
