@@ -47,7 +47,7 @@ export function PendingScanCard({
   const colors = useColors();
   const [isConfirming, setIsConfirming] = useState(false);
   const status = getScanStatus(scan);
-  const dismiss = () => dispatch(dismissScan(scan.id));
+  const discardScan = () => dispatch(dismissScan(scan.id));
 
   return (
     <Card className="flex-row items-center pr-1">
@@ -76,7 +76,9 @@ export function PendingScanCard({
         variant="plain"
         icon={X}
         label={t('capture.pending.dismiss')}
-        onPress={needsRecapture(status) ? dismiss : () => setIsConfirming(true)}
+        onPress={
+          needsRecapture(status) ? discardScan : () => setIsConfirming(true)
+        }
       />
       <ConfirmSheet
         isOpen={isConfirming}
@@ -86,7 +88,7 @@ export function PendingScanCard({
         confirmLabel={t('capture.pending.dismiss')}
         onConfirm={() => {
           setIsConfirming(false);
-          dismiss();
+          discardScan();
         }}
       />
     </Card>

@@ -13,7 +13,7 @@ import {
   type Scan,
 } from '../utils/scan';
 import { Button } from './Button';
-import { ScanProblem } from './ScanProblem';
+import { ScanFailure } from './ScanFailure';
 import { ScanProgress } from './ScanProgress';
 import { ScrollScreen } from './Screen';
 import { TextButton } from './TextButton';
@@ -72,7 +72,7 @@ export function ScanStatusScreen({
       />
     </>
   );
-  const problemActions = (
+  const failureActions = (
     <>
       {status === 'locked' && (
         <Button
@@ -109,9 +109,9 @@ export function ScanStatusScreen({
   return (
     <ScrollScreen
       header={header}
-      footer={isRunning ? runningActions : problemActions}
+      footer={isRunning ? runningActions : failureActions}
     >
-      {isRunning ? <ScanProgress scan={scan} /> : <ScanProblem scan={scan} />}
+      {isRunning ? <ScanProgress scan={scan} /> : <ScanFailure scan={scan} />}
     </ScrollScreen>
   );
 }

@@ -6,7 +6,7 @@ export async function runBackgroundSync(services: AppServices): Promise<void> {
   const runtime = getRuntime(services);
   await runtime.restoration;
   if (runtime.store.getState().session.status === 'signedIn') {
-    // Tops up reminders from the cache first: the system may end the task while a request hangs.
+    // Schedules reminders from the cache first: the system may end the task while a request hangs.
     await runtime.flush();
     await Promise.allSettled([runtime.sync.synchronize()]);
     await runtime.flush();

@@ -14,14 +14,14 @@ export function CreditList() {
         {t(`account.credits.${group}.body`)}
       </Typography>
       <RowGroup>
-        {credits.map(({ name, author, licence, address }) => (
+        {credits.map(({ name, author, licence, url }) => (
           <View key={name} className="gap-0.5 py-3">
             <Typography variant="label">{name}</Typography>
             <Typography variant="caption">
               {`${author} · ${licence ?? t('account.credits.publicDomain')}`}
             </Typography>
             <Typography selectable variant="caption" color="foreground-muted">
-              {address}
+              {url}
             </Typography>
           </View>
         ))}

@@ -12,6 +12,7 @@ import { useAppDispatch } from '../../hooks/useStore';
 import { isApiError } from '../../services/api/errors';
 import { api } from '../../services/api/generated';
 import { showErrorToast } from '../../services/toast';
+import { UNCACHED } from '../../store/requestOptions';
 import { useColors } from '../../theme/colors';
 import { getToday } from '../../utils/dates';
 
@@ -30,10 +31,7 @@ export function ExportDataRow() {
       await sync.drainQueue();
       // A subscribed query would download the export again on every reconnect.
       const accountExport = await dispatch(
-        api.endpoints.exportAccount.initiate(undefined, {
-          subscribe: false,
-          forceRefetch: true,
-        }),
+        api.endpoints.exportAccount.initiate(undefined, UNCACHED),
       ).unwrap();
       await services.sharing.shareJsonFile(
         `ripely-${getToday()}.json`,

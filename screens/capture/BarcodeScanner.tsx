@@ -29,7 +29,7 @@ interface BarcodeScannerProps {
   onReview(): void;
 }
 
-/** The product that was scanned last, and the way to the review list. */
+/** The product that was scanned last, and the button that opens the review. */
 function ScannedProducts({ lookup, onReview }: BarcodeScannerProps) {
   const { t } = useTranslation();
   const { formatQuantity } = useFormat();

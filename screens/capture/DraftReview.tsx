@@ -74,7 +74,7 @@ export function DraftReview({
     ]);
   }
 
-  function confirm(): void {
+  function confirmDrafts(): void {
     if (!isSavedRef.current) {
       isSavedRef.current = true;
       dispatch(addPantryItems(rows.map(row => row.draft)));
@@ -91,7 +91,7 @@ export function DraftReview({
           <Button
             label={t('capture.review.confirm', { count: rows.length })}
             isDisabled={isReadOnly}
-            onPress={confirm}
+            onPress={confirmDrafts}
           />
         )
       }

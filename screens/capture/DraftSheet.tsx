@@ -34,7 +34,7 @@ export function DraftSheet({
   const draftForm = useDraftForm(draft);
   const { isDirty } = draftForm.form.formState;
 
-  function close(): void {
+  function closeSheet(): void {
     setIsOpen(false);
     onClose?.();
   }
@@ -43,7 +43,7 @@ export function DraftSheet({
     if (!isSavedRef.current) {
       isSavedRef.current = true;
       onSave({ ...draft, ...fields });
-      close();
+      closeSheet();
     }
   });
 
@@ -51,7 +51,7 @@ export function DraftSheet({
     if (isDirty) {
       void save();
     }
-    close();
+    closeSheet();
   }
 
   return (

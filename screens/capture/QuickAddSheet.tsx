@@ -32,28 +32,34 @@ export function QuickAddSheet({ isOpen, onClose, onAdd }: QuickAddSheetProps) {
   });
   const text = useWatch({ control, name: 'name' });
 
-  function add(suggestion: Suggestion): void {
+  function addSuggestion(suggestion: Suggestion): void {
     onAdd(suggestion);
     setAddedName(suggestion.name);
     reset();
   }
 
-  function close(): void {
+  function closeSheet(): void {
     setAddedName(null);
     onClose();
   }
 
-  const addTypedName = handleSubmit(({ name }) => add({ name, foodId: null }));
+  const addTypedName = handleSubmit(({ name }) =>
+    addSuggestion({ name, foodId: null }),
+  );
   const addTypedNameAndClose = handleSubmit(({ name }) => {
-    add({ name, foodId: null });
-    close();
+    addSuggestion({ name, foodId: null });
+    closeSheet();
   });
   // Reads the form and not `text`, because a sheet's content renders a frame late.
-  const finish = () =>
-    getValues('name').trim() ? addTypedNameAndClose() : close();
+  const finishAdding = () =>
+    getValues('name').trim() ? addTypedNameAndClose() : closeSheet();
 
   return (
-    <Sheet isOpen={isOpen} onClose={close} title={t('capture.review.addItem')}>
+    <Sheet
+      isOpen={isOpen}
+      onClose={closeSheet}
+      title={t('capture.review.addItem')}
+    >
       <TextField
         control={control}
         name="name"
@@ -73,7 +79,7 @@ export function QuickAddSheet({ isOpen, onClose, onAdd }: QuickAddSheetProps) {
           />
         }
       />
-      <SuggestionChips text={text} onSelect={add} />
+      <SuggestionChips text={text} onSelect={addSuggestion} />
       {addedName && (
         <Notice
           icon={Check}
@@ -81,7 +87,7 @@ export function QuickAddSheet({ isOpen, onClose, onAdd }: QuickAddSheetProps) {
           message={t('pantry.toast.added', { name: addedName })}
         />
       )}
-      <Button label={t('common.done')} onPress={finish} />
+      <Button label={t('common.done')} onPress={finishAdding} />
     </Sheet>
   );
 }

@@ -45,7 +45,7 @@ export function ScanReview({ scanId, job, source }: ScanReviewProps) {
     review.mapDrafts(draft => changePurchaseDate(draft, date, foodsById));
   }
 
-  const dismiss = () => dispatch(dismissScan(scanId));
+  const discardScan = () => dispatch(dismissScan(scanId));
 
   return (
     <DraftReview
@@ -59,9 +59,9 @@ export function ScanReview({ scanId, job, source }: ScanReviewProps) {
           : undefined
       }
       hasUnsavedChanges
-      onDiscard={dismiss}
+      onDiscard={discardScan}
       onConfirmed={() => {
-        dismiss();
+        discardScan();
         // The new items are stored at once. The dismissal must be too, or a restart offers them again.
         void flush();
         navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Pantry' }));

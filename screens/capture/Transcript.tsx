@@ -16,7 +16,7 @@ const VISIBLE_TRANSCRIPT_LENGTH = 90;
 export function Transcript({ dictation }: { dictation: Dictation }) {
   const { t } = useTranslation();
   const isShortScreen = useIsShortScreen();
-  const { phase, transcript, problem } = dictation;
+  const { phase, transcript, failure } = dictation;
   if (phase === 'idle' && transcript === '') {
     return (
       <View className="grow justify-center gap-3">
@@ -32,11 +32,11 @@ export function Transcript({ dictation }: { dictation: Dictation }) {
         <Typography role="heading" variant="display" className="text-center">
           {t('capture.voice.prompt')}
         </Typography>
-        {problem === 'silent' || problem === 'failed' ? (
+        {failure === 'silent' || failure === 'failed' ? (
           <Notice
             icon={CircleAlert}
             tone="warning"
-            message={t(`capture.voice.${problem}`)}
+            message={t(`capture.voice.${failure}`)}
           />
         ) : (
           <Typography color="foreground-muted" className="text-center">

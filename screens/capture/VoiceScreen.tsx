@@ -29,8 +29,8 @@ export function VoiceScreen({ navigation }: ScreenProps<'Voice'>) {
     });
 
   const dictation = useDictation(submitTranscript);
-  const { problem } = dictation;
-  const isBlocked = problem === 'denied' || problem === 'unavailable';
+  const { failure } = dictation;
+  const isBlocked = failure === 'denied' || failure === 'unavailable';
 
   return (
     <ScrollScreen
@@ -55,20 +55,20 @@ export function VoiceScreen({ navigation }: ScreenProps<'Voice'>) {
         <EmptyView
           picture="microphone"
           tone="info"
-          title={t(`capture.voice.${problem}.title`)}
-          message={t(`capture.voice.${problem}.message`)}
+          title={t(`capture.voice.${failure}.title`)}
+          message={t(`capture.voice.${failure}.message`)}
         >
-          {problem === 'denied' && (
+          {failure === 'denied' && (
             <Button
               label={t('common.openSettings')}
               onPress={() => {
-                dictation.clearProblem();
+                dictation.clearFailure();
                 void system.openSettings();
               }}
             />
           )}
           <Button
-            variant={problem === 'denied' ? 'secondary' : 'primary'}
+            variant={failure === 'denied' ? 'secondary' : 'primary'}
             icon={Keyboard}
             label={t('capture.voice.type')}
             onPress={() => setIsTyping(true)}

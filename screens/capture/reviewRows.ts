@@ -9,6 +9,7 @@ import type {
 } from '../../services/api/generated';
 import { toCalendarDate, type CalendarDate } from '../../utils/dates';
 import { estimateExpiryDate } from '../../utils/expiry';
+import { getFoodKey } from '../../utils/listEntry';
 import { createDraft, type PantryDraft } from '../../utils/pantryDraft';
 import { MAX_QUANTITY, roundQuantity } from '../../utils/quantity';
 import { normalizeText } from '../../utils/search';
@@ -151,16 +152,15 @@ export type HeldAmounts = ReadonlyMap<Unit, number>;
 export function indexHeldAmounts(
   items: PantryItem[],
 ): (draft: PantryDraft) => HeldAmounts | undefined {
-  const getKey = ({ foodId, name }: PantryDraft) =>
-    foodId ?? `name:${normalizeText(name)}`;
   const amountsByKey = new Map<string, Map<Unit, number>>();
   for (const item of items) {
-    const amounts = amountsByKey.get(getKey(item)) ?? new Map<Unit, number>();
+    const amounts =
+      amountsByKey.get(getFoodKey(item)) ?? new Map<Unit, number>();
     const total = (amounts.get(item.unit) ?? 0) + item.quantity;
     amountsByKey.set(
-      getKey(item),
+      getFoodKey(item),
       amounts.set(item.unit, roundQuantity(total)),
     );
   }
-  return draft => amountsByKey.get(getKey(draft));
+  return draft => amountsByKey.get(getFoodKey(draft));
 }

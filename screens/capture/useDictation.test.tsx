@@ -63,7 +63,7 @@ it('reports silence when nothing was heard', async () => {
 
   await holdAndRelease();
 
-  expect(result.current.problem).toBe('silent');
+  expect(result.current.failure).toBe('silent');
 });
 
 it('clears a partial transcript that the recogniser withdraws', async () => {
@@ -82,7 +82,7 @@ it('reports a refusal that arrives after the release', async () => {
 
   await act(async () => getHandlers().onError('denied'));
 
-  expect(result.current.problem).toBe('denied');
+  expect(result.current.failure).toBe('denied');
 });
 
 it('uses what was heard before the recogniser failed', async () => {

@@ -13,7 +13,7 @@ const AUTO_STOP_LENGTH = MAX_TRANSCRIPT_LENGTH - 200;
 /** `holding` ends when the finger lifts, and `latched` at the next tap. */
 type DictationPhase = 'idle' | 'holding' | 'latched' | 'stopping';
 
-type DictationProblem = 'silent' | 'failed' | 'denied' | 'unavailable';
+type DictationFailure = 'silent' | 'failed' | 'denied' | 'unavailable';
 
 export type Dictation = ReturnType<typeof useDictation>;
 
@@ -22,7 +22,7 @@ export function useDictation(onComplete: (transcript: string) => void) {
   const language = useLanguage();
   const [phase, setPhaseState] = useState<DictationPhase>('idle');
   const [transcript, setTranscript] = useState('');
-  const [problem, setProblem] = useState<DictationProblem | null>(null);
+  const [failure, setFailure] = useState<DictationFailure | null>(null);
   // The recogniser's callbacks outlive the render that created them.
   const phaseRef = useRef(phase);
 
@@ -43,7 +43,7 @@ export function useDictation(onComplete: (transcript: string) => void) {
     phaseRef.current === 'holding' || phaseRef.current === 'latched';
 
   /** What was heard before a failure is still used. */
-  async function stop(): Promise<void> {
+  async function stopListening(): Promise<void> {
     if (!isListening()) {
       return;
     }
@@ -56,44 +56,46 @@ export function useDictation(onComplete: (transcript: string) => void) {
         onComplete(text);
       } else {
         setTranscript('');
-        setProblem(reportedProblem => reportedProblem ?? 'silent');
+        setFailure(reportedFailure => reportedFailure ?? 'silent');
       }
     }
   }
 
-  function start(initialPhase: DictationPhase): void {
+  function startListening(initialPhase: DictationPhase): void {
     setPhase(initialPhase);
     setTranscript('');
-    setProblem(null);
+    setFailure(null);
     void speech.start(LANGUAGE_TAGS[language], {
       onTranscript(text) {
         setTranscript(text);
         if (text.length >= AUTO_STOP_LENGTH) {
-          void stop();
+          void stopListening();
         }
       },
       onError(reason) {
         // A refusal can arrive after the release, because its prompt interrupts the press.
-        setProblem(reason);
-        void stop();
+        setFailure(reason);
+        void stopListening();
       },
     });
   }
 
-  const toggle = (initialPhase: DictationPhase) =>
-    phaseRef.current === 'idle' ? start(initialPhase) : stop();
+  const toggleListening = (initialPhase: DictationPhase) =>
+    phaseRef.current === 'idle'
+      ? startListening(initialPhase)
+      : stopListening();
 
   return {
     phase,
     transcript,
-    problem,
-    clearProblem: () => setProblem(null),
+    failure,
+    clearFailure: () => setFailure(null),
     /** Starts or stops listening. It is also how a screen reader, which cannot hold, dictates. */
-    handleTap: () => toggle('latched'),
-    handleHold: () => toggle('holding'),
+    handleTap: () => toggleListening('latched'),
+    handleHold: () => toggleListening('holding'),
     handleRelease(): void {
       if (phaseRef.current === 'holding') {
-        void stop();
+        void stopListening();
       }
     },
   };

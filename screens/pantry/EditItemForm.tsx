@@ -21,7 +21,7 @@ import { selectPantryItem, updatePantryItems } from '../../store/pantry';
 import { ReadOnlyItem } from './ReadOnlyItem';
 import { UseSomeSheet } from './UseSomeSheet';
 
-/** Only changed fields are saved, so another member's edit of a different field survives. */
+/** Only changed fields are saved, which keeps another member's edit that synced while the form was open. */
 function getChangedFields(
   original: PantryItem,
   fields: DraftFields,

@@ -1,6 +1,6 @@
 import type { PantryItem } from '../../services/api/generated';
 import { addCalendarMonths, type CalendarDate } from '../../utils/dates';
-import { normalizeText } from '../../utils/search';
+import { getFoodKey } from '../../utils/listEntry';
 
 const MONTH_COUNT = 6;
 const MAX_DISCARDED_FOOD_COUNT = 5;
@@ -47,7 +47,7 @@ export function getUsedPercent(month: MonthSummary): number | null {
 function rankFoods(items: PantryItem[]): DiscardedFood[] {
   const foods = new Map<string, DiscardedFood>();
   for (const { foodId, name } of items) {
-    const key = foodId ?? `name:${normalizeText(name)}`;
+    const key = getFoodKey({ foodId, name });
     const food = foods.get(key) ?? { key, foodId, name, count: 0 };
     food.count += 1;
     foods.set(key, food);

@@ -74,7 +74,7 @@ function ShoppingItemRowContent({
     });
 
   /** The edit moves the row to another section, so it waits for the checkmark's spring. */
-  function toggle(): void {
+  function toggleChecked(): void {
     if (isReadOnly) {
       showErrorToast(t('errors.read_only'));
     } else if (togglingId !== id) {
@@ -106,7 +106,7 @@ function ShoppingItemRowContent({
       aria-label={[name, ...details, authorLabel].filter(Boolean).join(', ')}
       actions={isReadOnly ? [] : [deleteAction]}
       accessory={isReadOnly ? undefined : editAction}
-      onPress={toggle}
+      onPress={toggleChecked}
     >
       <Checkmark key={id} isChecked={isChecked} />
       <FoodPicture foodId={foodId} size={32} />

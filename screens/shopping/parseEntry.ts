@@ -3,9 +3,7 @@ import type { TFunction } from 'i18next';
 import type { Language, Unit } from '../../services/api/generated';
 import { findFoodByName, type FoodIndex } from '../../utils/foodSearch';
 import type { ListEntry } from '../../utils/listEntry';
-import { parseQuantity, UNITS } from '../../utils/quantity';
-
-const MEASURE_UNITS: Unit[] = ['g', 'kg', 'ml', 'l', 'oz', 'lb'];
+import { isCountUnit, parseQuantity, UNITS } from '../../utils/quantity';
 
 const NUMBER = '([\\d０-９¼-¾][\\d０-９¼-¾.,．/]*(?: \\d/\\d)?)';
 const CONNECTOR = "(of |de |d['’])?";
@@ -49,7 +47,7 @@ function listInterpretations(
   if (leadingAmount) {
     const [, numberText = '', word = '', connector, name = ''] = leadingAmount;
     const unit = getUnit(word);
-    const isUnambiguous = Boolean(connector) || MEASURE_UNITS.includes(unit);
+    const isUnambiguous = Boolean(connector) || !isCountUnit(unit);
     interpretations.push({ name, numberText, unit, isUnambiguous });
   }
 

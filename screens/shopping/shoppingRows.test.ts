@@ -2,7 +2,7 @@ import { createFood } from '../../test-utils/factories';
 import { createListItem } from '../../test-utils/shopping';
 import { combineItems, insertHeadings, summarizeGroup } from './shoppingRows';
 
-const eggs = (quantity, unit, fields = {}) => ({
+const createEggItem = (quantity, unit, fields = {}) => ({
   name: 'Eggs',
   foodId: 'egg',
   quantity,
@@ -30,20 +30,24 @@ describe('combineItems', () => {
     [
       'two recipes that miss 2 and 3 eggs',
       [
-        eggs(2, 'piece', { fromRecipeId: 'a' }),
-        eggs(3, 'piece', { fromRecipeId: 'b' }),
+        createEggItem(2, 'piece', { fromRecipeId: 'a' }),
+        createEggItem(3, 'piece', { fromRecipeId: 'b' }),
       ],
       [[5, 'piece']],
     ],
     [
       'an item without a quantity and one with',
-      [eggs(null, null), eggs(2, 'pack')],
+      [createEggItem(null, null), createEggItem(2, 'pack')],
       [[2, 'pack']],
     ],
-    ['fractions', [eggs(0.1, 'kg'), eggs(0.2, 'kg')], [[0.3, 'kg']]],
+    [
+      'fractions',
+      [createEggItem(0.1, 'kg'), createEggItem(0.2, 'kg')],
+      [[0.3, 'kg']],
+    ],
     [
       'quantities above the maximum',
-      [eggs(1e6, 'g'), eggs(1, 'g')],
+      [createEggItem(1e6, 'g'), createEggItem(1, 'g')],
       [[1e6, 'g']],
     ],
   ])('shows %s as one row', (_, fieldsList, expected) => {
@@ -55,10 +59,10 @@ describe('combineItems', () => {
   });
 
   test.each([
-    ['different units', [eggs(2, 'piece'), eggs(1, 'pack')]],
+    ['different units', [createEggItem(2, 'piece'), createEggItem(1, 'pack')]],
     [
       'a checked and an unchecked item',
-      [eggs(2, 'piece'), eggs(2, 'piece', { checked: true })],
+      [createEggItem(2, 'piece'), createEggItem(2, 'piece', { checked: true })],
     ],
     [
       'different names outside the catalog',
@@ -70,9 +74,9 @@ describe('combineItems', () => {
 
   test('gives the same rows whatever order the items arrived in', () => {
     const items = [
-      eggs(2, 'piece'),
-      eggs(null, null),
-      eggs(1, 'pack'),
+      createEggItem(2, 'piece'),
+      createEggItem(null, null),
+      createEggItem(1, 'pack'),
       { name: 'Foil' },
     ].map(createListItem);
 

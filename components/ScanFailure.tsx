@@ -6,7 +6,7 @@ import { getScanError, getScanStatus, type Scan } from '../utils/scan';
 import { EmptyView } from './EmptyView';
 
 /** The state of a scan that ended without a result. */
-export function ScanProblem({ scan }: { scan: Scan }) {
+export function ScanFailure({ scan }: { scan: Scan }) {
   const { t } = useTranslation();
   const error = getScanError(scan);
   const isMetered = scan.kind === 'receipt' || scan.kind === 'fridge';
