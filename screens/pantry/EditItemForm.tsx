@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { Columns } from '../../components/Columns';
-import { DiscardGuard } from '../../components/DiscardGuard';
 import { DraftFormFields } from '../../components/DraftFormFields';
 import { EmptyView } from '../../components/EmptyView';
 import { IconButton } from '../../components/IconButton';
@@ -18,6 +17,7 @@ import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { PantryItem } from '../../services/api/generated';
 import { selectIsReadOnly, selectPantryId } from '../../store/account';
 import { selectPantryItem, updatePantryItems } from '../../store/pantry';
+import { DraftDiscardGuard } from './DraftDiscardGuard';
 import { ReadOnlyItem } from './ReadOnlyItem';
 import { UseSomeSheet } from './UseSomeSheet';
 
@@ -48,7 +48,7 @@ function ActiveItemForm({ item, closeAfter, isSavedRef }: ActiveItemFormProps) {
   const [editedItem, setEditedItem] = useState(item);
   const [isUsing, setIsUsing] = useState(false);
   const draftForm = useDraftForm(original);
-  const { handleSubmit, formState } = draftForm.form;
+  const { handleSubmit } = draftForm.form;
 
   function saveChanges(fields: DraftFields): void {
     const changes = getChangedFields(original, fields);
@@ -108,10 +108,7 @@ function ActiveItemForm({ item, closeAfter, isSavedRef }: ActiveItemFormProps) {
           finishUsing(() => archiveItem(editedItem, 'discarded'))
         }
       />
-      <DiscardGuard
-        hasUnsavedChanges={formState.isDirty}
-        isSavedRef={isSavedRef}
-      />
+      <DraftDiscardGuard draftForm={draftForm} isSavedRef={isSavedRef} />
     </ScrollScreen>
   );
 }

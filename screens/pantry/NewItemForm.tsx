@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { Columns } from '../../components/Columns';
-import { DiscardGuard } from '../../components/DiscardGuard';
 import { DraftFormFields } from '../../components/DraftFormFields';
 import { Notice } from '../../components/Notice';
 import { ScrollScreen } from '../../components/Screen';
@@ -18,6 +17,7 @@ import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectPantryId } from '../../store/account';
 import { addPantryItems } from '../../store/pantry';
 import type { PantryDraft } from '../../utils/pantryDraft';
+import { DraftDiscardGuard } from './DraftDiscardGuard';
 
 interface NewItemFormProps {
   initialDraft: PantryDraft;
@@ -95,10 +95,7 @@ export function NewItemForm({
     >
       <DraftFormFields draftForm={draftForm} notice={renderNotice()} />
       <SharedBadge containerId={pantryId} />
-      <DiscardGuard
-        hasUnsavedChanges={draftForm.form.formState.isDirty}
-        isSavedRef={isSavedRef}
-      />
+      <DraftDiscardGuard draftForm={draftForm} isSavedRef={isSavedRef} />
     </ScrollScreen>
   );
 }
