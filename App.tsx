@@ -1,6 +1,7 @@
 import './global.css';
 
 import { useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
+import { I18nextProvider } from 'react-i18next';
 import { StatusBar, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -33,7 +34,11 @@ function LanguageProvider({ children }: { children: ReactNode }) {
     void i18n.changeLanguage(language);
   }, [language]);
 
-  return <LanguageContext value={language}>{children}</LanguageContext>;
+  return (
+    <I18nextProvider i18n={i18n}>
+      <LanguageContext value={language}>{children}</LanguageContext>
+    </I18nextProvider>
+  );
 }
 
 function AppContent() {
