@@ -46,9 +46,8 @@ def delete_account(session: Session, storage: FileStorage, *, user_id: UUID) -> 
     family = families.lock_family_of(session, user_id)
     container_ids = containers.list_container_ids(session, user_id=user_id)
     if family is not None and family.owner_id == user_id:
-        recipient_ids = {member.uid for member in families.list_members(session, family)} - {
-            user_id
-        }
+        members = families.list_members(session, family)
+        recipient_ids = [member.uid for member in members if member.uid != user_id]
         # One call locks every container that is used below, which keeps the locks in ID order.
         default_ids = list_default_container_ids(session, family, recipient_ids)
         containers.lock_containers(session, [*container_ids, *default_ids])
