@@ -12,7 +12,12 @@ from ripely.accounts.schemas import (
     Profile,
     ProfileUpdate,
 )
-from ripely.core.dependencies import STORAGE_SLOT, AppResources, DatabaseSession, commit_and_respond
+from ripely.core.dependencies import (
+    STORAGE_LIMIT,
+    AppResources,
+    DatabaseSession,
+    commit_and_respond,
+)
 from ripely.core.rate_limits import DAY, HOUR, RateLimit
 
 VERIFICATION_MAIL_LIMIT = RateLimit("verification_mails_per_user", 8, DAY)
@@ -54,7 +59,7 @@ def list_identity_providers(user: CurrentUser, session: DatabaseSession) -> list
     return social.list_providers(session, user)
 
 
-@router.delete("/account", status_code=204, dependencies=[STORAGE_SLOT])
+@router.delete("/account", status_code=204, dependencies=[STORAGE_LIMIT])
 def delete_account(
     user: CurrentUser,
     session: DatabaseSession,

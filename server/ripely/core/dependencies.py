@@ -41,7 +41,7 @@ async def get_session(connection: HTTPConnection) -> AsyncIterator[Session]:
         yield session
 
 
-async def hold_storage_slot(connection: HTTPConnection) -> AsyncIterator[None]:
+async def acquire_storage_semaphore(connection: HTTPConnection) -> AsyncIterator[None]:
     """Limit the requests that wait for S3, each of which also holds a database connection."""
     async with connection.app.state.storage_semaphore:
         yield
@@ -65,4 +65,4 @@ AppResources = Annotated[Resources, Depends(get_resources)]
 DatabaseSession = Annotated[Session, Depends(get_session, scope="function")]
 ClientAddress = Annotated[str, Depends(get_client_address)]
 # For a route's `dependencies`, which are resolved before its DatabaseSession.
-STORAGE_SLOT = Depends(hold_storage_slot, scope="function")
+STORAGE_LIMIT = Depends(acquire_storage_semaphore, scope="function")

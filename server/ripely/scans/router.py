@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Path, UploadFile
 
 from ripely.accounts.dependencies import CurrentUser
-from ripely.core.dependencies import STORAGE_SLOT, AppResources, DatabaseSession
+from ripely.core.dependencies import STORAGE_LIMIT, AppResources, DatabaseSession
 from ripely.core.rate_limits import HOUR, RateLimit
 from ripely.scans import media, service
 from ripely.scans.schemas import ScanJob, ScanJobInput, UploadedMedia
@@ -17,7 +17,7 @@ JobId = Annotated[UUID, Path(alias="jobId")]
 router = APIRouter(tags=["scans"])
 
 
-@router.post("/media", status_code=201, dependencies=[STORAGE_SLOT])
+@router.post("/media", status_code=201, dependencies=[STORAGE_LIMIT])
 def upload_media(
     file: UploadFile, user: CurrentUser, session: DatabaseSession, resources: AppResources
 ) -> UploadedMedia:
