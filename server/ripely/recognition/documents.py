@@ -7,10 +7,11 @@ from enum import StrEnum
 from io import BytesIO
 
 import pypdfium2
-from PIL import Image, ImageFile, ImageOps
+from PIL import ExifTags, Image, ImageFile, ImageOps
 
 from ripely.recognition.errors import FileErrorCode, UnreadableFileError
 from ripely.recognition.layout import TextBox
+from ripely.recognition.pdf_text import extract_text_layer
 
 MAX_FILE_BYTES = 25 * 1024 * 1024
 MAX_PAGE_COUNT = 30
@@ -19,12 +20,8 @@ MAX_BASELINE_JPEG_PIXELS = 250_000_000
 MAX_IMAGE_PIXELS = 64_000_000
 DECODED_PIXELS = 8_000_000
 PDF_RENDER_PIXELS = 4_000_000
-# A scanned page may carry a page number or a scanner's watermark as its only text.
-MIN_TEXT_LAYER_LENGTH = 60
-MAX_TEXT_LAYER_BOX_COUNT = 3000
-# Gaps between characters, as fractions of the text height. A wider gap separates two columns.
-MIN_SPACE_WIDTH = 0.12
-MAX_SPACE_WIDTH = 0.7
+# The short side is rounded up to one pixel, so the area alone does not bound a narrow page.
+MAX_PDF_RENDER_SIDE = 32_000
 
 # Pillow's own limit refuses 200-megapixel photos. _open_image enforces the limits above.
 Image.MAX_IMAGE_PIXELS = None
@@ -67,11 +64,12 @@ def load_image(content: bytes) -> Image.Image:
             Image.Resampling.BILINEAR,
             reducing_gap=1,
         )
-        image = ImageOps.exif_transpose(source)
-        if image.has_transparency_data:
-            background = Image.new("RGBA", image.size, "white")
-            image = Image.alpha_composite(background, image.convert("RGBA"))
-        return image.convert("RGB")
+        orientation = source.getexif().get(ExifTags.Base.Orientation)
+        image = _convert_to_rgb(source)
+    # Keep no other metadata: it may be private, and exif_transpose fails on a mistyped EXIF tag.
+    image.info.clear()
+    image.getexif()[ExifTags.Base.Orientation] = orientation
+    return ImageOps.exif_transpose(image)
 
 
 def load_pages(content: bytes) -> Iterator[Image.Image | list[TextBox]]:
@@ -83,7 +81,7 @@ def load_pages(content: bytes) -> Iterator[Image.Image | list[TextBox]]:
         page_count = len(pdf)
     for page_index in range(page_count):
         with _open_pdf(content) as pdf:
-            page = _extract_text_layer(pdf[page_index]) or _render_page(pdf[page_index])
+            page = extract_text_layer(pdf[page_index]) or _render_page(pdf[page_index])
         yield page
 
 
@@ -133,37 +131,19 @@ def _open_pdf(content: bytes) -> Iterator[pypdfium2.PdfDocument]:
         raise UnreadableFileError(code, f"cannot open the PDF: {error}") from error
 
 
+def _convert_to_rgb(image: Image.Image) -> Image.Image:
+    if image.mode == "I;16":
+        # Pillow's conversion clips 16-bit levels at 255 instead of scaling them.
+        image = image.point(lambda level: level / 256)
+    if image.has_transparency_data:
+        background = Image.new("RGBA", image.size, "white")
+        image = Image.alpha_composite(background, image.convert("RGBA"))
+    return image.convert("RGB")
+
+
 def _render_page(page: pypdfium2.PdfPage) -> Image.Image:
     width, height = page.get_size()
-    scale = (PDF_RENDER_PIXELS / (width * height)) ** 0.5
+    area_scale = (PDF_RENDER_PIXELS / (width * height)) ** 0.5
+    scale = min(area_scale, MAX_PDF_RENDER_SIDE / max(width, height))
     image: Image.Image = page.render(scale=scale).to_pil().convert("RGB")
     return image
-
-
-def _extract_text_layer(page: pypdfium2.PdfPage) -> list[TextBox]:
-    """Return one box per run of characters, or no boxes when the page needs OCR."""
-    text_page = page.get_textpage()
-    if page.get_rotation() or text_page.count_chars() < MIN_TEXT_LAYER_LENGTH:
-        return []
-    page_height = page.get_height()
-    boxes: list[TextBox] = []
-    for index in range(text_page.count_chars()):
-        character = chr(pypdfium2.raw.FPDFText_GetUnicode(text_page, index))
-        left, bottom, right, top = text_page.get_charbox(index, loose=True)
-        if character.isspace() or not character.isprintable() or top <= bottom:
-            continue
-        box = TextBox(character, left, page_height - top, right, page_height - bottom)
-        if boxes and _is_continuation(boxes[-1], box):
-            run = boxes.pop()
-            # PDFium's own spaces are guesses, and in some files it puts one after every glyph.
-            separator = " " if left - run.right > MIN_SPACE_WIDTH * run.height else ""
-            box = TextBox(run.text + separator + character, run.left, run.top, right, run.bottom)
-        boxes.append(box)
-        if len(boxes) > MAX_TEXT_LAYER_BOX_COUNT:
-            return []
-    return boxes
-
-
-def _is_continuation(run: TextBox, character: TextBox) -> bool:
-    is_same_line = abs(run.center_y - character.center_y) < run.height / 2
-    return is_same_line and -run.height < character.left - run.right < MAX_SPACE_WIDTH * run.height

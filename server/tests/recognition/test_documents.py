@@ -2,13 +2,15 @@ import struct
 from io import BytesIO
 
 import pytest
-from PIL import ExifTags, Image
+from PIL import ExifTags, Image, TiffTags
 
 from ripely.recognition import documents
 from ripely.recognition.documents import load_image, load_pages, validate_document
 from ripely.recognition.errors import UnreadableFileError
 
 ENCRYPTION = f"/Encrypt<</Filter/Standard/V 1/R 2/P -4/O<{'11' * 32}>/U<{'22' * 32}>>>"
+LONG_NAME = "A product name that is long enough to count as the text layer of a page"
+PRODUCT_COMMANDS = f"BT /F 12 Tf 20 500 Td ({LONG_NAME}) Tj 500 0 Td (2.49) Tj ET"
 
 
 def encode_image(image_format, image=None, **options):
@@ -17,11 +19,11 @@ def encode_image(image_format, image=None, **options):
     return buffer.getvalue()
 
 
-def create_text_pdf(commands, trailer=""):
+def create_text_pdf(commands, trailer="", media_box="0 0 600 800"):
     return f"""%PDF-1.4
 1 0 obj<</Type/Catalog/Pages 2 0 R>>endobj
 2 0 obj<</Type/Pages/Kids[3 0 R]/Count 1>>endobj
-3 0 obj<</Type/Page/Parent 2 0 R/MediaBox[0 0 600 800]/Contents 4 0 R
+3 0 obj<</Type/Page/Parent 2 0 R/MediaBox[{media_box}]/Contents 4 0 R
 /Resources<</Font<</F<</Type/Font/Subtype/Type1/BaseFont/Helvetica>>>>>>>>endobj
 4 0 obj<</Length {len(commands)}>>stream
 {commands}
@@ -90,10 +92,30 @@ def test_applies_the_exif_orientation():
     assert load_image(encode_image("JPEG", exif=exif)).size == (100, 200)
 
 
+def test_applies_the_exif_orientation_beside_a_tag_of_the_wrong_type():
+    orientation = struct.pack("<HHI4s", ExifTags.Base.Orientation, TiffTags.SHORT, 1, b"\6")
+    resolution = struct.pack("<HHI4s", ExifTags.Base.XResolution, TiffTags.ASCII, 3, b"72")
+    exif = b"Exif\0\0II*\0" + struct.pack("<IH", 8, 2) + orientation + resolution + bytes(4)
+
+    assert load_image(encode_image("JPEG", exif=exif)).size == (100, 200)
+
+
 def test_scales_down_a_large_photo():
     image = load_image(encode_image("JPEG", Image.new("L", (4000, 3000))))
 
     assert image.width * image.height == pytest.approx(documents.DECODED_PIXELS, rel=0.01)
+
+
+def test_limits_the_long_side_of_a_narrow_pdf_page():
+    image = load_image(create_text_pdf("", media_box="0 0 1 14400"))
+
+    assert image.height == pytest.approx(documents.MAX_PDF_RENDER_SIDE, abs=1)
+
+
+def test_keeps_the_gray_levels_of_a_16_bit_png():
+    content = encode_image("PNG", Image.new("I;16", (4, 4), 40 * 257))
+
+    assert load_image(content).getpixel((0, 0)) == (40, 40, 40)
 
 
 def test_transparency_becomes_white():
@@ -103,12 +125,32 @@ def test_transparency_becomes_white():
 
 
 def test_splits_a_pdf_text_layer_at_column_gaps():
-    name = "A product name that is long enough to count as the text layer of a page"
-    content = create_text_pdf(f"BT /F 12 Tf 20 700 Td ({name}) Tj 500 0 Td (2.49) Tj ET")
+    (boxes,) = load_pages(create_text_pdf(PRODUCT_COMMANDS))
 
-    (boxes,) = load_pages(content)
+    assert [box.text for box in boxes] == [LONG_NAME, "2.49"]
 
-    assert [box.text for box in boxes] == [name, "2.49"]
+
+def test_reads_slanted_text_from_the_text_layer():
+    digits = "0123456789" * 7
+
+    (boxes,) = load_pages(create_text_pdf(f"BT /F 12 Tf 1 0 0.33 1 20 500 Tm ({digits}) Tj ET"))
+
+    assert [box.text for box in boxes] == [digits]
+
+
+@pytest.mark.parametrize("baseline", [20, 770], ids=["footer", "header"])
+def test_renders_a_pdf_page_whose_only_text_is_in_a_margin(baseline):
+    text = "https://portal.example.com/documents/scan-2026-07-17.jpg - Page 1 of 1"
+
+    (page,) = load_pages(create_text_pdf(f"BT /F 8 Tf 20 {baseline} Td ({text}) Tj ET"))
+
+    assert isinstance(page, Image.Image)
+
+
+def test_renders_a_pdf_page_whose_text_is_sideways():
+    (page,) = load_pages(create_text_pdf(f"0 1 -1 0 600 0 cm {PRODUCT_COMMANDS}"))
+
+    assert isinstance(page, Image.Image)
 
 
 def test_renders_a_pdf_page_that_has_no_text_layer():
