@@ -7,16 +7,14 @@ from contextlib import suppress
 from datetime import date
 
 from ripely.catalog.vocabulary import Language
+from ripely.recognition.month_names import MONTH_NAME_PATTERN, parse_month_name
 
 EARLIEST_YEAR = 2010
 REIWA_EPOCH_YEAR = 2018
 
-_MONTHS = [
-    "jan", "feb|f[eé]v", "mar", "apr|avr", "may|mai", "jun|juin",
-    "jul|juil", "aug|ao[uû]", "sep", "oct", "nov", "d[eé]c",
-]  # fmt: skip
-_MONTH_NAME = rf"(?P<month>{'|'.join(_MONTHS)})[a-zéû]{{0,6}}\.?"
-_YEAR = r"(?P<year>20\d\d|\d\d(?![\d:]))"
+_MONTH_NAME = rf"(?P<month>{MONTH_NAME_PATTERN})\.?"
+# Two digits are not a year when they start a time or a price.
+_YEAR = r"(?P<year>20\d\d|\d\d(?![\d:]|[.,]\d))"
 _NAMED_DATES = [
     re.compile(rf"(?<![\d:])(?P<day>\d\d?)(?:st|nd|rd|th|er)?[-/ ]?{_MONTH_NAME}[-/ ,]*{_YEAR}"),
     re.compile(rf"\b{_MONTH_NAME} ?(?P<day>\d\d?)(?:st|nd|rd|th)?[ ,']+{_YEAR}"),
@@ -29,7 +27,8 @@ _NUMERIC_DATE = re.compile(r"(?<![\d./-])(\d\d?)([-/.])(\d\d?)\2(20\d\d|\d\d(?=\
 _TIME = re.compile(r"\d ?[:h時] ?\d\d")
 # The part of a line that gives a deadline. Japanese and Korean put "until" after the date.
 _DEADLINE = re.compile(
-    r"(?:expir|\bexp\b|valid|until|before|\bby\b|jusqu|valable|期限|有效|유효).*|.*(?:まで|까지)"
+    r"(?:expir|\bexp\b|valid|until|before|(?<!served )\bby\b|jusqu|valable|期限|有效|유효).*"
+    r"|.*(?:まで|까지)"
 )
 
 
@@ -58,8 +57,7 @@ def _read_date_fields(text: str, language: Language) -> Iterator[tuple[int, int,
         epoch_year = REIWA_EPOCH_YEAR if "令和" in year else 0
         yield epoch_year + int(year.removeprefix("令和")), int(month), int(day)
     elif match := _NAMED_DATES[0].search(text) or _NAMED_DATES[1].search(text):
-        month_index = next(i for i, name in enumerate(_MONTHS) if re.match(name, match["month"]))
-        yield int(match["year"]), month_index + 1, int(match["day"])
+        yield int(match["year"]), parse_month_name(match["month"]), int(match["day"])
     elif match := _NUMERIC_DATE.search(text):
         first, second, third = int(match[1]), int(match[3]), int(match[4])
         yield third, second, first

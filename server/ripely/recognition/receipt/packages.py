@@ -19,13 +19,14 @@ _SIZE_UNITS = {
     "l": (Unit.L, 1.0), "升": (Unit.L, 1.0),
 }  # fmt: skip
 _SIZE = re.compile(
-    r"(?:(?P<before>\d{1,2}) ?[x*] ?)?(?<![\d/])(?P<size>\d{1,4}(?:[.,]\d{1,3})?) ?"
+    r"(?:(?P<before>\d{1,2}) ?[x*] ?)?(?<![\d/])"
+    r"(?P<size>\d{1,4}(?:[.,]\d{1,3})?|(?<= )\.\d{1,3}) ?"
     rf"(?P<unit>{'|'.join(_SIZE_UNITS)})(?:s\b)?(?: ?[x*] ?(?P<after>\d{{1,2}})|(?![a-z]))"
 )
 _PIECE_COUNT = re.compile(
     r"(?<![\d.,])(\d{1,2}) ?(?:ct|pk|pack|count|pcs?|s\b|[個个コ枚本玉只入구개입알])|x ?(\d{1,2})\b"
 )
-_DOZEN = re.compile(r"\b(?:dozen|doz|dz)\b")
+_DOZEN = re.compile(r"\b(?:(?P<half>half|1/2)[ -]?|(?P<count>[1-5](?:\.5)?) ?)?(?:dozen|doz|dz)\b")
 
 
 def measure_packages(count: float, name: str, food: Food | None) -> tuple[float, Unit]:
@@ -58,4 +59,6 @@ def _read_piece_count(name: str) -> int | None:
     if match := _PIECE_COUNT.search(name):
         piece_count = int(match[1] or match[2])
         return piece_count if piece_count <= MAX_PIECES_PER_PACKAGE else None
-    return 12 if _DOZEN.search(name) else None
+    if match := _DOZEN.search(name):
+        return 6 if match["half"] else round(12 * float(match["count"] or 1))
+    return None

@@ -108,7 +108,7 @@ def _may_interrupt_purchase(
     """Tell whether the numbers below a note or a discount still belong to `current`."""
     if line.amount is None:
         return current is not None and current.is_charged and not _is_price_line(next_line)
-    return line.meaning.kind is Kind.DISCOUNT
+    return line.meaning.kind in (Kind.DISCOUNT, Kind.VOID)
 
 
 def _belongs_to_next_line(
@@ -167,6 +167,8 @@ def _has_cjk(text: str) -> bool:
 
 
 def _remove_voided_purchase(purchases: list[Purchase], line: ReceiptLine) -> None:
+    if line.meaning.kind is Kind.DISCOUNT:
+        return
     for index, purchase in enumerate(purchases):
         if purchase.name in line.name and purchase.amount == -(line.amount or 0):
             del purchases[index]

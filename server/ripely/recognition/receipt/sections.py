@@ -24,7 +24,9 @@ def find_purchases(lines: list[ReceiptLine]) -> list[Purchase]:
     for section in sections[1:]:
         if any(_is_priced_food(purchase) for purchase in group_purchases(section)):
             purchases += group_purchases(section)
-    purchases = _drop_unlabelled_total(_trim_uncharged(purchases), lines)
+    purchases = _trim_uncharged(purchases)
+    if not _agrees_with_total(purchases, lines):
+        purchases = _drop_unlabelled_total(purchases, lines)
     if _agrees_with_total(purchases, lines):
         # No price was lost, so an unpriced line is the rest of a name or a remark.
         purchases = [purchase for purchase in purchases if purchase.is_charged]

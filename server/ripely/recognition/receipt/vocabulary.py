@@ -27,6 +27,8 @@ class Kind(StrEnum):
     TOTAL = "total"
     PAYMENT = "payment"
     DISCOUNT = "discount"
+    # Cancels a purchase. A discount of the whole price does not.
+    VOID = "void"
     # Shop details, taxes, deposits, loyalty points and everything else that is not a product.
     NOTE = "note"
     NON_FOOD = "non_food"
@@ -41,6 +43,7 @@ class Kind(StrEnum):
 PRECEDENCE = (
     Kind.NON_FOOD,
     Kind.TOTAL,
+    Kind.VOID,
     Kind.DISCOUNT,
     Kind.PAYMENT,
     Kind.AMBIGUOUS_NON_FOOD,
@@ -112,7 +115,7 @@ def _outweighs_food(hit: TermHit[Kind], match: FoodMatch) -> bool:
         return hit.quality > match.quality
     if hit.offsets > match.offsets:
         return hit.quality > match.quality - 0.1
-    if hit.term.value in (Kind.NON_FOOD, Kind.DISCOUNT):
+    if hit.term.value in (Kind.NON_FOOD, Kind.VOID, Kind.DISCOUNT):
         return hit.quality >= match.quality
     return hit.quality == 1 and match.score < CONFIDENT_FOOD_SCORE
 

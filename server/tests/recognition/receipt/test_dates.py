@@ -51,6 +51,15 @@ def test_ignores_a_deadline_on_the_same_line():
     assert find_date(["07/17/2026 04:39 PM EXPIRES 07/19/26"]) == date(2026, 7, 17)
 
 
+def test_the_name_of_the_cashier_is_not_a_deadline():
+    assert find_date(["Served by Anna 07/17/26 18:02"]) == date(2026, 7, 17)
+
+
+@pytest.mark.parametrize("line", ["1 MAYO 15 OZ", "2 MARS 10.50", "1 DECAF 12.99"])
+def test_a_product_that_starts_like_a_month_is_not_a_date(line):
+    assert find_date([line, "07/17/2026"]) == date(2026, 7, 17)
+
+
 @pytest.mark.parametrize("line", ["2026-12-25", "2026-02-30", "03.25.56.37.37", "Valid 2026-07-01"])
 def test_ignores_what_cannot_be_a_purchase_date(line):
     assert find_date([line]) is None

@@ -153,10 +153,18 @@ def test_a_package_size_is_not_a_multi_buy(name):
     [
         ("EGGS 12PK\n2 @ 3.00|6.00", (24, "piece")),
         ("EGGS 1 DOZ|3.00", (12, "piece")),
+        ("EGGS DOZEN|3.00", (12, "piece")),
+        ("EGGS 2 DOZ|5.00", (24, "piece")),
+        ("EGGS 1.5 DOZ|4.00", (18, "piece")),
+        ("EGGS 1/2 DOZ|2.00", (6, "piece")),
+        ("EGGS HALF DOZEN|2.00", (6, "piece")),
+        ("EGGS GRADE A 12 DOZEN|3.00", (12, "piece")),
         ("EGGS|3.00", (1, "pack")),
         ("CABBAGE|1.20", (1, "piece")),
         ("MILK|1.20", (1, "bottle")),
         ("MUSSELS 1,000G|6.50", (1000, "g")),
+        ("MUSSELS .75KG|6.50", (0.75, "kg")),
+        ("MUSSELS FRZ.2KG|6.50", (2, "kg")),
         ("WATER 1,500L|0.60", (1.5, "l")),
     ],
 )
@@ -185,8 +193,14 @@ def test_discounts_deposits_and_headings_are_not_purchases(line):
     ]
 
 
-def test_a_voided_line_cancels_its_purchase():
-    assert list_food_ids("MILK|2.49\nEGGS|1.88\nEGGS|1.88-") == ["milk"]
+@pytest.mark.parametrize("name", ["EGGS", "VOID EGGS", "EGGS REFUND"])
+def test_a_voided_line_cancels_its_purchase(name):
+    assert list_food_ids(f"MILK|2.49\nEGGS|1.88\n{name}|1.88-") == ["milk"]
+
+
+@pytest.mark.parametrize("name", ["COUPON EGGS", "EGGS BOGO"])
+def test_a_discount_of_the_whole_price_keeps_its_purchase(name):
+    assert list_food_ids(f"MILK|2.49\nEGGS|1.88\n{name}|-1.88") == ["milk", "egg"]
 
 
 def test_a_repeated_line_gives_one_draft_each():
@@ -213,6 +227,12 @@ def test_recognizes_a_misread_total_by_its_amount():
 
 def test_recognizes_a_misread_subtotal_by_its_closeness_to_the_total():
     assert list_food_ids("MILK|2.49\nTOFU|1.58\nSUB7O7|3.99\nTOTAL|4.31") == ["milk", "tofu"]
+
+
+def test_keeps_a_product_that_costs_as_much_as_those_above_it():
+    result = parse("MILK|1.00\nTOFU|1.00\nZORBLAX|2.00\nQUUXO|3.00\nTOTAL|7.00")
+
+    assert [draft.name for draft in result.draft_items] == ["Milk", "Tofu", "ZORBLAX", "QUUXO"]
 
 
 def test_a_product_may_have_total_in_its_name():

@@ -13,11 +13,12 @@ discount: [
   discount, disc, saving, saved, you save, coupon, cpn, voucher, rebate, markdown, price cut,
   price reduction, reduced price, regular price, reg price, original price, was, tpd,
   instant savings, multibuy, multi buy, multisave, clubcard price, nectar price, card price,
-  member price, you pay, sale price, price match, void, voided, refund, cancelled, deposit, crv,
+  member price, you pay, sale price, price match, deposit, crv,
   bottle dep, eco fee, enviro fee, recycling fee, bag fee, container fee, promotion, economy price,
   rollback, mfr coupon, store coupon, bogo, yellow sticker, more card, price drop, team discount,
   rewards saving,
 ]
+void: [void, voided, refund, cancelled]
 note: [
   tax, vat, gst, hst, pst, qst, taxable, tel, phone, ph, fax, www, com, abn, store, manager,
   cashier, operator, register, lane, till, terminal, trans, transaction, receipt, invoice,

@@ -10,10 +10,11 @@ payment: [
 ]
 discount: [
   remise, reduction, reduc, rabais, bon immediat, bon de reduction, bon d achat, avantage,
-  economie, cagnotte, ristourne, annulation, annule, consigne, eco participation, ecopart,
+  economie, cagnotte, ristourne, consigne, eco participation, ecopart,
   eco part, ecotaxe, dont deee, rem immediate, prix initial, ancien prix, escompte, economise,
   economisez, vous avez gagne, lot virtuel, offre immediate, gain carte,
 ]
+void: [annulation, annule]
 note: [
   tva, ttc, ht, tps, tvq, taux, taxe, tel, telephone, siret, rcs, naf, caisse, caissier, caissiere,
   hotesse, vendeur, ticket, facture, client, fidelite, carte, points, vignette, merci, bienvenue,
