@@ -7,24 +7,10 @@ from datetime import date
 from enum import Enum, auto
 
 from ripely.recognition.checkup.lines import CELL_SEPARATOR, Line
+from ripely.recognition.month_names import MONTH_NAME_PATTERN, parse_month_name
 
 MIN_YEAR = 1990
 
-_MONTH_NAMES = [
-    "jan(?:uary|v|vier)?",
-    "feb(?:ruary)?|fevr?(?:ier)?",
-    "mar(?:ch|s)?",
-    "apr(?:il)?|avr(?:il)?",
-    "may|mai",
-    "june?|juin",
-    "july?|juil(?:let)?",
-    "aug(?:ust)?|aout",
-    "sept?(?:ember|embre)?",
-    "oct(?:ober|obre)?",
-    "nov(?:ember|embre)?",
-    "dec(?:ember|embre)?",
-]
-_MONTH = "|".join(_MONTH_NAMES)
 # The Gregorian year before each Japanese era's first year.
 _ERA_OFFSETS = {"令和": 2018, "r": 2018, "平成": 1988, "h": 1988, "昭和": 1925, "s": 1925}
 # The lookaheads keep two things out of the day: an hour whose space OCR dropped, and the start of
@@ -38,9 +24,11 @@ _YEAR_FIRST = re.compile(rf"(?<!\d)((?:19|20)\d\d){_MONTH_AND_DAY}")
 _ERA = re.compile(rf"(令和|平成|昭和|(?<![a-z])[rhs](?=\d))\s*(\d\d?|元){_MONTH_AND_DAY}")
 _YEAR_LAST = re.compile(r"(?<![\d.,/])(\d\d?)([-/.])(\d\d?)\2((?:19|20)\d\d|\d\d(?![\d.,/]))")
 _DAY_FIRST_NAMED = re.compile(
-    rf"(?<!\d)(\d\d?)(?:st|nd|rd|th|er)?[-/ ]?({_MONTH})\.?[-/, ]*(\d{{4}}|(?<=-)\d\d)"
+    rf"(?<!\d)(\d\d?)(?:st|nd|rd|th|er)?[-/ ]?({MONTH_NAME_PATTERN})\.?[-/, ]*(\d{{4}}|(?<=-)\d\d)"
 )
-_MONTH_FIRST_NAMED = re.compile(rf"(?<![a-z])({_MONTH})\.? ?(\d\d?)(?:st|nd|rd|th)?[, ]+(\d{{4}})")
+_MONTH_FIRST_NAMED = re.compile(
+    rf"(?<![a-z])({MONTH_NAME_PATTERN})\.? ?(\d\d?)(?:st|nd|rd|th)?[, ]+(\d{{4}})"
+)
 DATE_PATTERN = re.compile(
     "|".join(
         [
@@ -54,8 +42,9 @@ DATE_PATTERN = re.compile(
 )
 
 _OTHER_DATE_CAPTION = re.compile(
-    r"birth|\bd\.?o\.?b|born|naissance|\bne ?\(?e?\)? le|生年月日|出生|생년월일|previous|prior|last"
-    r"|next|anterior|anterieur|preced|前回|前々回|次回|上次|下次|이전|다음"
+    r"birth|\bd\.?o\.?b|\bborn|naissance|\bne ?\(?e?\)? le|生年月日|出生|생년월일"
+    r"|previous|prior(?!it)|last(?! ?name)|next|anterior|anterieur|preced"
+    r"|前回|前々回|次回|上次|下次|이전|다음"
 )
 # Captions from the most to the least likely to name the day of the examination.
 _VISIT_CAPTIONS = [
@@ -144,16 +133,12 @@ def _parse_date(text: str, date_order: DateOrder) -> date:
         return date(_expand_year(year), int(month), int(day))
     if match := _DAY_FIRST_NAMED.fullmatch(text):
         day, month, year = match.groups()
-        return date(_expand_year(year), _parse_month(month), int(day))
+        return date(_expand_year(year), parse_month_name(month), int(day))
     if match := _MONTH_FIRST_NAMED.fullmatch(text):
         month, day, year = match.groups()
-        return date(int(year), _parse_month(month), int(day))
+        return date(int(year), parse_month_name(month), int(day))
     raise ValueError("text matches no date format")
 
 
 def _expand_year(year: str) -> int:
     return int(year) + (2000 if len(year) == 2 else 0)
-
-
-def _parse_month(name: str) -> int:
-    return next(index for index, names in enumerate(_MONTH_NAMES, 1) if re.fullmatch(names, name))
