@@ -23,6 +23,7 @@ SYMBOLS_BY_ROLE = {
     Role.LINK: "l",
     Role.CONJUNCTION: "&",
     Role.EACH: "e",
+    Role.PURPOSE: "r",
 }
 AMOUNT_PATTERN = re.compile(
     r"""
@@ -36,6 +37,7 @@ AMOUNT_PATTERN = re.compile(
     )?
     (?P<half>(?<=[mu])(?:&a?f|f)(?![aum]))? # a kilo and a half; 一斤半
     (?: (?<=o) au (?!l) )?                  # three dollars a pound
+    (?(price) r? )                          # paid three dollars for
     e? (?P<link>l)?
     """,
     re.VERBOSE,

@@ -11,7 +11,8 @@ from ripely.recognition.voice.tokenizer import PUNCTUATION, Token
 
 VERB_FINAL_LANGUAGES = (Language.JA, Language.KO)
 LIST_ROLES = (Role.CONJUNCTION, Role.SEPARATOR)
-CORRECTION_ROLES = (Role.CORRECTION, Role.AMOUNT_CORRECTION, Role.EXCLUDE_NEXT)
+EXCLUSION_ROLES = (Role.EXCLUDE_NEXT, Role.PURPOSE)
+CORRECTION_ROLES = (Role.CORRECTION, Role.AMOUNT_CORRECTION, Role.ALTERNATIVE, *EXCLUSION_ROLES)
 
 
 def apply_corrections(elements: Sequence[Element], language: Language) -> list[Element]:
@@ -76,7 +77,7 @@ def is_negated(elements: Sequence[Element], index: int, amounts: Sequence[Amount
 
     Weaker terms apply only without `amounts`: "no, two apples" names apples.
     """
-    previous_index, next_index = index - 1, index + 1
+    previous_index, next_index = find_first_alternative(elements, index) - 1, index + 1
     while previous_index >= 0 and (
         elements[previous_index] in amounts or get_role(elements, previous_index) is Role.LINK
     ):
@@ -93,9 +94,19 @@ def is_negated(elements: Sequence[Element], index: int, amounts: Sequence[Amount
     previous_role, next_role = get_role(elements, previous_index), get_role(elements, next_index)
     if previous_role is Role.NEGATE_NEXT or next_role is Role.NEGATE_PREVIOUS:
         return True
-    return not amounts and (
-        previous_role is Role.EXCLUDE_NEXT or next_role is Role.EXCLUDE_PREVIOUS
-    )
+    return not amounts and (previous_role in EXCLUSION_ROLES or next_role is Role.EXCLUDE_PREVIOUS)
+
+
+def find_first_alternative(elements: Sequence[Element], index: int) -> int:
+    """Return the index of "milk" for that of "eggs" in "milk or eggs", and otherwise `index`."""
+    while True:
+        match elements[max(index - 3, 0) : index]:
+            case [*_, NamePhrase(), Token(role=Role.ALTERNATIVE)]:
+                index -= 2
+            case [NamePhrase(), Token(role=Role.ALTERNATIVE), Token(role=Role.LINK)]:
+                index -= 3
+            case _:
+                return index
 
 
 def is_in_list_position(elements: Sequence[Element], index: int, language: Language) -> bool:

@@ -13,6 +13,7 @@ from ripely.catalog.foods import Food
 from ripely.catalog.vocabulary import Language, Unit
 
 DATA_DIRECTORY = Path(__file__).parent / "data"
+CURRENCY_SIGNS = "$¢£€¥₩"
 
 
 class Role(StrEnum):
@@ -34,12 +35,14 @@ class Role(StrEnum):
     SEPARATOR = "separator"
     HESITATION = "hesitation"
     STOP_WORD = "stop_word"
+    PURPOSE = "purpose"
     EXCLUDE_NEXT = "exclude_next"
     EXCLUDE_PREVIOUS = "exclude_previous"
     NEGATE_NEXT = "negate_next"
     NEGATE_PREVIOUS = "negate_previous"
     CORRECTION = "correction"
     AMOUNT_CORRECTION = "amount_correction"
+    ALTERNATIVE = "alternative"
 
 
 @dataclass(frozen=True)
@@ -91,7 +94,7 @@ class Lexicon(BaseModel):
             meanings += [(term, Meaning(role, value)) for term, value in values.items()]
         for role, terms in self.terms.items():
             meanings += [(term, Meaning(role)) for term in terms]
-        return meanings
+        return meanings + [(sign, Meaning(Role.OTHER_UNIT)) for sign in CURRENCY_SIGNS]
 
 
 @cache

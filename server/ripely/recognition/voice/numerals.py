@@ -15,10 +15,12 @@ MAX_NUMERAL_WORD_COUNT = 7
 CACHED_NUMERAL_COUNT = 1024
 
 DIGIT_PATTERN = re.compile(
-    r"(?:(?P<whole>[0-9]+) )?(?P<numerator>[0-9])[/⁄](?P<denominator>[1-9])(?![0-9])"
+    r"(?:(?P<whole>[0-9]+)[ -])?(?P<numerator>[0-9])[/⁄](?P<denominator>[1-9])(?![0-9])"
     r"|(?P<grouped>[1-9][0-9]{0,2}(?:,[0-9]{3}| 000)+)(?![0-9])"
-    r"|(?P<decimal>[0-9]+(?:[.,][0-9]+)?)"
+    r"|(?P<decimal>[0-9]+(?:[.,][0-9]+)?|(?<!\S)\.[0-9]+)"
 )
+# 5:30, 18 h 30, 1/15 or 1/5/2027. A date such as 1/5 cannot be told from a fraction.
+TIME_OR_DATE_PATTERN = re.compile(r"[0-9]{1,2}(?:/[0-9]{1,2}/[0-9]{2,4}|(?::| ?h ?|/)[0-9]{2})")
 LATIN_WORD_PATTERN = re.compile(r"[ -]?[a-zé]+")
 
 SINO_KOREAN_TO_HAN = str.maketrans(
@@ -43,7 +45,9 @@ def find_numeral_offsets(text: str, language: Language) -> set[int]:
 
 
 def find_numerals(text: str, offset: int, language: Language) -> Iterator[tuple[int, Meaning]]:
-    """Yield the end offset and meaning of each numeral that starts at `offset` of `text`."""
+    """Yield the end offset and meaning of each numeral, time or date at `offset` of `text`."""
+    if match := TIME_OR_DATE_PATTERN.match(text, offset):
+        yield match.end(), Meaning(Role.STOP_WORD)
     if match := DIGIT_PATTERN.match(text, offset):
         yield match.end(), Meaning(Role.NUMBER, parse_digits(match, language))
     if language in (Language.EN, Language.FR):

@@ -12,7 +12,7 @@ from ripely.recognition.drafts import DraftItem, RecognitionResult
 from ripely.recognition.voice.amounts import AmountPhrase, combine_amounts, group_amounts
 from ripely.recognition.voice.attachment import attach_amounts, get_name
 from ripely.recognition.voice.discourse import apply_corrections, is_in_list_position, is_negated
-from ripely.recognition.voice.lexicon import Role
+from ripely.recognition.voice.lexicon import CURRENCY_SIGNS, Role
 from ripely.recognition.voice.names import Element, NamePhrase, group_names, restore_name_parts
 from ripely.recognition.voice.tokenizer import tokenize_text
 
@@ -56,6 +56,8 @@ def normalize_transcript(text: str) -> str:
     text = re.sub(r"(?<=\d)[\u00a0\u202f](?=\d{3}(?!\d))", "", text)
     # NFKC would turn 1½ into 11⁄2.
     text = unicodedata.normalize("NFKC", re.sub("(?=[¼-¾⅓⅔])", " ", text))
+    # The grammar expects a unit after its number, so $5 becomes 5$.
+    text = re.sub(rf"(?<!\d)([{CURRENCY_SIGNS}])(\d+(?:[.,]\d+)*)", r"\2\1", text)
     return " ".join(text.replace("\n", ", ").split())
 
 

@@ -23,6 +23,7 @@ def summarize_drafts(text, language):
         ("en", "a hundred grams of ham", "100 g ham"),
         ("en", "one point five litres of milk", "1.5 l milk"),
         ("en", "1,200g chicken thighs", "1200 g chicken_thigh"),
+        ("en", ".5 kg of beef", "0.5 kg beef"),
         ("en", "a couple of lemons", "2 piece lemon"),
         ("en", "two pounds eight ounces of ground beef", "2.5 lb ground_beef"),
         ("fr", "neuf œufs", "9 piece egg"),
@@ -64,6 +65,7 @@ def test_reads_numerals(language, text, expected):
         ("en", "two and a half kilos of potatoes", "2.5 kg potato"),
         ("en", "three quarters of a pound of ham", "0.75 lb ham"),
         ("en", "1½ lb of ham", "1.5 lb ham"),
+        ("en", "1-1/2 lb of ham", "1.5 lb ham"),
         ("en", "two apples and half a cabbage", "2 piece apple, 0.5 piece cabbage"),
         ("fr", "une demi-douzaine d'œufs", "6 piece egg"),
         ("fr", "deux douzaines d’huîtres", "24 piece oyster"),
@@ -91,6 +93,7 @@ def test_reads_halves_and_dozens(language, text, expected):
     [
         ("en", "two large bottles of milk", "2 bottle milk"),
         ("en", "three heads of lettuce", "3 piece lettuce"),
+        ("en", "33 cl of beer", "330 ml beer"),
         ("en", "bag of carrots", "1 bag carrot"),
         ("en", "two milk bottles", "2 bottle milk"),
         ("en", "a five pound bag of potatoes", "5 lb potato"),
@@ -172,6 +175,55 @@ def test_ignores_fillers_shops_and_prices(language, text):
 
 
 @pytest.mark.parametrize(
+    ("language", "text"),
+    [
+        ("en", "I spent $20 on onions"),
+        ("en", "onions at $0.59 a pound"),
+        ("en", "onions £1.20"),
+        ("en", "onions for €3"),
+        ("en", "onions for 99¢"),
+        ("en", "onions 99p"),
+        ("fr", "des oignons à 5 $"),
+        ("fr", "des oignons à 1€20"),
+        ("ja", "玉ねぎ￥198"),
+        ("zh", "洋葱¥15"),
+        ("ko", "양파 ₩3,000"),
+    ],
+)
+def test_a_number_with_a_currency_sign_is_not_a_quantity(language, text):
+    assert summarize_drafts(text, language) == "1 piece onion"
+
+
+@pytest.mark.parametrize(
+    ("language", "text"),
+    [("en", "I paid 20 dollars for onions"), ("fr", "j'ai payé 20 € pour des oignons")],
+)
+def test_drafts_the_food_that_a_price_was_paid_for(language, text):
+    assert summarize_drafts(text, language) == "1 piece onion"
+
+
+def test_keeps_the_count_before_a_price():
+    assert summarize_drafts("two $5 pizzas", "en") == "2 piece pizza"
+
+
+@pytest.mark.parametrize(
+    ("language", "text"),
+    [
+        ("en", "at 5:30 I bought onions"),
+        ("en", "onions best before 1/15"),
+        ("en", "onions best before 1/5/2027"),
+        ("fr", "à 18h30 j'ai acheté des oignons"),
+        ("fr", "à 18 h 30 j'ai acheté des oignons"),
+        ("ja", "5時半に玉ねぎを買った"),
+        ("zh", "五点半买了洋葱"),
+        ("ko", "5시 반에 양파 샀어"),
+    ],
+)
+def test_a_time_or_a_numeric_date_is_not_a_quantity(language, text):
+    assert summarize_drafts(text, language) == "1 piece onion"
+
+
+@pytest.mark.parametrize(
     ("language", "text", "expected"),
     [
         ("en", "two bottles of 2% milk", "2 bottle low_fat_milk"),
@@ -195,6 +247,7 @@ def test_keeps_numerals_inside_food_names(language, text, expected):
     [
         ("en", "two apples no wait three", "3 piece apple"),
         ("en", "two, no, three apples", "3 piece apple"),
+        ("en", "two or three apples", "3 piece apple"),
         ("en", "two apples sorry three apples", "3 piece apple"),
         ("en", "two kilos of pears I mean apples", "2 kg apple"),
         ("en", "two apples actually three onions too", "2 piece apple, 3 piece onion"),
@@ -232,6 +285,21 @@ def test_lists_a_negated_food_as_skipped(language, text, expected):
 
     assert [draft.food_id for draft in result.draft_items] == ["onion"]
     assert result.skipped_lines == [expected]
+
+
+@pytest.mark.parametrize(
+    ("language", "text"),
+    [
+        ("en", "three onions but I didn't get milk or eggs"),
+        ("en", "I couldn't find any milk or eggs or butter but got three onions"),
+        ("en", "three onions but no milk or eggs"),
+        ("en", "three onions but neither milk nor eggs"),
+        ("fr", "trois oignons mais pas de lait ou de beurre"),
+        ("fr", "trois oignons mais ni lait ni œufs"),
+    ],
+)
+def test_a_negation_covers_every_alternative(language, text):
+    assert summarize_drafts(text, language) == "3 piece onion"
 
 
 @pytest.mark.parametrize(

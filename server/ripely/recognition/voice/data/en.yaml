@@ -34,7 +34,8 @@ terms:
     lidl, tesco, target, whole foods, kroger, safeway, coles, woolworths, woolies, butcher, bakery,
     deli, grandma, sister, brother, deal, bargain, discount, price, prices, special, clearance,
     look, looked, expensive, gift, present]
-  exclude_next: ["no", not, out of, instead of, without, except, for, to make, for making,
+  purpose: [for]
+  exclude_next: ["no", not, neither, out of, instead of, without, except, to make, for making,
     to go with, to cook, making, sold out of, rather than]
   negate_next: ["didn't get", "didn't buy", did not get, did not buy, "couldn't find",
     "couldn't get", "don't add", "don't need", "didn't have", forgot to buy, forgot to get,
@@ -42,10 +43,11 @@ terms:
     never mind the, we already have, already had]
   correction: [i mean, i meant, sorry, no wait, wait no, no sorry, no actually, or rather,
     correction, scratch that]
-  amount_correction: [actually, wait, make that, make it, or]
+  amount_correction: [actually, wait, make that, make it]
+  alternative: [or, nor]
   price: [cost, cost me, paid, spent, came to]
   other_unit: [dollar, dollars, buck, bucks, cent, cents, euro, euros, quid, pence, percent,
-    per cent, "%", "$", "o'clock", pm, day, days, week, weeks, month, months, year, years, hour,
+    per cent, p, "%", "o'clock", pm, day, days, week, weeks, month, months, year, years, hour,
     hours, minute, minutes, thing, things, item, items, people, st, nd, rd, th]
   word: [seven up, 7 up, half and half, thousand island, 1000 island, four cheese, three cheese,
     five spice, five grain, seven grain, nine grain, twelve grain, three bean, five bean, v8, a1,
@@ -77,6 +79,7 @@ units:
   ml: [ml, mil, mils, milliliter, milliliters, millilitre, millilitres]
   l: [l, liter, liters, litre, litres]
 scaled_units:
+  - {terms: [cl, centiliter, centiliters, centilitre, centilitres], unit: ml, factor: 10}
   - {terms: [gallon, gallons, gal], unit: l, factor: 3.785}
   - {terms: [quart, quarts], unit: ml, factor: 946}
   - {terms: [pint, pints], unit: ml, factor: 473}

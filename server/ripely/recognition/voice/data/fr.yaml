@@ -28,14 +28,16 @@ terms:
     dans la, dans l, sur le, sur la, chez le, chez la, ce sera, semaine, retour, route, chemin,
     fête, leclerc, carrefour, lidl, auchan, intermarché, drive, poissonnier, fromager, cher, chère,
     chers, chères, trop, grand-mère, sœur, frère, potager, prix]
-  exclude_next: [pas, non, sans, sauf, pour, au lieu, à la place, "n'y avait plus", "n'ai plus",
+  purpose: [pour]
+  exclude_next: [pas, ni, non, sans, sauf, au lieu, à la place, "n'y avait plus", "n'ai plus",
     "n'a plus", pour faire, pour préparer, pour accompagner]
   negate_next: [pas acheté, pas pris, pas trouvé, oublié le, oublié la, oublié les, oublié l,
     oublié de prendre, "oublié d'acheter"]
   correction: [pardon, je veux dire, non pardon, non plutôt, ou plutôt, non attends]
-  amount_correction: [plutôt, enfin, en fait, attends, ou]
+  amount_correction: [plutôt, enfin, en fait, attends]
+  alternative: [ou]
   price: [coûté, payé, dépensé]
-  other_unit: [euro, euros, "€", centimes, balles, pour cent, pourcent, "%", jour, jours, semaine,
+  other_unit: [euro, euros, centimes, balles, pour cent, pourcent, "%", jour, jours, semaine,
     semaines, mois, an, ans, heure, heures, h, minute, minutes, chose, choses, truc, trucs,
     personne, personnes]
   word: [quatre-quarts, mille-feuille, mille-feuilles, quatre épices, cinq épices, cinq baies,
