@@ -779,6 +779,7 @@ export type ErrorCode =
   | "invalid_code"
   | "invalid_identity_token"
   | "password_sign_in_required"
+  | "ownership_unproven"
   | "read_only"
   | "clock_ahead"
   | "container_full"
@@ -921,6 +922,8 @@ export type ListMember = {
 };
 export type AuthResponse = {
   token: string;
+  /** Set while the email is unverified. Keep it after sign-out, for a reset. */
+  deviceToken: string | null;
   profile: Profile;
 };
 export type SignUpRequest = {
@@ -953,6 +956,10 @@ export type PasswordResetConfirmation = {
   email: string;
   code: string;
   password: string;
+  /** The latest `deviceToken` that this phone received. */
+  deviceToken?: string | null;
+  /** Lets the reset end an unverified account's sharing and delete its checkups. */
+  acceptDataLoss?: boolean;
 };
 export type ProfileUpdate = {
   displayName?: string | null;

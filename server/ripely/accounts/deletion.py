@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from uuid import UUID
 
 from sqlmodel import Session, col, delete, select
@@ -8,6 +9,7 @@ from ripely.accounts.sessions import revoke_sessions
 from ripely.catalog.vocabulary import Language
 from ripely.core.storage import FileStorage
 from ripely.families import service as families
+from ripely.families.models import Family
 from ripely.families.shared_data import dissolve_family, list_default_container_ids
 from ripely.sync import containers
 from ripely.sync.events import announce_state_change
@@ -36,6 +38,27 @@ def transfer_list_to_first_guest(session: Session, container: Container) -> None
         container.invite_code = None
 
 
+def list_other_member_ids(session: Session, family: Family) -> list[UUID]:
+    members = families.list_members(session, family)
+    return [member.uid for member in members if member.uid != family.owner_id]
+
+
+def lock_affected_containers(session: Session, *, user_id: UUID) -> list[Container]:
+    """Lock the user's family and every container that their deletion writes to.
+
+    Return the containers of which the user is a member.
+    """
+    family = families.lock_family_of(session, user_id)
+    own_ids = containers.list_container_ids(session, user_id=user_id)
+    recipient_container_ids: Sequence[UUID] = []
+    if family is not None and family.owner_id == user_id:
+        recipient_ids = list_other_member_ids(session, family)
+        recipient_container_ids = list_default_container_ids(session, family, recipient_ids)
+    # A single call keeps the locks in ID order.
+    locked = containers.lock_containers(session, [*own_ids, *recipient_container_ids])
+    return [container for container in locked if container.id in own_ids]
+
+
 def delete_account(session: Session, storage: FileStorage, *, user_id: UUID) -> None:
     """Delete the user's rows and files. What they shared stays with the other people."""
     lock_user(session, user_id)
@@ -43,19 +66,12 @@ def delete_account(session: Session, storage: FileStorage, *, user_id: UUID) -> 
     revoke_sessions(session, user_id=user_id)
     announce_state_change(session, user_ids=containers.list_peer_ids(session, user_id=user_id))
 
-    family = families.lock_family_of(session, user_id)
-    container_ids = containers.list_container_ids(session, user_id=user_id)
-    if family is not None and family.owner_id == user_id:
-        members = families.list_members(session, family)
-        recipient_ids = [member.uid for member in members if member.uid != user_id]
-        # One call locks every container that is used below, which keeps the locks in ID order.
-        default_ids = list_default_container_ids(session, family, recipient_ids)
-        containers.lock_containers(session, [*container_ids, *default_ids])
-        dissolve_family(session, family, recipient_ids=recipient_ids)
-
-    for container in containers.lock_containers(session, container_ids):
+    for container in lock_affected_containers(session, user_id=user_id):
         if container.user_id == user_id:
             transfer_list_to_first_guest(session, container)
+    family = families.lock_family_of(session, user_id)
+    if family is not None and family.owner_id == user_id:
+        dissolve_family(session, family, recipient_ids=list_other_member_ids(session, family))
 
     # Every table that holds a user's records cascades from this row.
     session.exec(delete(User).filter_by(id=user_id))

@@ -22,3 +22,8 @@ def lock_user(session: Session, user_id: UUID) -> None:
     """Lock a request's user, whose deletion may have committed since the authentication."""
     if not lock_user_if_exists(session, user_id):
         raise create_unauthorized_error(f"User {user_id} was deleted.")
+
+
+def lock_user_by_email(session: Session, email: str) -> User | None:
+    """Return the row as it is after any change that the lock waited for."""
+    return session.exec(select(User).filter_by(email=email).with_for_update(key_share=True)).first()

@@ -1,13 +1,18 @@
 """Email verification and password reset."""
 
-from sqlmodel import Session, delete
+from sqlmodel import Session
 
 from ripely.accounts import codes, service
-from ripely.accounts.models import CodePurpose, Identity, User
+from ripely.accounts.device_tokens import is_device_token_valid
+from ripely.accounts.locks import lock_user_by_email
+from ripely.accounts.models import CodePurpose, User
 from ripely.accounts.passwords import hash_password
+from ripely.accounts.replacement import has_untransferable_data, replace_account
 from ripely.accounts.schemas import AuthResponse, PasswordResetConfirmation, Profile
 from ripely.accounts.sessions import revoke_sessions
+from ripely.core.errors import ApiError, ErrorCode
 from ripely.core.settings import Settings
+from ripely.core.storage import FileStorage
 from ripely.core.task_queue import TaskQueue
 from ripely.sync.events import announce_state_change
 
@@ -33,19 +38,24 @@ def request_password_reset(task_queue: TaskQueue, email: str) -> None:
 
 
 def reset_password(
-    session: Session, settings: Settings, request: PasswordResetConfirmation
+    session: Session, settings: Settings, storage: FileStorage, request: PasswordResetConfirmation
 ) -> AuthResponse:
     """Set the password, sign out every device and sign this one in."""
     # Hashing first makes the duration similar with and without an account.
     password_hash = hash_password(request.password)
-    user = service.find_user_by_email(session, request.email)
+    user = lock_user_by_email(session, request.email)
     if user is None:
         raise codes.create_invalid_code_error()
     codes.redeem_code(session, settings, user, CodePurpose.RESET_PASSWORD, request.code)
 
-    if not user.email_verified:
-        # These identities were linked while `email_verified` was false.
-        session.exec(delete(Identity).filter_by(user_id=user.id))
+    if not (user.email_verified or is_device_token_valid(settings, user, request.device_token)):
+        if not request.accept_data_loss and has_untransferable_data(session, user_id=user.id):
+            # The error rolls the redemption back, so the code stays valid.
+            raise ApiError(
+                ErrorCode.OWNERSHIP_UNPROVEN,
+                "Without deviceToken, the reset of this unverified account needs acceptDataLoss.",
+            )
+        user = replace_account(session, storage, user)
     user.email_verified = True
     user.password_hash = password_hash
     revoke_sessions(session, user_id=user.id)

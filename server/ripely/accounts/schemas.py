@@ -78,6 +78,15 @@ class PasswordResetConfirmation(RequestModel):
     email: Email
     code: TypedCode
     password: NewPassword
+    device_token: str | None = Field(
+        default=None,
+        pattern=r"^[0-9a-f]{64}$",
+        description="The latest `deviceToken` that this phone received.",
+    )
+    accept_data_loss: bool = Field(
+        default=False,
+        description="Lets the reset end an unverified account's sharing and delete its checkups.",
+    )
 
 
 class ProfileUpdate(RequestModel):
@@ -113,6 +122,9 @@ class Profile(ResponseModel):
 
 class AuthResponse(ResponseModel):
     token: str
+    device_token: str | None = Field(
+        description="Set while the email is unverified. Keep it after sign-out, for a reset."
+    )
     profile: Profile
 
 

@@ -3,6 +3,7 @@ from sqlalchemy.exc import IntegrityError
 from sqlmodel import Session, select
 
 from ripely.accounts.codes import send_code
+from ripely.accounts.device_tokens import issue_device_token
 from ripely.accounts.locks import lock_user
 from ripely.accounts.models import CodePurpose, User
 from ripely.accounts.passwords import hash_password, verify_password
@@ -51,8 +52,11 @@ def get_profile(session: Session, user: User) -> Profile:
 
 
 def start_session(session: Session, settings: Settings, user: User) -> AuthResponse:
-    token = issue_token(session, settings, user_id=user.id)
-    return AuthResponse(token=token, profile=get_profile(session, user))
+    return AuthResponse(
+        token=issue_token(session, settings, user_id=user.id),
+        device_token=None if user.email_verified else issue_device_token(settings, user),
+        profile=get_profile(session, user),
+    )
 
 
 def sign_up(session: Session, settings: Settings, request: SignUpRequest) -> AuthResponse:

@@ -22,6 +22,7 @@ class ErrorCode(StrEnum):
     INVALID_CODE = auto()
     INVALID_IDENTITY_TOKEN = auto()
     PASSWORD_SIGN_IN_REQUIRED = auto()
+    OWNERSHIP_UNPROVEN = auto()
 
     READ_ONLY = auto()
     CLOCK_AHEAD = auto()
@@ -62,6 +63,7 @@ STATUS_BY_CODE = {
     ErrorCode.CODE_NOT_FOUND: 404,
     ErrorCode.EMAIL_TAKEN: 409,
     ErrorCode.PASSWORD_SIGN_IN_REQUIRED: 409,
+    ErrorCode.OWNERSHIP_UNPROVEN: 409,
     ErrorCode.CONTAINER_FULL: 409,
     ErrorCode.TOO_MANY_LISTS: 409,
     ErrorCode.TOO_MANY_GUESTS: 409,
