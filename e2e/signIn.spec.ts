@@ -1,8 +1,18 @@
 import type { Page } from '@playwright/test';
 
 import { continueWith, openSettingsRow, signIn } from './support/account';
-import { createEmail, PASSWORD, type ApiClient } from './support/api';
+import {
+  createEmail,
+  PASSWORD,
+  type ApiClient,
+  type TestUser,
+} from './support/api';
 import { expect, test } from './support/fixtures';
+import {
+  readMailedCode,
+  RESET_SUBJECT,
+  VERIFICATION_SUBJECT,
+} from './support/mail';
 import {
   getAlert,
   getButton,
@@ -11,34 +21,19 @@ import {
   openTab,
   setPanelSetting,
 } from './support/phone';
-import { pressSheetButton } from './support/sharing';
-
-const RESET_SUBJECT = 'Reset your Ripely password';
-const VERIFICATION_SUBJECT = 'Confirm your email for Ripely';
-
-/** Waits for the `mailCount`th mail with `subject` and returns its code. */
-async function readMailedCode(
-  api: ApiClient,
-  email: string,
-  subject: string,
-  mailCount = 1,
-): Promise<string> {
-  async function listCodes(): Promise<string[]> {
-    const mails = await api.send<{ subject: string; body: string }[]>(
-      null,
-      'GET',
-      `/dev/mail?to=${email}`,
-    );
-    return mails
-      .filter(mail => mail.subject === subject)
-      .flatMap(mail => mail.body.match(/^\d{6}$/m) ?? []);
-  }
-  await expect.poll(listCodes).toHaveLength(mailCount);
-  return (await listCodes())[0];
-}
+import { pressSheetButton, shareDefaultList } from './support/sharing';
 
 const createWrongCode = (code: string) =>
   code === '000000' ? '000001' : '000000';
+
+/** Returns an unverified user whose default list has "Salt" and a guest. */
+async function signUpWithGuest(api: ApiClient): Promise<TestUser> {
+  const user = await api.signUp();
+  await api.addListItems(user, [{ name: 'Salt' }]);
+  const code = await shareDefaultList(api, user);
+  await api.send(await api.signUp(), 'POST', '/lists/join', { code });
+  return user;
+}
 
 async function signOut(phone: Page) {
   await openSettingsRow(phone, 'Sign out');
@@ -153,6 +148,63 @@ test.describe('password reset', () => {
       email,
       password: 'a new password',
     });
+  });
+
+  test('a phone that has used an unverified account keeps its sharing', async ({
+    api,
+    openPhone,
+  }) => {
+    const user = await signUpWithGuest(api);
+    const phone = await openPhone(null);
+    await signIn(phone, user.email, PASSWORD);
+    await signOut(phone);
+    await requestReset(phone, user.email);
+
+    await submitReset(
+      phone,
+      await readMailedCode(api, user.email, RESET_SUBJECT),
+    );
+
+    await openTab(phone, 'List');
+    await expect(getText(phone, 'Salt')).toBeVisible();
+  });
+
+  test('another phone gets an unverified account without its sharing', async ({
+    api,
+    openPhone,
+  }) => {
+    const user = await signUpWithGuest(api);
+    const phone = await openPhone(null);
+    await requestReset(phone, user.email);
+    await submitReset(
+      phone,
+      await readMailedCode(api, user.email, RESET_SUBJECT),
+    );
+
+    await pressSheetButton(phone, 'Reset anyway');
+
+    await openTab(phone, 'List');
+    await expect(getText(phone, 'Nothing to buy')).toBeVisible();
+  });
+
+  test('cancelling the confirmation changes nothing', async ({
+    api,
+    openPhone,
+  }) => {
+    const user = await signUpWithGuest(api);
+    const phone = await openPhone(null);
+    await requestReset(phone, user.email);
+    await submitReset(
+      phone,
+      await readMailedCode(api, user.email, RESET_SUBJECT),
+    );
+
+    await pressSheetButton(phone, 'Cancel');
+
+    await expect(phone.getByLabel('New password')).toHaveValue(
+      'a new password',
+    );
+    expect((await api.getSyncState(user)).profile.emailVerified).toBe(false);
   });
 
   test('a wrong code shows an error', async ({ api, openPhone }) => {

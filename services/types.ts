@@ -20,7 +20,11 @@ export interface Credentials {
 export interface CredentialStore {
   load(): Promise<Credentials | null>;
   save(credentials: Credentials): Promise<void>;
+  /** Keeps the device token. */
   clear(): Promise<void>;
+  /** The device token proves to a password reset that this phone has used the account. */
+  loadDeviceToken(): Promise<string | null>;
+  saveDeviceToken(deviceToken: string): Promise<void>;
 }
 
 export interface DeviceLocale {

@@ -1,13 +1,18 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod/mini';
 
+import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { PasswordField } from '../../components/PasswordField';
 import { ScrollScreen } from '../../components/Screen';
 import { SubmitButton } from '../../components/SubmitButton';
 import { TopBar } from '../../components/TopBar';
+import { useServices } from '../../hooks/useRuntime';
+import { useShowFormError } from '../../hooks/useShowFormError';
 import type { ScreenProps } from '../../navigation/types';
+import { getErrorCode } from '../../services/api/errors';
 import {
   useRequestPasswordResetMutation,
   useResetPasswordMutation,
@@ -17,7 +22,7 @@ import { FormIntro } from './FormIntro';
 import { mailedCodeSchema } from './mailedCode';
 import { MailedCodeField } from './MailedCodeField';
 import { ResendCodeButton } from './ResendCodeButton';
-import { useSignInSubmit } from './useSignInSubmit';
+import { useStartSession } from './useStartSession';
 
 const schema = z.object({
   code: mailedCodeSchema,
@@ -29,19 +34,46 @@ export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>) {
   const { t } = useTranslation();
   const [requestReset] = useRequestPasswordResetMutation();
   const [resetPassword] = useResetPasswordMutation();
-  const form = useForm({
+  const { credentials, crashReporter } = useServices();
+  const startSession = useStartSession();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const { control, formState, handleSubmit, setError, setFocus } = useForm({
     resolver: zodResolver(schema),
     defaultValues: { code: '', password: '' },
   });
-  const { control, formState, setFocus } = form;
-  const submit = useSignInSubmit(
-    form,
-    values =>
-      resetPassword({
-        passwordResetConfirmation: { email, ...values },
-      }).unwrap(),
-    { invalid_code: 'code' },
-  );
+  const showError = useShowFormError(setError, { invalid_code: 'code' });
+
+  async function sendReset(
+    values: z.output<typeof schema>,
+    acceptDataLoss: boolean,
+  ): Promise<void> {
+    const deviceToken = await credentials.loadDeviceToken().catch(error => {
+      crashReporter.reportError(error);
+      return null;
+    });
+    const response = await resetPassword({
+      passwordResetConfirmation: {
+        email,
+        ...values,
+        deviceToken,
+        acceptDataLoss,
+      },
+    }).unwrap();
+    await startSession(response);
+  }
+
+  function handleFailure(error: unknown): void {
+    const needsConfirmation = getErrorCode(error) === 'ownership_unproven';
+    setIsConfirming(needsConfirmation);
+    if (!needsConfirmation) {
+      showError(error);
+    }
+  }
+
+  const submit = (acceptDataLoss: boolean) =>
+    handleSubmit(values =>
+      sendReset(values, acceptDataLoss).catch(handleFailure),
+    )();
 
   return (
     <ScrollScreen header={<TopBar />}>
@@ -64,17 +96,26 @@ export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>) {
         label={t('auth.reset.password')}
         hint={t('auth.reset.passwordHint')}
         autoComplete="new-password"
-        onSubmitEditing={submit}
+        onSubmitEditing={() => submit(false)}
       />
       <SubmitButton
         label={t('auth.reset.submit')}
         formState={formState}
-        onPress={submit}
+        onPress={() => submit(false)}
       />
       <ResendCodeButton
         onSend={() =>
           requestReset({ passwordResetRequest: { email } }).unwrap()
         }
+      />
+      <ConfirmSheet
+        isOpen={isConfirming}
+        onClose={() => setIsConfirming(false)}
+        title={t('auth.reset.unproven.title')}
+        message={t('auth.reset.unproven.message')}
+        confirmLabel={t('auth.reset.unproven.confirm')}
+        isLoading={formState.isSubmitting}
+        onConfirm={() => submit(true)}
       />
     </ScrollScreen>
   );

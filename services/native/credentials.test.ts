@@ -1,4 +1,8 @@
-import { getGenericPassword, setGenericPassword } from 'react-native-keychain';
+import {
+  getGenericPassword,
+  resetGenericPassword,
+  setGenericPassword,
+} from 'react-native-keychain';
 
 import { credentialStore } from './credentials';
 
@@ -9,6 +13,7 @@ jest.mock('react-native-keychain', () => ({
   },
   STORAGE_TYPE: {},
   getGenericPassword: jest.fn(),
+  resetGenericPassword: jest.fn(),
   setGenericPassword: jest.fn(),
 }));
 
@@ -48,4 +53,21 @@ test('rejects when the write fails', async () => {
   setGenericPassword.mockResolvedValue(false);
 
   await expect(credentialStore.save(credentials)).rejects.toThrow('failed');
+});
+
+test('clearing the session keeps the device token', async () => {
+  const entries = new Map();
+  setGenericPassword.mockImplementation((username, password, { service }) =>
+    entries.set(service, { username, password }),
+  );
+  getGenericPassword.mockImplementation(({ service }) => entries.get(service));
+  resetGenericPassword.mockImplementation(({ service }) =>
+    entries.delete(service),
+  );
+  await credentialStore.saveDeviceToken('digest');
+  await credentialStore.save(credentials);
+
+  await credentialStore.clear();
+
+  expect(await credentialStore.loadDeviceToken()).toBe('digest');
 });

@@ -4,31 +4,54 @@ import {
   resetGenericPassword,
   setGenericPassword,
   STORAGE_TYPE,
+  type SetOptions,
 } from 'react-native-keychain';
 
 import type { CredentialStore } from '../types';
 
-const service = 'app.ripely.session';
+const SESSION_SERVICE = 'app.ripely.session';
+const DEVICE_SERVICE = 'app.ripely.device';
+
+async function writeEntry(
+  username: string,
+  password: string,
+  options: SetOptions,
+): Promise<void> {
+  const result = await setGenericPassword(username, password, {
+    ...options,
+    storage: STORAGE_TYPE.AES_GCM_NO_AUTH,
+  });
+  if (!result) {
+    throw new Error(`Writing keychain service "${options.service}" failed.`);
+  }
+}
 
 export const credentialStore: CredentialStore = {
   async load() {
-    const entry = await getGenericPassword({ service });
+    const entry = await getGenericPassword({ service: SESSION_SERVICE });
     return entry ? { uid: entry.username, token: entry.password } : null;
   },
 
-  async save({ uid, token }) {
-    // Background sync reads the token while the phone is locked.
-    const result = await setGenericPassword(uid, token, {
-      service,
+  // Background sync reads the token while the phone is locked.
+  save: ({ uid, token }) =>
+    writeEntry(uid, token, {
+      service: SESSION_SERVICE,
       accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
-      storage: STORAGE_TYPE.AES_GCM_NO_AUTH,
-    });
-    if (!result) {
-      throw new Error(`Writing keychain service "${service}" failed.`);
-    }
-  },
+    }),
 
   async clear() {
-    await resetGenericPassword({ service });
+    await resetGenericPassword({ service: SESSION_SERVICE });
   },
+
+  async loadDeviceToken() {
+    const entry = await getGenericPassword({ service: DEVICE_SERVICE });
+    return entry ? entry.password : null;
+  },
+
+  // Without THIS_DEVICE_ONLY, an encrypted iOS backup restores the entry to the user's next phone.
+  saveDeviceToken: deviceToken =>
+    writeEntry('device', deviceToken, {
+      service: DEVICE_SERVICE,
+      accessible: ACCESSIBLE.WHEN_UNLOCKED,
+    }),
 };

@@ -1,5 +1,7 @@
 import { getToday } from '../../../utils/dates';
 import { PASSWORD } from '../../support/api';
+import { readMailedCode, RESET_SUBJECT } from '../../support/mail';
+import { addFamilyMember, createFamily } from '../../support/sharing';
 import type { Tour } from '../tour';
 
 export const visitSignIn: Tour = async ({ openPhone }) => {
@@ -39,14 +41,26 @@ export const visitRecovery: Tour = async ({ api, households, openPhone }) => {
   await phone.waitForText('auth.providerFailed');
   await phone.inspect('sign-in-provider-failed');
 
+  const member = await addFamilyMember(
+    api,
+    await createFamily(api, await api.signUp()),
+  );
   await phone.press('auth.forgot.link');
-  await phone.fillField('auth.email', 'mika@example.com');
+  await phone.fillField('auth.email', member.email);
   await phone.inspect('password-forgot');
   await phone.press('auth.forgot.submit');
   await phone.waitForText('auth.reset.title');
   await phone.inspect('password-reset');
   await phone.press('auth.reset.submit');
   await phone.inspect('password-reset-invalid');
+  await phone.fillField(
+    'auth.code.label',
+    await readMailedCode(api, member.email, RESET_SUBJECT),
+  );
+  await phone.fillField('auth.reset.password', PASSWORD);
+  await phone.press('auth.reset.submit');
+  await phone.waitForText('auth.reset.unproven.title');
+  await phone.inspect('password-reset-unproven');
 };
 
 export const visitSettings: Tour = async ({ households, openPhone }) => {
