@@ -15,3 +15,7 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('./global.css', () => ({}));
+jest.mock(
+  'react-native-file-access',
+  () => require('./test-utils/fakeFileAccess').fakeFileAccess,
+);

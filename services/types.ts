@@ -195,6 +195,8 @@ export interface System {
   hideSplashScreen(): Promise<void>;
   /** Deletes the app's own copy of a photo or PDF, if it exists, and never the user's original. */
   deleteTemporaryFile(file: LocalFile): Promise<void>;
+  /** Deletes every such copy and every shared export, also those of an earlier process. */
+  deleteAllTemporaryFiles(): Promise<void>;
   /** Keeps the screen on while enabled. */
   setKeepAwake(isEnabled: boolean): void;
 }

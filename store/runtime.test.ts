@@ -110,6 +110,21 @@ describe('storage', () => {
   });
 });
 
+describe('temporary files', () => {
+  test.each([
+    ['a launch', () => phone.launch()],
+    ['signing out', () => runtime.signOut()],
+    ['erasing the session', () => runtime.eraseSession()],
+  ])('are deleted by %s', async (_name, runAction) => {
+    const { deleteAllTemporaryFiles } = phone.services.system;
+    deleteAllTemporaryFiles.mockClear();
+
+    await runAction();
+
+    expect(deleteAllTemporaryFiles).toHaveBeenCalledTimes(1);
+  });
+});
+
 describe('a token that expires with an edit queued', () => {
   beforeEach(async () => {
     addMilk();

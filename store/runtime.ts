@@ -7,8 +7,6 @@ import { openPersistor, type Persistor } from './persistence/persistor';
 import { refreshPushPermission } from './reminders';
 import { startReminderScheduler } from './reminderScheduler';
 import { UNTRACKED } from './requestOptions';
-import { deleteInputFile } from './scanActions';
-import { selectScans } from './scans';
 import { sessionEnded, sessionStarted } from './session';
 import { createSyncEngine, type SyncEngine } from './sync/engine';
 import type { AppStore } from './types';
@@ -32,7 +30,7 @@ export interface Runtime {
 }
 
 export function createRuntime(services: AppServices): Runtime {
-  const { credentials: credentialStore, crashReporter } = services;
+  const { credentials: credentialStore, crashReporter, system } = services;
   const store = createStore(services, () =>
     closeSession('expired', true).catch(crashReporter.reportError),
   );
@@ -40,6 +38,9 @@ export function createRuntime(services: AppServices): Runtime {
   let persistor: Persistor | null = null;
   let needsRestoration = true;
   let isOpeningSession = false;
+
+  const deleteTemporaryFiles = () =>
+    system.deleteAllTemporaryFiles().catch(crashReporter.reportError);
 
   /** Two sign-in responses can overlap. A second persistor would outlive the sign-out. */
   async function runUnlessSignedIn(open: () => Promise<void>): Promise<void> {
@@ -69,9 +70,6 @@ export function createRuntime(services: AppServices): Runtime {
     persistor = null;
     // Before the reset, so that the scheduler knows every notification that it has to cancel.
     await reminders.flush();
-    for (const { input } of selectScans(store.getState())) {
-      store.dispatch(deleteInputFile(input));
-    }
     store.dispatch(sessionEnded(status));
     store.dispatch(api.util.resetApiState());
     crashReporter.setUserId(null);
@@ -79,6 +77,7 @@ export function createRuntime(services: AppServices): Runtime {
       credentialStore.clear(),
       closedPersistor.close(shouldKeepQueue),
       reminders.flush(),
+      deleteTemporaryFiles(),
     ]);
   }
 
@@ -99,6 +98,9 @@ export function createRuntime(services: AppServices): Runtime {
       store.dispatch(sessionEnded('signedOut'));
     }
   });
+
+  // No stored state refers to the files of an earlier process.
+  deleteTemporaryFiles();
 
   return {
     services,

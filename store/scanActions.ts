@@ -45,7 +45,7 @@ const uploadFile =
   };
 
 /** Deletes the photo or PDF of a scan that still has one: it may show health results. */
-export const deleteInputFile =
+const deleteInputFile =
   (input: ScanInput | null | undefined): AppThunk =>
   (_dispatch, _getState, { system, crashReporter }) => {
     if (input && 'file' in input) {

@@ -61,7 +61,10 @@ export function createTestPhone() {
       },
     },
     network: { apiUrl: 'http://localhost', fetch: server.fetch },
-    system: { deleteTemporaryFile: jest.fn(async () => {}) },
+    system: {
+      deleteTemporaryFile: jest.fn(async () => {}),
+      deleteAllTemporaryFiles: jest.fn(async () => {}),
+    },
     pickers: { DatePicker: jest.fn(() => null) },
   };
 

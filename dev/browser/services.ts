@@ -35,6 +35,7 @@ export const browserServices: AppServices = {
       ),
     hideSplashScreen: async () => {},
     deleteTemporaryFile: async () => {},
+    deleteAllTemporaryFiles: async () => {},
     setKeepAwake: () => {},
   },
 };

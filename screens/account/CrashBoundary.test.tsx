@@ -10,7 +10,7 @@ const renderError = new Error('render failed');
 async function renderCrashedApp() {
   const phone = createTestPhone();
   const app = { isBroken: true, services: phone.services };
-  phone.services.system = { hideSplashScreen: jest.fn() };
+  phone.services.system.hideSplashScreen = jest.fn();
 
   function Content() {
     if (app.isBroken) {

@@ -57,11 +57,11 @@ test('reports a device without a back camera', async () => {
   );
 });
 
-test('returns a photo as a JPEG file URL', async () => {
+test('returns a photo as a temporary JPEG file', async () => {
   const photo = await takePhoto(async () => ({ filePath: '/cache/1.jpg' }));
 
   expect(photo).toEqual({
-    uri: 'file:///cache/1.jpg',
+    uri: expect.stringContaining('file:///cache/ripely-files/'),
     name: 'photo.jpg',
     type: 'image/jpeg',
   });

@@ -20,6 +20,7 @@ import type {
   PermissionStatus,
   PhotoCameraProps,
 } from '../types';
+import { moveToTemporaryDirectory } from './temporaryFiles';
 import { useBarcodeOutput } from './useBarcodeOutput';
 
 const PERMISSION_STATUSES = {
@@ -92,11 +93,11 @@ function PhotoView({ ref, ...viewProps }: PhotoCameraProps) {
     () => ({
       async takePhoto() {
         const { filePath } = await output.capturePhotoToFile({}, {});
-        return {
+        return moveToTemporaryDirectory({
           uri: `file://${filePath}`,
           name: 'photo.jpg',
           type: 'image/jpeg',
-        };
+        });
       },
     }),
     [output],

@@ -26,7 +26,7 @@ describe('pickPhoto', () => {
     });
 
     expect(await pickers.pickPhoto()).toMatchObject({
-      uri: 'file:///1',
+      uri: expect.stringContaining('file:///cache/ripely-files/'),
       type: expectedType,
     });
   });
@@ -58,6 +58,12 @@ describe('pickPdf', () => {
       name: 'document.pdf',
       type: 'application/pdf',
     });
+  });
+
+  test("moves iOS's copy into the temporary directory", async () => {
+    pick.mockResolvedValue([{ uri: 'file:///tmp/Inbox/report.pdf' }]);
+
+    expect((await pickers.pickPdf()).uri).toContain('/cache/ripely-files/');
   });
 
   test('resolves to null on cancellation', async () => {

@@ -10,6 +10,7 @@ import { Platform } from 'react-native';
 import { launchImageLibrary } from 'react-native-image-picker';
 
 import type { DatePickerProps, LocalFile, Pickers } from '../types';
+import { moveToTemporaryDirectory } from './temporaryFiles';
 
 const MAX_PHOTO_SIDE_PIXELS = 4096;
 
@@ -29,15 +30,21 @@ async function pickPhoto(): Promise<LocalFile | null> {
   if (!asset?.uri) {
     throw new Error(`The photo picker failed with errorCode=${errorCode}.`);
   }
-  return asset.type === 'image/png'
-    ? { uri: asset.uri, name: 'photo.png', type: 'image/png' }
-    : { uri: asset.uri, name: 'photo.jpg', type: 'image/jpeg' };
+  return moveToTemporaryDirectory(
+    asset.type === 'image/png'
+      ? { uri: asset.uri, name: 'photo.png', type: 'image/png' }
+      : { uri: asset.uri, name: 'photo.jpg', type: 'image/jpeg' },
+  );
 }
 
 async function pickPdf(): Promise<LocalFile | null> {
   try {
     const [{ uri }] = await pick({ type: [types.pdf] });
-    return { uri, name: 'document.pdf', type: 'application/pdf' };
+    return await moveToTemporaryDirectory({
+      uri,
+      name: 'document.pdf',
+      type: 'application/pdf',
+    });
   } catch (error) {
     if (
       isErrorWithCode(error) &&

@@ -1,8 +1,8 @@
 import Clipboard from '@react-native-clipboard/clipboard';
-import { encode } from 'js-base64';
 import Share from 'react-native-share';
 
 import type { Sharing } from '../types';
+import { writeTemporaryFile } from './temporaryFiles';
 
 export const sharing: Sharing = {
   copyText: text => Clipboard.setString(text),
@@ -12,12 +12,9 @@ export const sharing: Sharing = {
   },
 
   async shareJsonFile(fileName, content) {
-    // With the singular `url` and `filename`, Android appends a second extension.
     await Share.open({
-      urls: [`data:application/json;base64,${encode(content)}`],
-      filenames: [fileName],
+      urls: [await writeTemporaryFile(fileName, content)],
       type: 'application/json',
-      useInternalStorage: true,
       failOnCancel: false,
     });
   },

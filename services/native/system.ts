@@ -5,22 +5,16 @@ import {
 import { Linking } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import { getVersion } from 'react-native-device-info';
-import { FileSystem } from 'react-native-file-access';
 
-import type { LocalFile, System } from '../types';
-
-async function deleteTemporaryFile({ uri }: LocalFile): Promise<void> {
-  // Android's document picker returns the original, as a content:// URI that `unlink` would delete.
-  if (uri.startsWith('file://') && (await FileSystem.exists(uri))) {
-    await FileSystem.unlink(uri);
-  }
-}
+import type { System } from '../types';
+import { deleteAllTemporaryFiles, deleteTemporaryFile } from './temporaryFiles';
 
 export const system: System = {
   appVersion: getVersion(),
   openSettings: () => Linking.openSettings(),
   hideSplashScreen: () => BootSplash.hide({ fade: true }),
   deleteTemporaryFile,
+  deleteAllTemporaryFiles,
   setKeepAwake: isEnabled =>
     isEnabled ? activateKeepAwake() : deactivateKeepAwake(),
 };
