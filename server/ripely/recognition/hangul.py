@@ -130,10 +130,10 @@ def _run_tesseract(crops: Sequence[MatLike]) -> list[Reading]:
     for page_number, text, score, left, width in zip(*columns, strict=True):
         if text.strip():
             lines[page_number - 1].append(Word(text, score / 100, left, left + width))
-    return [_join_words(_clean_words(words)) for words in lines]
+    return [_join_words(_trim_word_boxes(words)) for words in lines]
 
 
-def _clean_words(words: list[Word]) -> list[Word]:
+def _trim_word_boxes(words: list[Word]) -> list[Word]:
     """End each word where the next starts: Tesseract may stretch a box over the whole line."""
     trimmed_words = [
         word._replace(right=min(word.right, following.left)) for word, following in pairwise(words)

@@ -92,7 +92,9 @@ def find_dates(text: str, *, date_order: DateOrder) -> list[PrintedDate]:
     return dates
 
 
-def find_visit_date(lines: Sequence[Line], *, date_order: DateOrder, today: date) -> date | None:
+def find_visit_date(
+    lines: Sequence[Line], *, date_order: DateOrder, latest_date: date
+) -> date | None:
     """Return the date with the best caption, and the latest of several with equal captions."""
     ranked_dates = []
     heading_line = Line("", [])
@@ -106,7 +108,7 @@ def find_visit_date(lines: Sequence[Line], *, date_order: DateOrder, today: date
             if _rank_caption(caption) == len(_VISIT_CAPTIONS):
                 center = line.get_center(printed.start, printed.end)
                 caption += heading_line.find_nearest_cell(center)
-            is_plausible = printed.value.year >= MIN_YEAR and printed.value <= today
+            is_plausible = printed.value.year >= MIN_YEAR and printed.value <= latest_date
             if is_plausible and not _OTHER_DATE_CAPTION.search(caption):
                 ranked_dates.append((-_rank_caption(caption), printed.value))
         if caption_start == 0:

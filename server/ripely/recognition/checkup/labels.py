@@ -17,7 +17,7 @@ class Label:
     end: int
 
 
-def _match_words(alternatives: str) -> str:
+def _build_word_pattern(alternatives: str) -> str:
     return rf"(?<![a-z])(?:{alternatives})(?![a-z])"
 
 
@@ -31,7 +31,7 @@ _NOT_FASTING = r"no[nt][ -]?fasting|(?:after|post)[ -]?meals?|non a jeun"
 _PATTERNS: list[tuple[tuple[Measure, ...], str]] = [
     (
         (),
-        _match_words(
+        _build_word_pattern(
             rf"(?:non|n)[ -]*{_HDL}{_CHOLESTEROL}|v[ -]?{_LDL}{_CHOLESTEROL}|ratio|rapport"
             r"|(?:non[ -]high|very[ -]low)[ -]density|avg\.? glu"
             rf"|(?:sd|ox|small(?: dense)?|oxidi[sz]ed|large|medium)[ -]*(?:{_LDL}|{_HDL})"
@@ -52,7 +52,7 @@ _PATTERNS: list[tuple[tuple[Measure, ...], str]] = [
     ),
     (
         (Measure.HBA1C,),
-        _match_words(
+        _build_word_pattern(
             r"(?:h[bg]{1,2}|ha?emoglobine?)? ?a ?[1li] ?c"
             r"|(?:glycated|glycosylated) (?:ha?emoglobin|hb)"
             r"|(?:hemoglobine|hb) (?:glyquee|glycosylee)|glycoha?emoglobin|ngsp|dcct"
@@ -61,23 +61,23 @@ _PATTERNS: list[tuple[tuple[Measure, ...], str]] = [
     ),
     (
         (Measure.LDL,),
-        _match_words(rf"{_LDL}{_CHOLESTEROL}|low[ -]density lipoproteins?")
+        _build_word_pattern(rf"{_LDL}{_CHOLESTEROL}|low[ -]density lipoproteins?")
         + r"|低密度脂?蛋?白?|低比重|悪玉|저밀도|나쁜(?=콜레)|(?<![a-z])ld(?=\W*콜레)",
     ),
     (
         (Measure.HDL,),
-        _match_words(rf"{_HDL}{_CHOLESTEROL}|high[ -]density lipoproteins?")
+        _build_word_pattern(rf"{_HDL}{_CHOLESTEROL}|high[ -]density lipoproteins?")
         + r"|高密度脂?蛋?白?|高比重|善玉|고밀도|좋은(?=콜레)|(?<![a-z])hd(?=\W*콜레)",
     ),
     (
         (Measure.TRIGLYCERIDES,),
-        _match_words(r"tr[il]g[l1i]ycer[il]des?|triacylglycerols?|trig[sl]?|tgl?|trg|t\.g")
+        _build_word_pattern(r"tr[il]g[l1i]ycer[il]des?|triacylglycerols?|trig[sl]?|tgl?|trg|t\.g")
         + r"|中性脂[肪防]|ト[リり]グ[リり]セ[リラ]イ?ド"
         r"|甘油三[酯脂]|三酸甘油[酯脂]|三酰甘油|중성지방|트리글리세라?[이리]드",
     ),
     (
         (Measure.FASTING_GLUCOSE,),
-        _match_words(
+        _build_word_pattern(
             r"g[l1i]ucose|glycemie|(?:blood|fasting) sugar|sucre dans le sang"
             r"|gluc?|f?bs|fpg|fbg|gaj"
         )
@@ -85,18 +85,22 @@ _PATTERNS: list[tuple[tuple[Measure, ...], str]] = [
     ),
     (
         (Measure.SYSTOLIC,),
-        _match_words(r"systolic|(?:top|upper) number|systolique|sbp|tas|syst?|pas(?![ ,]*[a-z])")
+        _build_word_pattern(
+            r"systolic|(?:top|upper) number|systolique|sbp|tas|syst?|pas(?![ ,]*[a-z])"
+        )
         + r"|[収收][縮缩][期压壓]|最[高大]血[圧压]|上の血[圧压]|(?<![低血])高压|수축기|최고혈압",
     ),
     (
         (Measure.DIASTOLIC,),
-        _match_words(r"diastolic|(?:bottom|lower) number|diastolique|dbp|tad|dia(?:st)?|pad")
+        _build_word_pattern(r"diastolic|(?:bottom|lower) number|diastolique|dbp|tad|dia(?:st)?|pad")
         + r"|[拡扩擴][張张]期|舒[张張][压壓期]|最[低小]血[圧压]|下の血[圧压]|低压"
         r"|이완기|확장기|최저혈압",
     ),
     (
         BLOOD_PRESSURE,
-        _match_words(r"blood pressure|b\.?p|(?:tension|pression)(?: arterielle)?|t\.?a|tah|pa")
+        _build_word_pattern(
+            r"blood pressure|b\.?p|(?:tension|pression)(?: arterielle)?|t\.?a|tah|pa"
+        )
         + r"|血[圧压壓]|혈압",
     ),
 ]

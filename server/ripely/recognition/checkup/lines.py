@@ -55,7 +55,7 @@ def build_line(boxes: Sequence[TextBox]) -> Line:
             text += CELL_SEPARATOR if is_new_cell else " "
             positions.append(box.left)
         box_text = _normalize_text(box.text)
-        character_width = (box.right - box.left) / max(len(box_text), 1)
+        character_width = box.width / max(len(box_text), 1)
         text += box_text
         positions += [
             box.left + (offset + 0.5) * character_width for offset in range(len(box_text))

@@ -11,4 +11,4 @@ from ripely.recognition.ocr import read_document
 def recognize_checkup(content: bytes, language: Language) -> CheckupReading:
     """Return this visit's date and values, or raise UnreadableFileError."""
     lines = [build_line(row.boxes) for rows in read_document(content, language) for row in rows]
-    return parse_report(lines, today=get_latest_local_date())
+    return parse_report(lines, latest_date=get_latest_local_date())

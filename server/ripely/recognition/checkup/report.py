@@ -32,7 +32,7 @@ _CHINESE_WORD = re.compile("胆固醇|甘油三|检验|体检")
 _FRENCH_WORD = re.compile(r"glycemie|resultat|prelev|arterielle|laboratoire")
 
 
-def parse_report(lines: Sequence[Line], *, today: date) -> CheckupReading:
+def parse_report(lines: Sequence[Line], *, latest_date: date) -> CheckupReading:
     """Read a report. A value that is absent, implausible or contradicted is left out."""
     text = "\n".join(line.text for line in lines)
     report_units = find_units(text) & _CONCENTRATION_UNITS
@@ -57,7 +57,7 @@ def parse_report(lines: Sequence[Line], *, today: date) -> CheckupReading:
     }
     if values.get(Measure.SYSTOLIC, math.inf) <= values.get(Measure.DIASTOLIC, 0):
         del values[Measure.SYSTOLIC], values[Measure.DIASTOLIC]
-    visit_date = find_visit_date(lines, date_order=date_order, today=today)
+    visit_date = find_visit_date(lines, date_order=date_order, latest_date=latest_date)
     return CheckupReading(date=visit_date, values=values)
 
 

@@ -15,7 +15,7 @@ from ripely.recognition.model_server import ModelServer
 MAX_IMAGE_SIDE = 1536
 JPEG_QUALITY = 85
 MAX_ITEM_COUNT = 80
-MAX_QUANTITY = 10_000
+MAX_ITEM_QUANTITY = 10_000
 MIN_MATCH_SCORE = 0.7
 CATALOG_FOOD_CONFIDENCE = 0.75
 OTHER_FOOD_CONFIDENCE = 0.5
@@ -38,7 +38,7 @@ FoodName = Annotated[
 
 class FridgeItem(BaseModel):
     name: FoodName
-    quantity: float = Field(gt=0, le=MAX_QUANTITY)
+    quantity: float = Field(gt=0, le=MAX_ITEM_QUANTITY)
     unit: Unit
 
 

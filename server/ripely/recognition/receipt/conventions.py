@@ -43,8 +43,8 @@ def detect_conventions(rows: Sequence[TextRow], default_language: Language) -> C
     whole_count = sum(bool(_WHOLE_PRICE.search(line)) for line in lines)
     if language in (Language.JA, Language.KO):
         return Conventions(language, decimal_count > whole_count)
-    # Telephone and card numbers look like whole prices, so a few decimal ones settle it.
     weighs_in_jin = any(_JIN_COLUMN_TITLE.search(line) for line in lines)
+    # Telephone and card numbers look like whole prices, so two decimal prices are sufficient.
     return Conventions(language, decimal_count >= min(2, whole_count), weighs_in_jin)
 
 

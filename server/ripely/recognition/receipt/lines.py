@@ -147,6 +147,10 @@ def parse_line(row: TextRow, conventions: Conventions, is_right_aligned: bool) -
     )
 
 
+def has_cjk(text: str) -> bool:
+    return bool(re.search("[ぁ-鿿가-힣]", text))
+
+
 def _drop_stray_columns(text: str) -> str:
     """Remove what follows a decimal amount, such as print on another paper beside the receipt."""
     columns = text.split(COLUMN_SEPARATOR)
@@ -198,5 +202,5 @@ def _clean_name(text: str) -> str:
     text = _TRAILING_FLAG.sub("", _PRODUCT_CODE.sub(" ", text))
     name = " ".join(text[_find_name_start(text) :].split()).rstrip(" .,:;*※#-=_")
     letters = re.findall(r"[^\W\d_]", _NUMERIC_WORDS.sub("", name))
-    has_name = len(letters) >= 3 or bool(re.search("[ぁ-鿿가-힣]", "".join(letters)))
+    has_name = len(letters) >= 3 or has_cjk("".join(letters))
     return name if has_name else ""

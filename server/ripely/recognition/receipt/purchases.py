@@ -1,11 +1,10 @@
 """Groups a receipt's lines into purchases. One purchase may span several lines."""
 
-import re
 from dataclasses import dataclass, field
 
 from ripely.catalog.matching import FoodMatch
 from ripely.recognition.receipt.columns import divide_amount
-from ripely.recognition.receipt.lines import ReceiptLine
+from ripely.recognition.receipt.lines import ReceiptLine, has_cjk
 from ripely.recognition.receipt.quantities import Quantity, is_same_amount
 from ripely.recognition.receipt.vocabulary import Kind
 
@@ -137,7 +136,7 @@ def _continues_name(current: Purchase, line: ReceiptLine, next_line: ReceiptLine
         return False
     first_match, second_match = current.match, line.meaning.match
     is_same_food = bool(first_match and second_match and first_match.food == second_match.food)
-    is_translation = _has_cjk(current.name) != _has_cjk(line.name)
+    is_translation = has_cjk(current.name) != has_cjk(line.name)
     is_priced = line.amount is not None or _is_price_line(next_line)
     if current.amount is not None and is_priced:
         return is_translation and is_same_food
@@ -158,12 +157,8 @@ def _continues_name(current: Purchase, line: ReceiptLine, next_line: ReceiptLine
 
 def _is_shop_name(first_purchase: Purchase, line: ReceiptLine) -> bool:
     """An unknown line above the first food is likelier the header than the start of its name."""
-    is_translation = _has_cjk(first_purchase.name) != _has_cjk(line.name)
+    is_translation = has_cjk(first_purchase.name) != has_cjk(line.name)
     return first_purchase.match is None and not (is_translation and line.amount is None)
-
-
-def _has_cjk(text: str) -> bool:
-    return bool(re.search("[ぁ-鿿가-힣]", text))
 
 
 def _remove_voided_purchase(purchases: list[Purchase], line: ReceiptLine) -> None:

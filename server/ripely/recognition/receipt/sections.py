@@ -22,8 +22,9 @@ def find_purchases(lines: list[ReceiptLine]) -> list[Purchase]:
     purchases = group_purchases(sections[0])
     # After a subtotal the purchases may go on, but so may tax tables and advertising.
     for section in sections[1:]:
-        if any(_is_priced_food(purchase) for purchase in group_purchases(section)):
-            purchases += group_purchases(section)
+        section_purchases = group_purchases(section)
+        if any(map(_is_priced_food, section_purchases)):
+            purchases += section_purchases
     purchases = _trim_uncharged(purchases)
     if not _agrees_with_total(purchases, lines):
         purchases = _drop_unlabelled_total(purchases, lines)

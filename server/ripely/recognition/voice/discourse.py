@@ -41,7 +41,7 @@ def correct_phrase(
     markers: Sequence[Token],
     language: Language,
 ) -> bool:
-    """Put `phrase` in the place of the one in `preceding` that it corrects, if there is one."""
+    """Replace the phrase in `preceding` that `phrase` corrects. Return whether there is one."""
     while preceding and isinstance(preceding[-1], Token) and preceding[-1].role is Role.SEPARATOR:
         preceding.pop()
     is_explicit = any(marker.role is Role.CORRECTION for marker in markers)

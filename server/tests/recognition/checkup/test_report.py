@@ -11,7 +11,7 @@ from ripely.recognition.layout import TextBox
 from tests.support import FUZZ_DEADLINE
 
 COLUMN_WIDTH = 400
-TODAY = date(2027, 1, 10)
+LATEST_DATE = date(2027, 1, 10)
 
 
 def parse_table(*rows):
@@ -32,7 +32,7 @@ def parse_table(*rows):
         )
         for row in rows
     ]
-    return parse_report(lines, today=TODAY)
+    return parse_report(lines, latest_date=LATEST_DATE)
 
 
 @pytest.mark.parametrize(

@@ -36,20 +36,20 @@ def create_rows(text):
     return rows
 
 
-def parse(text, language=Language.EN):
+def parse_text(text, language=Language.EN):
     return parse_receipt(create_rows(text), language, date(2026, 7, 20))
 
 
 def list_food_ids(text):
-    return [draft.food_id for draft in parse(text).draft_items]
+    return [draft.food_id for draft in parse_text(text).draft_items]
 
 
 def list_quantities(text):
-    return [(draft.quantity, draft.unit) for draft in parse(text).draft_items]
+    return [(draft.quantity, draft.unit) for draft in parse_text(text).draft_items]
 
 
 def list_counts(text):
-    return [draft.quantity for draft in parse(text).draft_items]
+    return [draft.quantity for draft in parse_text(text).draft_items]
 
 
 @pytest.mark.parametrize(
@@ -71,7 +71,7 @@ def list_counts(text):
     ],
 )
 def test_separates_the_name_from_codes_prices_and_tax_marks(line):
-    (draft,) = parse(line).draft_items
+    (draft,) = parse_text(line).draft_items
 
     assert draft.source_text in {"MILK", "LAIT", "牛乳", "우유", "牛奶"}
 
@@ -185,7 +185,7 @@ def test_counts_packages_in_the_unit_of_the_food(text, expected_quantity):
     ],
 )
 def test_discounts_deposits_and_headings_are_not_purchases(line):
-    result = parse(f"MILK|2.49\n{line}\nTOFU|1.50")
+    result = parse_text(f"MILK|2.49\n{line}\nTOFU|1.50")
 
     assert [(draft.food_id, draft.quantity) for draft in result.draft_items] == [
         ("milk", 1),
@@ -230,7 +230,7 @@ def test_recognizes_a_misread_subtotal_by_its_closeness_to_the_total():
 
 
 def test_keeps_a_product_that_costs_as_much_as_those_above_it():
-    result = parse("MILK|1.00\nTOFU|1.00\nZORBLAX|2.00\nQUUXO|3.00\nTOTAL|7.00")
+    result = parse_text("MILK|1.00\nTOFU|1.00\nZORBLAX|2.00\nQUUXO|3.00\nTOTAL|7.00")
 
     assert [draft.name for draft in result.draft_items] == ["Milk", "Tofu", "ZORBLAX", "QUUXO"]
 
@@ -240,7 +240,7 @@ def test_a_product_may_have_total_in_its_name():
 
 
 def test_joins_a_wrapped_name():
-    result = parse("MILK|2.49\nHILLSIDE FREE RANGE\nEGGS|3.99")
+    result = parse_text("MILK|2.49\nHILLSIDE FREE RANGE\nEGGS|3.99")
 
     assert result.draft_items[1].source_text == "HILLSIDE FREE RANGE EGGS"
 
@@ -268,50 +268,50 @@ def test_keeps_a_partly_known_name_whose_price_was_not_read():
     "name", ["PAPER TOWELS", "LEMON DISH SOAP", "CAT FOOD CHICKEN", "COLGATE TOTAL", "BAG"]
 )
 def test_non_food_is_a_skipped_line(name):
-    assert parse(f"MILK|2.49\n{name}|3.00").skipped_lines == [name]
+    assert parse_text(f"MILK|2.49\n{name}|3.00").skipped_lines == [name]
 
 
 @pytest.mark.parametrize(
     "name", ["SALAD BAG", "SPONGE CAKE", "POLISH SAUSAGE", "HOT DOGS", "CHICKEN SKEWERS"]
 )
 def test_a_food_with_a_household_word_in_its_name_is_a_draft(name):
-    assert len(parse(f"{name}|3.00").draft_items) == 1
+    assert len(parse_text(f"{name}|3.00").draft_items) == 1
 
 
 def test_an_unknown_product_in_a_household_department_is_skipped():
-    assert parse("MILK|2.49\nHOUSEHOLD\nZORBLAX|3.00").skipped_lines == ["ZORBLAX"]
+    assert parse_text("MILK|2.49\nHOUSEHOLD\nZORBLAX|3.00").skipped_lines == ["ZORBLAX"]
 
 
 def test_an_unknown_product_taxed_like_the_non_food_is_skipped():
-    result = parse("MILK|2.49 A\nTOFU|1.50 A\nSHAMPOO|3.00 B\nZORBLAX|5.00 B\nQUUXO|1.00 A")
+    result = parse_text("MILK|2.49 A\nTOFU|1.50 A\nSHAMPOO|3.00 B\nZORBLAX|5.00 B\nQUUXO|1.00 A")
 
     assert result.skipped_lines == ["SHAMPOO", "ZORBLAX"]
 
 
 def test_an_unknown_product_at_the_price_of_a_bag_is_skipped():
-    assert parse(JAPANESE_HEADER + "牛乳|¥249\n以袋|¥5").skipped_lines == ["以袋"]
+    assert parse_text(JAPANESE_HEADER + "牛乳|¥249\n以袋|¥5").skipped_lines == ["以袋"]
 
 
 def test_an_unknown_product_keeps_its_printed_name():
-    (draft,) = parse("ZORBLAX 200G|3.00").draft_items
+    (draft,) = parse_text("ZORBLAX 200G|3.00").draft_items
 
     assert (draft.name, draft.food_id) == ("ZORBLAX 200G", None)
 
 
 def test_names_a_draft_in_the_language_of_the_user():
-    (draft,) = parse("RAISIN BLANC|2,49 €\nMERCI", Language.JA).draft_items
+    (draft,) = parse_text("RAISIN BLANC|2,49 €\nMERCI", Language.JA).draft_items
 
     assert (draft.food_id, draft.name) == ("grape", "ぶどう")
 
 
 def test_confidence_falls_from_exact_to_guessed_to_unknown_names():
-    exact, guessed, unknown = parse("SPINACH|1.00\nSPINAGH|2.00\nZORBLAX|4.00").draft_items
+    exact, guessed, unknown = parse_text("SPINACH|1.00\nSPINAGH|2.00\nZORBLAX|4.00").draft_items
 
     assert exact.confidence > guessed.confidence > unknown.confidence
 
 
 def test_returns_the_purchase_date():
-    assert parse("MILK|2.49\nTOTAL|2.49\n07/17/26 18:02").purchase_date == date(2026, 7, 17)
+    assert parse_text("MILK|2.49\nTOTAL|2.49\n07/17/26 18:02").purchase_date == date(2026, 7, 17)
 
 
 @settings(max_examples=300, derandomize=True, deadline=FUZZ_DEADLINE, database=None)
@@ -320,6 +320,6 @@ def test_returns_the_purchase_date():
     st.sampled_from(Language),
 )
 def test_any_text_gives_drafts_that_can_be_saved(fragments, language):
-    result = parse("".join(fragments), language)
+    result = parse_text("".join(fragments), language)
 
     assert all(draft.name.strip() and 0 < draft.quantity <= 1e6 for draft in result.draft_items)
