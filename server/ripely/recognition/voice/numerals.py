@@ -9,18 +9,26 @@ import kanjize
 from text_to_num import alpha2digit
 
 from ripely.catalog.vocabulary import Language
+from ripely.recognition.month_names import MONTH_NAME_PATTERN
 from ripely.recognition.voice.lexicon import Meaning, Role
 
 MAX_NUMERAL_WORD_COUNT = 7
 CACHED_NUMERAL_COUNT = 1024
 
 DIGIT_PATTERN = re.compile(
-    r"(?:(?P<whole>[0-9]+)[ -])?(?P<numerator>[0-9])[/⁄](?P<denominator>[1-9])(?![0-9])"
-    r"|(?P<grouped>[1-9][0-9]{0,2}(?:,[0-9]{3}| 000)+)(?![0-9])"
-    r"|(?P<decimal>[0-9]+(?:[.,][0-9]+)?|(?<!\S)\.[0-9]+)"
+    r"(?:(?P<whole>[0-9]{1,12})[ -])?(?P<numerator>[0-9])[/⁄](?P<denominator>[1-9])(?![0-9])"
+    r"|(?P<grouped>[1-9][0-9]{0,2}(?:,[0-9]{3}| 000){1,3})(?![0-9])"
+    r"|(?P<decimal>[0-9]{1,12}(?:[.,][0-9]+)?|(?<!\S)\.[0-9]+)"
 )
 # 5:30, 18 h 30, 1/15 or 1/5/2027. A date such as 1/5 cannot be told from a fraction.
-TIME_OR_DATE_PATTERN = re.compile(r"[0-9]{1,2}(?:/[0-9]{1,2}/[0-9]{2,4}|(?::| ?h ?|/)[0-9]{2})")
+TIME_OR_NUMERIC_DATE = r"[0-9]{1,2}(?:/[0-9]{1,2}/[0-9]{2,4}|(?::| ?h ?|/)[0-9]{2})"
+# January 15th, 15th of January or le 15 janvier. "Mars 2" and a bare "2 Mars" count Mars bars.
+MONTH_FIRST_DATE = rf"(?!mars)(?:{MONTH_NAME_PATTERN}) [0-9]{{1,2}}(?:st|nd|rd|th)?"
+DAY_OF_MONTH = r"[0-9]{1,2}(?:st|nd|rd|th)(?: of)?|(?<=\b(?:le|au) )[0-9]{1,2}(?:er)?"
+DAY_FIRST_DATE = rf"(?:{DAY_OF_MONTH}) (?:{MONTH_NAME_PATTERN})"
+TIME_OR_DATE_PATTERN = re.compile(
+    rf"{TIME_OR_NUMERIC_DATE}|(?:{MONTH_FIRST_DATE}|{DAY_FIRST_DATE})(?:,? 20[0-9]{{2}})?\b"
+)
 LATIN_WORD_PATTERN = re.compile(r"[ -]?[a-zé]+")
 
 SINO_KOREAN_TO_HAN = str.maketrans(
@@ -73,7 +81,8 @@ def find_number_words(text: str, offset: int, language: Language) -> Iterator[tu
         if word is None:
             return
         end = word.end()
-        converted = alpha2digit(text[offset:end], language, threshold=0)
+        words = re.sub(r"^point\b", "zero point", text[offset:end])
+        converted = alpha2digit(words, language, threshold=0)
         if not converted[0].isdigit():
             return
         if re.fullmatch(r"[0-9]+([.,][0-9]+)?", converted):

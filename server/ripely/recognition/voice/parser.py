@@ -54,6 +54,10 @@ def is_item_without_amount(
 def normalize_transcript(text: str) -> str:
     # French groups thousands with a no-break space, which NFKC would turn into a word boundary.
     text = re.sub(r"(?<=\d)[\u00a0\u202f](?=\d{3}(?!\d))", "", text)
+    # Grams and millilitres have no three decimals, so 1.500 g groups thousands.
+    text = re.sub(r"(?<=[1-9])[.,](?=\d{3} ?(?:g|gr|grams?|grammes?|ml)\b)", "", text)
+    # A number token would lose the leading zero of "1 kg 050".
+    text = re.sub(r"(?<=\d) ?(kg|kilos?) (0\d\d?)\b", r".\2 \1", text)
     # NFKC would turn 1½ into 11⁄2.
     text = unicodedata.normalize("NFKC", re.sub("(?=[¼-¾⅓⅔])", " ", text))
     # The grammar expects a unit after its number, so $5 becomes 5$.

@@ -24,6 +24,7 @@ def summarize_drafts(text, language):
         ("en", "one point five litres of milk", "1.5 l milk"),
         ("en", "1,200g chicken thighs", "1200 g chicken_thigh"),
         ("en", ".5 kg of beef", "0.5 kg beef"),
+        ("en", "point five kilos of beef", "0.5 kg beef"),
         ("en", "a couple of lemons", "2 piece lemon"),
         ("en", "two pounds eight ounces of ground beef", "2.5 lb ground_beef"),
         ("fr", "neuf œufs", "9 piece egg"),
@@ -32,7 +33,9 @@ def summarize_drafts(text, language):
         ("fr", "1,5 l de lait", "1.5 l milk"),
         ("fr", "1,250 kg de carottes", "1.25 kg carrot"),
         ("fr", "1\u202f500 grammes de farine", "1500 g flour"),
+        ("fr", "1.500 g de farine", "1500 g flour"),
         ("fr", "un kilo cinq de tomates", "1.5 kg tomato"),
+        ("fr", "1 kg 050 de tomates", "1.05 kg tomato"),
         ("fr", "un virgule cinq kilo de tomates", "1.5 kg tomato"),
         ("ja", "豚バラ肉二百五十グラム", "250 g pork_belly"),
         ("ja", "りんごみっつ", "3 piece apple"),
@@ -202,6 +205,10 @@ def test_drafts_the_food_that_a_price_was_paid_for(language, text):
     assert summarize_drafts(text, language) == "1 piece onion"
 
 
+def test_the_number_in_a_shop_name_is_not_a_quantity():
+    assert summarize_drafts("7-Eleven onions", "en") == "1 piece onion"
+
+
 def test_keeps_the_count_before_a_price():
     assert summarize_drafts("two $5 pizzas", "en") == "2 piece pizza"
 
@@ -212,6 +219,11 @@ def test_keeps_the_count_before_a_price():
         ("en", "at 5:30 I bought onions"),
         ("en", "onions best before 1/15"),
         ("en", "onions best before 1/5/2027"),
+        ("en", "onions best before January 15"),
+        ("en", "onions expire on Jan 15th, 2027"),
+        ("en", "onions use by the 15th of January"),
+        ("fr", "des oignons jusqu'au 15 janvier"),
+        ("fr", "le 1er février j'ai acheté des oignons"),
         ("fr", "à 18h30 j'ai acheté des oignons"),
         ("fr", "à 18 h 30 j'ai acheté des oignons"),
         ("ja", "5時半に玉ねぎを買った"),
@@ -219,8 +231,27 @@ def test_keeps_the_count_before_a_price():
         ("ko", "5시 반에 양파 샀어"),
     ],
 )
-def test_a_time_or_a_numeric_date_is_not_a_quantity(language, text):
+def test_a_time_or_a_date_is_not_a_quantity(language, text):
     assert summarize_drafts(text, language) == "1 piece onion"
+
+
+@pytest.mark.parametrize("language", ["en", "fr"])
+@pytest.mark.parametrize("text", ["2 Mars", "Mars 2"])
+def test_a_count_of_mars_bars_is_not_a_date(language, text):
+    assert summarize_drafts(text, language).startswith("2 ")
+
+
+@pytest.mark.parametrize("language", Language)
+def test_milligrams_are_not_a_quantity(language):
+    onion = load_foods()["onion"].names[language]
+
+    assert summarize_drafts(f"{onion} 500mg", language) == "1 piece onion"
+
+
+def test_a_number_of_400_digits_does_not_lose_the_other_items():
+    text = f"trois oignons et un kilo {'9' * 400} de tomates"
+
+    assert summarize_drafts(text, "fr").startswith("3 piece onion")
 
 
 @pytest.mark.parametrize(
@@ -321,6 +352,7 @@ def test_drafts_a_food_that_is_not_in_the_catalog(language, text, expected):
     ("language", "text", "expected_name", "expected_food_id"),
     [
         ("en", "two papaya yogurts", "Papaya yogurts", "yogurt"),
+        ("en", "Ben & Jerry's ice cream", "Ben & Jerry's ice cream", "ice_cream"),
         ("en", "heirloom tomatoes", "Heirloom tomatoes", "tomato"),
         ("fr", "un jus de goyave", "Jus de goyave", "juice"),
         ("fr", "quatre yaourts à la papaye", "Yaourts à la papaye", "yogurt"),

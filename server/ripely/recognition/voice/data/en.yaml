@@ -33,7 +33,7 @@ terms:
     though, while, since, later, remember, party, week, morning, trip, haul, costco, walmart, aldi,
     lidl, tesco, target, whole foods, kroger, safeway, coles, woolworths, woolies, butcher, bakery,
     deli, grandma, sister, brother, deal, bargain, discount, price, prices, special, clearance,
-    look, looked, expensive, gift, present]
+    look, looked, expensive, gift, present, 7-eleven, seven eleven]
   purpose: [for]
   exclude_next: ["no", not, neither, out of, instead of, without, except, to make, for making,
     to go with, to cook, making, sold out of, rather than]
@@ -48,11 +48,12 @@ terms:
   price: [cost, cost me, paid, spent, came to]
   other_unit: [dollar, dollars, buck, bucks, cent, cents, euro, euros, quid, pence, percent,
     per cent, p, "%", "o'clock", pm, day, days, week, weeks, month, months, year, years, hour,
-    hours, minute, minutes, thing, things, item, items, people, st, nd, rd, th]
+    hours, minute, minutes, thing, things, item, items, people, st, nd, rd, th, mg, milligram,
+    milligrams]
   word: [seven up, 7 up, half and half, thousand island, 1000 island, four cheese, three cheese,
     five spice, five grain, seven grain, nine grain, twelve grain, three bean, five bean, v8, a1,
     pound cake, quarter pounder, mac and cheese, macaroni and cheese, salt and vinegar,
-    sweet and sour, cookies and cream, hot dog, zero]
+    sweet and sour, cookies and cream, hot dog, zero, "ben & jerry's", "ben and jerry's"]
 numbers: {a few: 3, several: 3}
 fractions: {half: 0.5, quarter: 0.25, quarters: 0.25, third: 0.333, thirds: 0.333}
 multipliers: {dozen: 12, dozens: 12, couple: 2, pair: 2, pairs: 2, six pack: 6, 6 pack: 6,

@@ -39,7 +39,7 @@ terms:
   price: [coûté, payé, dépensé]
   other_unit: [euro, euros, centimes, balles, pour cent, pourcent, "%", jour, jours, semaine,
     semaines, mois, an, ans, heure, heures, h, minute, minutes, chose, choses, truc, trucs,
-    personne, personnes]
+    personne, personnes, mg, milligramme, milligrammes]
   word: [quatre-quarts, mille-feuille, mille-feuilles, quatre épices, cinq épices, cinq baies,
     quatre fromages, 4 fromages, trois fromages, 3 fromages, cinq céréales, demi-écrémé, demi-sel,
     demi-sec, seven up, 7 up, "1664", pot-au-feu, zéro]
