@@ -1,20 +1,23 @@
 """Korean text recognition with Tesseract, because the bundled recogniser has no Hangul."""
 
+import csv
 import os
 import re
+import shlex
+import subprocess
 import unicodedata
 from collections.abc import Sequence
 from itertools import pairwise
-from pathlib import Path
-from tempfile import TemporaryDirectory
 from typing import NamedTuple
 
 import cv2
-import pytesseract
 from cv2.typing import MatLike
 
 from ripely.catalog.vocabulary import Language
 
+TESSERACT_COMMAND = shlex.split(
+    "tesseract stdin stdout -l kor --psm 13 -c tessedit_do_invert=0 tsv"
+)
 TESSERACT_TIMEOUT_SECONDS = 60
 # A fully read line has at least this many half-width characters per unit of aspect ratio.
 MIN_CHARACTER_DENSITY = 1.3
@@ -113,23 +116,24 @@ def _is_hangul(word: Word) -> bool:
 
 def _run_tesseract(crops: Sequence[MatLike]) -> list[Reading]:
     """Read every crop as one line, in a single process."""
-    # Tesseract's OpenMP threads slow it down on images this small.
-    os.environ["OMP_THREAD_LIMIT"] = "1"
-    with TemporaryDirectory() as directory:
-        path = str(Path(directory) / "lines.tiff")
-        cv2.imwritemulti(path, [cv2.cvtColor(crop, cv2.COLOR_BGR2GRAY) for crop in crops])
-        table = pytesseract.image_to_data(
-            path,
-            lang="kor",
-            config="--psm 13 -c tessedit_do_invert=0",
-            output_type=pytesseract.Output.DICT,
-            timeout=TESSERACT_TIMEOUT_SECONDS,
-        )
+    _, tiff = cv2.imencodemulti(".tiff", [cv2.cvtColor(crop, cv2.COLOR_BGR2GRAY) for crop in crops])
+    # Pipes, unlike temporary files, leave no checkup on the disk if the worker is killed.
+    process = subprocess.run(
+        TESSERACT_COMMAND,
+        input=tiff.tobytes(),
+        capture_output=True,
+        check=True,
+        timeout=TESSERACT_TIMEOUT_SECONDS,
+        # Tesseract's OpenMP threads slow it down on images this small.
+        env=os.environ | {"OMP_THREAD_LIMIT": "1"},
+    )
     lines: list[list[Word]] = [[] for _ in crops]
-    columns = (table[name] for name in ("page_num", "text", "conf", "left", "width"))
-    for page_number, text, score, left, width in zip(*columns, strict=True):
-        if text.strip():
-            lines[page_number - 1].append(Word(text, score / 100, left, left + width))
+    table = process.stdout.decode().splitlines()
+    for row in csv.DictReader(table, delimiter="\t", quoting=csv.QUOTE_NONE):
+        if row["text"].strip():
+            left, width = int(row["left"]), int(row["width"])
+            word = Word(row["text"], int(float(row["conf"])) / 100, left, left + width)
+            lines[int(row["page_num"]) - 1].append(word)
     return [_join_words(_trim_word_boxes(words)) for words in lines]
 
 

@@ -44,6 +44,12 @@ def test_reads_korean_for_a_user_of_another_language():
     assert recognize_food_ids(read_sample("ko"), Language.FR) == SAMPLE_FOOD_IDS[Language.KO]
 
 
+def test_reading_korean_needs_no_temporary_file(monkeypatch, tmp_path):
+    monkeypatch.setattr("tempfile.tempdir", str(tmp_path / "missing"))
+
+    assert recognize_food_ids(read_sample("ko"), Language.KO) == SAMPLE_FOOD_IDS[Language.KO]
+
+
 def test_reads_english_for_a_korean_user():
     assert recognize_food_ids(read_sample("three-items"), Language.KO) == THREE_FOOD_IDS
 
