@@ -18,6 +18,8 @@ MAX_PAGE_COUNT = 30
 # A baseline JPEG is scaled down while it is decoded, so a 200-megapixel photo is affordable.
 MAX_BASELINE_JPEG_PIXELS = 250_000_000
 MAX_IMAGE_PIXELS = 64_000_000
+# JPEG's own limit. Pillow cannot resize a far longer PNG.
+MAX_IMAGE_SIDE = 65_535
 DECODED_PIXELS = 8_000_000
 PDF_RENDER_PIXELS = 4_000_000
 # The short side is rounded up to one pixel, so the area alone does not bound a narrow page.
@@ -105,8 +107,8 @@ def _open_image(content: bytes, content_type: ContentType) -> Iterator[ImageFile
         image = Image.open(BytesIO(content), formats=[content_type.name])
         is_baseline_jpeg = is_jpeg and not image.info.get("progressive")
         max_pixels = MAX_BASELINE_JPEG_PIXELS if is_baseline_jpeg else MAX_IMAGE_PIXELS
-        if image.width * image.height > max_pixels:
-            message = f"size={image.width}x{image.height} exceeds the limit of {max_pixels} pixels"
+        if image.width * image.height > max_pixels or max(image.size) > MAX_IMAGE_SIDE:
+            message = f"size={image.size} exceeds {max_pixels} pixels or {MAX_IMAGE_SIDE} a side"
             raise UnreadableFileError(FileErrorCode.TOO_MANY_PIXELS, message)
         yield image
     except (OSError, SyntaxError, ValueError, IndexError) as error:

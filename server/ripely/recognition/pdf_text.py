@@ -24,13 +24,15 @@ def extract_text_layer(page: pypdfium2.PdfPage) -> list[TextBox]:
     if page.get_rotation():
         return []
     boxes: list[TextBox] = []
-    for character in _read_upright_characters(page):
+    for character, follows_space in _read_upright_characters(page):
         if boxes and _is_continuation(boxes[-1], character):
-            boxes[-1] = _extend_run(boxes[-1], character)
+            boxes[-1] = _extend_run(boxes[-1], character, follows_space=follows_space)
         else:
             boxes.append(character)
         if len(boxes) > MAX_BOX_COUNT:
             return []
+    # Text that is drawn twice at one position counts once.
+    boxes = list(dict.fromkeys(boxes))
     page_height = page.get_height()
     body_character_count = sum(
         len(box.text)
@@ -40,16 +42,21 @@ def extract_text_layer(page: pypdfium2.PdfPage) -> list[TextBox]:
     return boxes if body_character_count >= MIN_BODY_CHARACTER_COUNT else []
 
 
-def _read_upright_characters(page: pypdfium2.PdfPage) -> Iterator[TextBox]:
+def _read_upright_characters(page: pypdfium2.PdfPage) -> Iterator[tuple[TextBox, bool]]:
+    """Yield each character, and whether the file has a space before it."""
     text_page = page.get_textpage()
     *_, page_top = page.get_bbox()
+    follows_space = False
     for index in range(text_page.count_chars()):
         character = chr(pypdfium2.raw.FPDFText_GetUnicode(text_page, index))
         left, bottom, right, top = text_page.get_charbox(index, loose=True)
         angle = pypdfium2.raw.FPDFText_GetCharAngle(text_page, index)
         is_upright = min(angle, math.tau - angle) <= MAX_CHARACTER_ANGLE
         if is_upright and character.isprintable() and not character.isspace() and top > bottom:
-            yield TextBox(character, left, page_top - top, right, page_top - bottom)
+            yield TextBox(character, left, page_top - top, right, page_top - bottom), follows_space
+        # PDFium's generated spaces are guesses, and in some files it puts one after every glyph.
+        is_generated = pypdfium2.raw.FPDFText_IsGenerated(text_page, index)
+        follows_space = character == " " and not is_generated
 
 
 def _is_continuation(run: TextBox, character: TextBox) -> bool:
@@ -57,8 +64,8 @@ def _is_continuation(run: TextBox, character: TextBox) -> bool:
     return is_same_line and -run.height < character.left - run.right < MAX_SPACE_WIDTH * run.height
 
 
-def _extend_run(run: TextBox, character: TextBox) -> TextBox:
-    # PDFium's own spaces are guesses, and in some files it puts one after every glyph.
-    separator = " " if character.left - run.right > MIN_SPACE_WIDTH * run.height else ""
+def _extend_run(run: TextBox, character: TextBox, *, follows_space: bool) -> TextBox:
+    has_gap = character.left - run.right > MIN_SPACE_WIDTH * run.height
+    separator = " " if follows_space or has_gap else ""
     text = run.text + separator + character.text
     return TextBox(text, run.left, run.top, character.right, run.bottom)
