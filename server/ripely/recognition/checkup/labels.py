@@ -38,8 +38,8 @@ _PATTERNS: list[tuple[tuple[Measure, ...], str]] = [
             rf"|(?:{_LDL}|{_HDL})[ -]*(?:p|particles?|size|pattern|peak|small|medium|large)"
             rf"|(?:{_LDL}|tg|tc|ct|chol[a-z.]*|total|trig[a-z]*)(?:-?c)? ?[/:] ?(?:{_HDL}|{_LDL})"
             rf"(?:-?c)?|{_HDL}(?:-?c)? ?/ ?{_LDL}(?:-?c)?"
-            rf"|(?:glucose|(?:blood )?sugar|glycemie)[ ,(-]*(?:{_NOT_FASTING})"
-            rf"|(?:average|mean|avg\.?|random|urine|urinary|{_NOT_FASTING}|post[ -]?prandial)"
+            rf"|(?:glucose|(?:blood )?sugar|glycemie)[ ,(-]*(?:{_NOT_FASTING}|csf|lcr)"
+            rf"|(?:average|mean|avg\.?|random|urine|urinary|csf|{_NOT_FASTING}|post[ -]?prandial)"
             r"(?: blood| plasma)? (?:glucose|sugar)|eag|random|urine|urinaire|post[ -]?prandiale?"
             r"|pp|ppbs|rbs|ogtt|hgpo|tolerance|(?<![\d.,])[12][ -]?(?:h|hrs?|hours?)"
             r"|moyenne estimee|glycemie moyenne"
@@ -48,6 +48,7 @@ _PATTERNS: list[tuple[tuple[Measure, ...], str]] = [
         + r"|非高密度|极低密度|小而密|小密低密度|氧化低密度|比值|(?<=[a-z)])比|尿糖|尿葡萄糖"
         r"|随時血糖|随時(?!中性)|食後(?! ?1\d ?時間)|負荷|随机|餐后|平均血糖|甲状腺球蛋白"
         r"|非空腹[時时]?血糖|血糖[値值]? ?\(非空腹|비공복혈당|혈당 ?\(비공복"
+        r"|(?:脑脊液|髄液)(?:葡萄糖|糖|グルコース)"
         r"|요당|무작위|糖化血红蛋白 ?a1(?!c)|식후|비고밀도|초저밀도",
     ),
     (

@@ -47,7 +47,7 @@ _NUMBER = re.compile(
 )
 # A Chinese finding quotes its value in parentheses, as in 血糖偏高(6.4mmol/L).
 _PARENTHESES = re.compile(r"(?:(?<![偏增升][高低])|(?!\(\d))\([^()\t]*\)")
-_DASHED_PAIR = re.compile(r"(?<![\d.,/-])(\d{2,3})( *)[-~]( *)(\d{2,3})(?![\d.,/-])")
+_NUMBER_PAIR = re.compile(r"(?<![\d.,/-])(\d{2,3})( *[-~] *| over )(\d{2,3})(?![\d/-]|[.,]\d)")
 _THOUSANDS = re.compile(r"[1-9],\d{3}")
 _FLAGS = re.compile(r"[\s*↑↓▲▼+!)]*(?:(?:h|l|high|low)\s+)?")
 
@@ -70,7 +70,7 @@ def find_units(text: str) -> set[LabUnit]:
 
 def mask_annotations(text: str) -> str:
     """Blank out the parentheses, dates, units, markers and reference ranges of `text`."""
-    text = _DASHED_PAIR.sub(_restore_pressure_slash, text)
+    text = _NUMBER_PAIR.sub(_restore_pressure_slash, text)
     for pattern in (_PARENTHESES, DATE_PATTERN, _UNIT, _MARKER, _REFERENCE):
         text = mask_matches(pattern, text)
     return text
@@ -93,8 +93,9 @@ def find_numbers(line: Line, start: int, end: int) -> list[Number]:
 
 
 def _restore_pressure_slash(match: re.Match[str]) -> str:
-    """A range ascends, so "118~72" is a blood pressure."""
-    return match.expand(r"\1\2/\3\4") if int(match[1]) > int(match[4]) else match[0]
+    """A range ascends, so "118~72" is a blood pressure. The text keeps its length."""
+    first, separator, second = match.groups()
+    return first + "/".center(len(separator)) + second if int(first) > int(second) else match[0]
 
 
 def _parse_decimal(text: str) -> float:

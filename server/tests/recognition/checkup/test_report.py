@@ -75,6 +75,7 @@ def test_reads_a_row_in_canonical_units(row, expected):
     [
         ("Your A1c is now 6.3%, up from 5.9%.", {"hba1c": 6.3}),
         ("It was lower last year. Your LDL is elevated at 155 mg/dL.", {"ldl": 155}),
+        ("Your blood pressure was 132 over 84.", {"systolic": 132, "diastolic": 84}),
         ("空腹血糖偏高(6.4mmol/L):建议复查", {"fastingGlucose": 115.3}),
     ],
 )
@@ -90,6 +91,10 @@ def test_reads_a_result_in_a_sentence(sentence, expected):
         "Cholesterol/HDL ratio|12",
         "LDL/HDL比|15",
         "Glucose, random|140|mg/dL",
+        "Glucose CSF|65|mg/dL",
+        "CSF glucose|65|mg/dL",
+        "Glucose (LCR)|0,65 g/L",
+        "脑脊液葡萄糖|3.6|mmol/L",
         "Glucose (non-fasting)|140|mg/dL",
         "Glucose, nonfasting|140|mg/dL",
         "Blood sugar (not fasting)|140|mg/dL",
