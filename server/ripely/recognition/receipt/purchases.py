@@ -162,9 +162,9 @@ def _is_shop_name(first_purchase: Purchase, line: ReceiptLine) -> bool:
 
 
 def _remove_voided_purchase(purchases: list[Purchase], line: ReceiptLine) -> None:
-    if line.meaning.kind is Kind.DISCOUNT:
-        return
+    is_void = line.meaning.kind is Kind.VOID
     for index, purchase in enumerate(purchases):
-        if purchase.name in line.name and purchase.amount == -(line.amount or 0):
+        is_named = purchase.name in line.name if is_void else purchase.name == line.name
+        if is_named and purchase.amount == -(line.amount or 0):
             del purchases[index]
             return

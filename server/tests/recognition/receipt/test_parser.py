@@ -198,7 +198,7 @@ def test_a_voided_line_cancels_its_purchase(name):
     assert list_food_ids(f"MILK|2.49\nEGGS|1.88\n{name}|1.88-") == ["milk"]
 
 
-@pytest.mark.parametrize("name", ["COUPON EGGS", "EGGS BOGO"])
+@pytest.mark.parametrize("name", ["COUPON EGGS", "EGGS BOGO", "EGGS FREE"])
 def test_a_discount_of_the_whole_price_keeps_its_purchase(name):
     assert list_food_ids(f"MILK|2.49\nEGGS|1.88\n{name}|-1.88") == ["milk", "egg"]
 
