@@ -150,14 +150,16 @@ test.describe('password reset', () => {
     });
   });
 
-  test('a phone that has used an unverified account keeps its sharing', async ({
+  test('a phone that has used an unverified account, and then another, keeps its sharing', async ({
     api,
     openPhone,
   }) => {
     const user = await signUpWithGuest(api);
     const phone = await openPhone(null);
-    await signIn(phone, user.email, PASSWORD);
-    await signOut(phone);
+    for (const { email } of [user, await api.signUp()]) {
+      await signIn(phone, email);
+      await signOut(phone);
+    }
     await requestReset(phone, user.email);
 
     await submitReset(

@@ -20,11 +20,11 @@ export interface Credentials {
 export interface CredentialStore {
   load(): Promise<Credentials | null>;
   save(credentials: Credentials): Promise<void>;
-  /** Keeps the device token. */
+  /** Keeps the device tokens. */
   clear(): Promise<void>;
-  /** The device token proves to a password reset that this phone has used the account. */
-  loadDeviceToken(): Promise<string | null>;
-  saveDeviceToken(deviceToken: string): Promise<void>;
+  /** A device token proves to a password reset that this phone has used an account. */
+  loadDeviceTokens(): Promise<string[]>;
+  saveDeviceTokens(deviceTokens: string[]): Promise<void>;
 }
 
 export interface DeviceLocale {

@@ -47,15 +47,15 @@ export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>) {
     values: z.output<typeof schema>,
     acceptDataLoss: boolean,
   ): Promise<void> {
-    const deviceToken = await credentials.loadDeviceToken().catch(error => {
+    const deviceTokens = await credentials.loadDeviceTokens().catch(error => {
       crashReporter.reportError(error);
-      return null;
+      return [];
     });
     const response = await resetPassword({
       passwordResetConfirmation: {
         email,
         ...values,
-        deviceToken,
+        deviceTokens,
         acceptDataLoss,
       },
     }).unwrap();

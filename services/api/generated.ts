@@ -956,8 +956,8 @@ export type PasswordResetConfirmation = {
   email: string;
   code: string;
   password: string;
-  /** The latest `deviceToken` that this phone received. */
-  deviceToken?: string | null;
+  /** Those that this phone received, for any account. */
+  deviceTokens?: string[];
   /** Lets the reset end an unverified account's sharing and delete its checkups. */
   acceptDataLoss?: boolean;
 };

@@ -55,7 +55,7 @@ test('rejects when the write fails', async () => {
   await expect(credentialStore.save(credentials)).rejects.toThrow('failed');
 });
 
-test('clearing the session keeps the device token', async () => {
+test('clearing the session keeps the device tokens', async () => {
   const entries = new Map();
   setGenericPassword.mockImplementation((username, password, { service }) =>
     entries.set(service, { username, password }),
@@ -64,10 +64,10 @@ test('clearing the session keeps the device token', async () => {
   resetGenericPassword.mockImplementation(({ service }) =>
     entries.delete(service),
   );
-  await credentialStore.saveDeviceToken('digest');
+  await credentialStore.saveDeviceTokens(['digest']);
   await credentialStore.save(credentials);
 
   await credentialStore.clear();
 
-  expect(await credentialStore.loadDeviceToken()).toBe('digest');
+  expect(await credentialStore.loadDeviceTokens()).toEqual(['digest']);
 });

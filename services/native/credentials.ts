@@ -43,14 +43,14 @@ export const credentialStore: CredentialStore = {
     await resetGenericPassword({ service: SESSION_SERVICE });
   },
 
-  async loadDeviceToken() {
+  async loadDeviceTokens() {
     const entry = await getGenericPassword({ service: DEVICE_SERVICE });
-    return entry ? entry.password : null;
+    return entry ? JSON.parse(entry.password) : [];
   },
 
   // Without THIS_DEVICE_ONLY, an encrypted iOS backup restores the entry to the user's next phone.
-  saveDeviceToken: deviceToken =>
-    writeEntry('device', deviceToken, {
+  saveDeviceTokens: deviceTokens =>
+    writeEntry('device', JSON.stringify(deviceTokens), {
       service: DEVICE_SERVICE,
       accessible: ACCESSIBLE.WHEN_UNLOCKED,
     }),

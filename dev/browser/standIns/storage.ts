@@ -1,7 +1,7 @@
 import type { CredentialStore, KeyValueStorage } from '../../../services/types';
 
 const CREDENTIALS_KEY = 'keychain';
-const DEVICE_TOKEN_KEY = 'keychain/device';
+const DEVICE_TOKENS_KEY = 'keychain/device';
 
 export const storage: KeyValueStorage = {
   getItem: async key => localStorage.getItem(key),
@@ -14,6 +14,8 @@ export const credentials: CredentialStore = {
   load: async () => JSON.parse(localStorage.getItem(CREDENTIALS_KEY) ?? 'null'),
   save: value => storage.setItem(CREDENTIALS_KEY, JSON.stringify(value)),
   clear: () => storage.removeItem(CREDENTIALS_KEY),
-  loadDeviceToken: () => storage.getItem(DEVICE_TOKEN_KEY),
-  saveDeviceToken: value => storage.setItem(DEVICE_TOKEN_KEY, value),
+  loadDeviceTokens: async () =>
+    JSON.parse(localStorage.getItem(DEVICE_TOKENS_KEY) ?? '[]'),
+  saveDeviceTokens: value =>
+    storage.setItem(DEVICE_TOKENS_KEY, JSON.stringify(value)),
 };

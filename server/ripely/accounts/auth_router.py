@@ -97,4 +97,4 @@ def reset_password(
     address: ClientAddress,
 ) -> AuthResponse:
     resources.rate_limiter.enforce(LOGIN_ADDRESS_LIMIT, address)
-    return recovery.reset_password(session, resources.settings, resources.storage, body)
+    return recovery.reset_password(session, resources.settings, body)

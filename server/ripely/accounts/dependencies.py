@@ -1,4 +1,4 @@
-from collections.abc import Callable
+from collections.abc import Callable, Iterator
 from typing import Annotated
 from uuid import UUID
 
@@ -49,5 +49,13 @@ async def create_authenticator(
     return authenticate_request
 
 
+def recheck_session(claims: CurrentClaims, session: DatabaseSession) -> Iterator[None]:
+    """Roll a request back if a password reset revoked its session while it waited for a lock."""
+    yield
+    sessions.authenticate_user_id(session, claims)
+
+
 CurrentUser = Annotated[User, Depends(get_current_user)]
 Authenticator = Annotated[Callable[[], UUID], Depends(create_authenticator)]
+# For the `dependencies` of routes that can start sharing, which must not outlast a reset.
+SESSION_RECHECK = Depends(recheck_session, scope="function")

@@ -4,6 +4,7 @@ A token grants nothing alone: a password reset takes it together with the mailed
 """
 
 import hmac
+from collections.abc import Iterable
 
 from ripely.accounts.codes import compute_digest
 from ripely.accounts.models import User
@@ -14,5 +15,6 @@ def issue_device_token(settings: Settings, user: User) -> str:
     return compute_digest(settings, user, "device")
 
 
-def is_device_token_valid(settings: Settings, user: User, token: str | None) -> bool:
-    return token is not None and hmac.compare_digest(token, issue_device_token(settings, user))
+def contains_device_token(settings: Settings, user: User, tokens: Iterable[str]) -> bool:
+    expected_token = issue_device_token(settings, user)
+    return any(hmac.compare_digest(token, expected_token) for token in tokens)

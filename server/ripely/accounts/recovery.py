@@ -1,19 +1,21 @@
 """Email verification and password reset."""
 
-from sqlmodel import Session
+from sqlmodel import Session, delete
 
 from ripely.accounts import codes, service
-from ripely.accounts.device_tokens import is_device_token_valid
+from ripely.accounts.device_tokens import contains_device_token
 from ripely.accounts.locks import lock_user_by_email
-from ripely.accounts.models import CodePurpose, User
+from ripely.accounts.models import CodePurpose, Identity, User
 from ripely.accounts.passwords import hash_password
-from ripely.accounts.replacement import has_untransferable_data, replace_account
 from ripely.accounts.schemas import AuthResponse, PasswordResetConfirmation, Profile
 from ripely.accounts.sessions import revoke_sessions
+from ripely.accounts.sharing import end_sharing
+from ripely.checkups.models import CheckupRow
 from ripely.core.errors import ApiError, ErrorCode
 from ripely.core.settings import Settings
-from ripely.core.storage import FileStorage
 from ripely.core.task_queue import TaskQueue
+from ripely.scans.media import release_all_files
+from ripely.scans.models import ScanJobRow
 from ripely.sync.events import announce_state_change
 
 SEND_RESET_CODE_TASK = "accounts.send_reset_code"
@@ -38,7 +40,7 @@ def request_password_reset(task_queue: TaskQueue, email: str) -> None:
 
 
 def reset_password(
-    session: Session, settings: Settings, storage: FileStorage, request: PasswordResetConfirmation
+    session: Session, settings: Settings, request: PasswordResetConfirmation
 ) -> AuthResponse:
     """Set the password, sign out every device and sign this one in."""
     # Hashing first makes the duration similar with and without an account.
@@ -48,15 +50,24 @@ def reset_password(
         raise codes.create_invalid_code_error()
     codes.redeem_code(session, settings, user, CodePurpose.RESET_PASSWORD, request.code)
 
-    if not (user.email_verified or is_device_token_valid(settings, user, request.device_token)):
-        if not request.accept_data_loss and has_untransferable_data(session, user_id=user.id):
-            # The error rolls the redemption back, so the code stays valid.
-            raise ApiError(
-                ErrorCode.OWNERSHIP_UNPROVEN,
-                "Without deviceToken, the reset of this unverified account needs acceptDataLoss.",
-            )
-        user = replace_account(session, storage, user)
+    revoke_sessions(session, user_id=user.id)
+    if not (user.email_verified or contains_device_token(settings, user, request.device_tokens)):
+        _remove_unproven_access(session, user, accept_data_loss=request.accept_data_loss)
     user.email_verified = True
     user.password_hash = password_hash
-    revoke_sessions(session, user_id=user.id)
     return service.start_session(session, settings, user)
+
+
+def _remove_unproven_access(session: Session, user: User, *, accept_data_loss: bool) -> None:
+    """Separate the owner of the address from whoever signed up with it, who may be someone else."""
+    had_peers = end_sharing(session, user_id=user.id)
+    had_checkups = session.exec(delete(CheckupRow).filter_by(user_id=user.id)).rowcount > 0
+    if (had_peers or had_checkups) and not accept_data_loss:
+        # The error rolls everything back, so the code stays valid.
+        raise ApiError(
+            ErrorCode.OWNERSHIP_UNPROVEN,
+            "Without its device token, the reset of this unverified account needs acceptDataLoss.",
+        )
+    session.exec(delete(Identity).filter_by(user_id=user.id))
+    session.exec(delete(ScanJobRow).filter_by(user_id=user.id))
+    release_all_files(session, user_id=user.id)

@@ -35,6 +35,7 @@ NewPassword = Annotated[
     AfterValidator(check_normalized_length),
 ]
 TypedCode = Annotated[str, StringConstraints(min_length=1, max_length=40)]
+DeviceToken = Annotated[str, StringConstraints(pattern=r"^[0-9a-f]{64}$")]
 ReminderDays = Literal[1, 3, 7]
 
 
@@ -78,10 +79,8 @@ class PasswordResetConfirmation(RequestModel):
     email: Email
     code: TypedCode
     password: NewPassword
-    device_token: str | None = Field(
-        default=None,
-        pattern=r"^[0-9a-f]{64}$",
-        description="The latest `deviceToken` that this phone received.",
+    device_tokens: list[DeviceToken] = Field(
+        default=[], max_length=10, description="Those that this phone received, for any account."
     )
     accept_data_loss: bool = Field(
         default=False,

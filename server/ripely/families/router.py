@@ -2,14 +2,14 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from ripely.accounts.dependencies import CurrentUser
+from ripely.accounts.dependencies import SESSION_RECHECK, CurrentUser
 from ripely.core.dependencies import AppResources, ClientAddress, DatabaseSession
 from ripely.families import service
 from ripely.families.schemas import CreateFamilyRequest, FamilyDetails, JoinFamilyRequest
 from ripely.invites import service as invites
 from ripely.invites.schemas import Invite, InviteMailRequest
 
-router = APIRouter(prefix="/family", tags=["family"])
+router = APIRouter(prefix="/family", tags=["family"], dependencies=[SESSION_RECHECK])
 
 
 @router.get("")

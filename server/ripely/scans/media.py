@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlmodel import Session, col, select
+from sqlmodel import Session, col, select, update
 
 from ripely.core.clock import get_current_time
 from ripely.core.errors import ApiError, ErrorCode
@@ -55,6 +55,12 @@ def release_file(session: Session, file_id: UUID | None) -> None:
     if file_id is not None:
         session.get_one(MediaFile, file_id).expires_at = get_current_time()
         enqueue_task(session, DELETE_EXPIRED_FILES_TASK)
+
+
+def release_all_files(session: Session, *, user_id: UUID) -> None:
+    """The caller has deleted the user's jobs and checkups."""
+    session.exec(update(MediaFile).filter_by(user_id=user_id).values(expires_at=get_current_time()))
+    enqueue_task(session, DELETE_EXPIRED_FILES_TASK)
 
 
 def delete_expired_files(resources: Resources) -> None:

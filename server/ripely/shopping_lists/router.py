@@ -2,7 +2,7 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from ripely.accounts.dependencies import CurrentUser
+from ripely.accounts.dependencies import SESSION_RECHECK, CurrentUser
 from ripely.core.dependencies import AppResources, ClientAddress, DatabaseSession
 from ripely.invites import service as invites
 from ripely.invites.schemas import Invite, InviteMailRequest, JoinRequest
@@ -10,7 +10,7 @@ from ripely.shopping_lists import service
 from ripely.shopping_lists.schemas import ListInput, ListMember
 from ripely.sync.schemas import ContainerId, ContainerSummary
 
-router = APIRouter(prefix="/lists", tags=["lists"])
+router = APIRouter(prefix="/lists", tags=["lists"], dependencies=[SESSION_RECHECK])
 
 
 @router.post("", status_code=201)

@@ -64,23 +64,12 @@ def apply_purchase(
     return get_status(session, user_id=user_id)
 
 
-def build_grant_id(user_id: UUID) -> str:
-    return f"grant:{user_id}"
-
-
 def grant_plan(session: Session, *, user_id: UUID, tier: Tier, duration: timedelta) -> None:
     """Replace the operator's grant to the user. The free tier ends it; purchases stay."""
     store_subscription(
         session,
         user_id=user_id,
-        purchase_id=build_grant_id(user_id),
+        purchase_id=f"grant:{user_id}",
         tier=tier,
         expires_at=get_current_time() + duration,
     )
-
-
-def transfer_subscriptions(session: Session, *, source_user_id: UUID, target_user_id: UUID) -> None:
-    for row in session.exec(select(Subscription).filter_by(user_id=source_user_id)).all():
-        row.user_id = target_user_id
-        if row.purchase_id == build_grant_id(source_user_id):
-            row.purchase_id = build_grant_id(target_user_id)

@@ -4,24 +4,14 @@ from concurrent.futures import ThreadPoolExecutor
 from uuid import UUID
 
 import pytest
-from sqlalchemy import text
 
-from dev.processes import wait_until
 from ripely.accounts import deletion
 from ripely.core.resources import open_transaction
+from ripely.families import shared_data
 from ripely.sync import containers
 from ripely.sync.models import Container, ContainerKind
+from tests.accounts.support import wait_for_blocked_statement
 from tests.support import get_error
-
-COUNT_LOCK_WAITS = text(
-    "SELECT count(*) FROM pg_stat_activity"
-    " WHERE datname = current_database() AND wait_event_type = 'Lock'"
-)
-
-
-def wait_for_blocked_statement(resources):
-    with resources.engine.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
-        wait_until(lambda: connection.scalar(COUNT_LOCK_WAITS))
 
 
 @pytest.mark.parametrize(
@@ -53,7 +43,7 @@ def test_family_owner_and_guest_delete_their_accounts_without_a_deadlock(
     with open_transaction(resources) as session:
         containers.create_container(session, named_list, member_id=family.owner.id)
         containers.add_member(session, container_id=named_list.id, user_id=guest.id)
-    dissolve_family = deletion.dissolve_family
+    dissolve_family = shared_data.dissolve_family
     guest_requests = []
 
     def dissolve_during_guest_deletion(*arguments, **options):
@@ -61,7 +51,7 @@ def test_family_owner_and_guest_delete_their_accounts_without_a_deadlock(
         guest_requests.append(executor.submit(client.delete, "/account", headers=guest.headers))
         wait_for_blocked_statement(resources)
 
-    monkeypatch.setattr(deletion, "dissolve_family", dissolve_during_guest_deletion)
+    monkeypatch.setattr(shared_data, "dissolve_family", dissolve_during_guest_deletion)
 
     with ThreadPoolExecutor() as executor:
         response = client.delete("/account", headers=family.owner.headers)

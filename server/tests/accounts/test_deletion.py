@@ -119,6 +119,16 @@ def test_shared_list_passes_to_its_first_guest(client, user, shared_list_guest):
     assert list_item_names(client, shared_list_guest, "lists", user.list_id) == ["Salt"]
 
 
+def test_list_of_a_family_without_members_passes_to_its_guest(client, factory):
+    family = factory.create_family(member_count=0)
+    guest = factory.create_guest(family.owner, family.list_id)
+    factory.create_list_item(family.owner, name="Salt")
+
+    client.delete("/account", headers=family.owner.headers)
+
+    assert list_item_names(client, guest, "lists", family.list_id) == ["Salt"]
+
+
 def test_deleted_guest_leaves_the_list_whole(client, user, shared_list_guest):
     client.delete("/account", headers=shared_list_guest.headers)
 
