@@ -39,6 +39,7 @@ async function createClient(
     push: createFakePush('denied'),
     credentials: { load: async () => user },
     crashReporter: { setUserId() {}, reportError: console.error },
+    system: { deleteAllTemporaryFiles: async () => {} },
     network: {
       apiUrl,
       async fetch(request: Request) {
