@@ -7,7 +7,7 @@ from enum import StrEnum
 from io import BytesIO
 
 import pypdfium2
-from PIL import ExifTags, Image, ImageFile, ImageOps
+from PIL import ExifTags, Image, ImageFile, ImageFilter, ImageOps
 
 from ripely.recognition.errors import FileErrorCode, UnreadableFileError
 from ripely.recognition.layout import TextBox
@@ -137,6 +137,9 @@ def _convert_to_rgb(image: Image.Image) -> Image.Image:
     if image.mode == "I;16":
         # Pillow's conversion clips 16-bit levels at 255 instead of scaling them.
         image = image.point(lambda level: level / 256)
+    if image.mode == "1":
+        # The text detector finds nothing among the dots of a dithered scan.
+        image = image.convert("L").filter(ImageFilter.GaussianBlur(1))
     if image.has_transparency_data:
         background = Image.new("RGBA", image.size, "white")
         image = Image.alpha_composite(background, image.convert("RGBA"))

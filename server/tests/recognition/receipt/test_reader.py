@@ -61,6 +61,13 @@ def test_reads_a_turned_receipt(angle):
     assert recognize_food_ids(encode_jpeg(photo)) == THREE_FOOD_IDS
 
 
+def test_reads_a_dithered_scan():
+    buffer = BytesIO()
+    render_receipt(THREE_ITEM_RECEIPT, load_font(Language.EN)).convert("1").save(buffer, "PNG")
+
+    assert recognize_food_ids(buffer.getvalue()) == THREE_FOOD_IDS
+
+
 def test_reads_a_scanned_pdf():
     buffer = BytesIO()
     render_receipt(THREE_ITEM_RECEIPT, load_font(Language.EN)).save(buffer, "PDF")
