@@ -23,7 +23,7 @@ _UNIT = re.compile(
 )
 _UNITS = list(_UNIT_PATTERNS)
 
-_DECIMAL = r"\d+(?:[.,]\d+)?"
+_DECIMAL = r"(?:\d+(?:[.,]\d+)?|(?<!\S)\.\d+)"
 _VALUE = rf"{_DECIMAL}(?: ?/ ?{_DECIMAL})?"
 _BOUND_PREFIX = (
     r"[<>≤≥≦≧⩽⩾](?: ?or)? ?=?|(?<![a-z])(?:below|under|above|over|less than|greater than|up ?to"
@@ -37,10 +37,10 @@ _REFERENCE = re.compile(
     rf"(?<![\d.,])(?:{_VALUE} *(?:[-~ー一]+|to|a|et|至) *{_VALUE}|{_VALUE} *(?:{_BOUND_SUFFIX})"
     rf"|{_VALUE} ?[-~](?!\S))|(?:{_BOUND_PREFIX})\s*{_VALUE}|(?<![^\s(])[-~] ?{_VALUE}"
 )
-# Ordinals, times of day and footnote marks.
+# Ordinals, times of day, footnote marks and dot leaders.
 _MARKER = re.compile(
     r"第?\d ?(?:回目?|次|차|회|st|nd|rd|ere|eme)(?![a-z])|\d\d?[:h]\d\d"
-    r"|(?:(?<!\S)0|[*※#])\d(?![\d.,])"
+    r"|(?:(?<!\S)0|[*※#])\d(?![\d.,])|\.{2,}"
 )
 _NUMBER = re.compile(
     rf"(?<![\d.,a-gi-km-z])({_DECIMAL})(?:\s*/\s*({_DECIMAL}))?(?![\d/]|[.,]\d|[a-gi-km-z])"
@@ -79,17 +79,19 @@ def mask_annotations(text: str) -> str:
 def find_numbers(line: Line, start: int, end: int) -> list[Number]:
     """Return the measured numbers between the indexes `start` and `end` of `line`."""
     masked_text = " " * start + mask_annotations(line.text[start:end])
-    return [
-        Number(
-            values=tuple(_parse_decimal(group) for group in match.groups() if group),
-            has_decimals=bool(re.search("[.,]", match.group())),
-            unit=_read_unit_after(line.text, match.end()),
-            start=match.start(),
-            end=match.end(),
-            center=line.get_center(*match.span()),
-        )
-        for match in _NUMBER.finditer(masked_text)
-    ]
+    return [_create_number(line, match) for match in _NUMBER.finditer(masked_text)]
+
+
+def _create_number(line: Line, match: re.Match[str]) -> Number:
+    unit = _read_unit_after(line.text, match.end())
+    return Number(
+        values=tuple(_parse_decimal(group, unit) for group in match.groups() if group),
+        has_decimals=bool(re.search("[.,]", match.group())),
+        unit=unit,
+        start=match.start(),
+        end=match.end(),
+        center=line.get_center(*match.span()),
+    )
 
 
 def _restore_pressure_slash(match: re.Match[str]) -> str:
@@ -98,8 +100,10 @@ def _restore_pressure_slash(match: re.Match[str]) -> str:
     return first + "/".center(len(separator)) + second if int(first) > int(second) else match[0]
 
 
-def _parse_decimal(text: str) -> float:
-    return float(text.replace(",", "" if _THOUSANDS.fullmatch(text) else "."))
+def _parse_decimal(text: str, unit: LabUnit | None) -> float:
+    """No result reaches 1,000 g/L, so the comma of 1,250 g/L is a decimal separator."""
+    groups_thousands = unit is not LabUnit.G_L and _THOUSANDS.fullmatch(text)
+    return float(text.replace(",", "" if groups_thousands else "."))
 
 
 def _read_unit_after(text: str, index: int) -> LabUnit | None:
