@@ -53,6 +53,11 @@ async function submitReset(phone: Page, code: string) {
   await getButton(phone, 'Save and sign in').click();
 }
 
+async function resetPassword(api: ApiClient, phone: Page, email: string) {
+  await requestReset(phone, email);
+  await submitReset(phone, await readMailedCode(api, email, RESET_SUBJECT));
+}
+
 async function submitVerification(phone: Page, code: string) {
   await getField(phone, '6-digit code').fill(code);
   await getButton(phone, 'Confirm').click();
@@ -139,9 +144,8 @@ test.describe('password reset', () => {
   }) => {
     const { email } = await api.signUp();
     const phone = await openPhone(null);
-    await requestReset(phone, email);
 
-    await submitReset(phone, await readMailedCode(api, email, RESET_SUBJECT));
+    await resetPassword(api, phone, email);
 
     await expect(phone.getByRole('tablist')).toBeVisible();
     await api.send(null, 'POST', '/auth/login', {
@@ -160,12 +164,8 @@ test.describe('password reset', () => {
       await signIn(phone, email);
       await signOut(phone);
     }
-    await requestReset(phone, user.email);
 
-    await submitReset(
-      phone,
-      await readMailedCode(api, user.email, RESET_SUBJECT),
-    );
+    await resetPassword(api, phone, user.email);
 
     await openTab(phone, 'List');
     await expect(getText(phone, 'Salt')).toBeVisible();
@@ -177,11 +177,7 @@ test.describe('password reset', () => {
   }) => {
     const user = await signUpWithGuest(api);
     const phone = await openPhone(null);
-    await requestReset(phone, user.email);
-    await submitReset(
-      phone,
-      await readMailedCode(api, user.email, RESET_SUBJECT),
-    );
+    await resetPassword(api, phone, user.email);
 
     await pressSheetButton(phone, 'Reset anyway');
 
@@ -195,11 +191,7 @@ test.describe('password reset', () => {
   }) => {
     const user = await signUpWithGuest(api);
     const phone = await openPhone(null);
-    await requestReset(phone, user.email);
-    await submitReset(
-      phone,
-      await readMailedCode(api, user.email, RESET_SUBJECT),
-    );
+    await resetPassword(api, phone, user.email);
 
     await pressSheetButton(phone, 'Cancel');
 

@@ -70,7 +70,7 @@ export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>) {
     }
   }
 
-  const submit = (acceptDataLoss: boolean) =>
+  const submit = ({ acceptDataLoss = false } = {}) =>
     handleSubmit(values =>
       sendReset(values, acceptDataLoss).catch(handleFailure),
     )();
@@ -96,12 +96,12 @@ export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>) {
         label={t('auth.reset.password')}
         hint={t('auth.reset.passwordHint')}
         autoComplete="new-password"
-        onSubmitEditing={() => submit(false)}
+        onSubmitEditing={() => submit()}
       />
       <SubmitButton
         label={t('auth.reset.submit')}
         formState={formState}
-        onPress={() => submit(false)}
+        onPress={() => submit()}
       />
       <ResendCodeButton
         onSend={() =>
@@ -115,7 +115,7 @@ export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>) {
         message={t('auth.reset.unproven.message')}
         confirmLabel={t('auth.reset.unproven.confirm')}
         isLoading={formState.isSubmitting}
-        onConfirm={() => submit(true)}
+        onConfirm={() => submit({ acceptDataLoss: true })}
       />
     </ScrollScreen>
   );
